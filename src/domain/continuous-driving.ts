@@ -1,0 +1,68 @@
+import type { Shift } from './shift';
+import type { ShiftEvent } from './shift-event';
+import { findWorkEnd, listBreaks } from './shift-totals';
+import { listStops } from './stops';
+import {
+  getDurationMs,
+  getEarliest,
+  getElapsedMs,
+  getLatest,
+  MINUTE_MS,
+  roundToMinutes,
+  type TimeInterval,
+  type Timestamp,
+} from './time';
+
+export interface ContinuousDriving {
+  /** Travel time since interruptions last totalled 30 minutes. */
+  currentMinutes: number;
+  maxMinutes: number;
+}
+
+type WorkBounds = Pick<Shift, 'startedAt' | 'manualClose'>;
+
+const MIN_INTERRUPTION_MS = 10 * MINUTE_MS;
+const RESET_INTERRUPTION_MS = 30 * MINUTE_MS;
+
+/** Travel is time on duty that is neither a break nor at a stop. Unfinished work counts until `now`. */
+export function listTravelIntervals(shift: WorkBounds, events: ShiftEvent[], now: Timestamp): TimeInterval[] {
+  const workEnd = findWorkEnd(shift, events);
+  const until = workEnd ?? now;
+  const interruptions = [...listBreaks(events, until), ...listStops(events, workEnd === null ? now : null)];
+  interruptions.sort((first, second) => getElapsedMs(second.startAt, first.startAt));
+
+  const intervals: TimeInterval[] = [];
+  let startAt = shift.startedAt;
+  for (const interruption of interruptions) {
+    intervals.push({ startAt, endAt: getEarliest(interruption.startAt, until) });
+    startAt = getLatest(startAt, interruption.endAt);
+  }
+  intervals.push({ startAt, endAt: until });
+  return intervals.filter((interval) => getDurationMs(interval) > 0);
+}
+
+/** Interruptions of 10 minutes or more accumulate, and reset the count when they total 30 minutes. */
+export function computeContinuousDriving(
+  shift: WorkBounds,
+  events: ShiftEvent[],
+  now: Timestamp,
+): ContinuousDriving {
+  const until = findWorkEnd(shift, events) ?? now;
+  const intervals = listTravelIntervals(shift, events, now);
+  let drivingMs = 0;
+  let maxDrivingMs = 0;
+  let totalInterruptionMs = 0;
+
+  for (const [index, interval] of intervals.entries()) {
+    drivingMs += getDurationMs(interval);
+    maxDrivingMs = Math.max(maxDrivingMs, drivingMs);
+
+    const interruptionMs = getElapsedMs(interval.endAt, intervals[index + 1]?.startAt ?? until);
+    if (interruptionMs >= MIN_INTERRUPTION_MS) totalInterruptionMs += interruptionMs;
+    if (totalInterruptionMs >= RESET_INTERRUPTION_MS) {
+      drivingMs = 0;
+      totalInterruptionMs = 0;
+    }
+  }
+  return { currentMinutes: roundToMinutes(drivingMs), maxMinutes: roundToMinutes(maxDrivingMs) };
+}

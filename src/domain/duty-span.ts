@@ -1,0 +1,86 @@
+import type { CalendarDate } from './calendar';
+import {
+  addMs,
+  DAY_MS,
+  getDurationMs,
+  getEarliest,
+  getElapsedMs,
+  getLatest,
+  HOUR_MS,
+  roundToMinutes,
+  sumOverlapMs,
+  type TimeInterval,
+  type Timestamp,
+} from './time';
+
+/** The times of one shift that bound its duty. For an unclosed shift, `endedAt` is the current time. */
+export interface DutyTimes {
+  date: CalendarDate;
+  startedAt: Timestamp;
+  endedAt: Timestamp;
+  preRollCallAt: Timestamp;
+  inspectionAt: Timestamp;
+  postRollCallAt: Timestamp | null;
+}
+
+interface DutyInterval extends TimeInterval {
+  date: CalendarDate;
+}
+
+/** One working day, from the first check to the post-duty roll-call. */
+export interface Duty extends DutyInterval {
+  /** Counts toward the monthly limit. */
+  spanMinutes: number;
+  /** `spanMinutes` plus the part of later duties within 24 hours of `startAt`. Counts toward the daily limits. */
+  dailySpanMinutes: number;
+  restBeforeMinutes: number | null;
+}
+
+// A shorter interval between two shifts of one date is part of the working day, not a rest period.
+const MIN_DUTY_SEPARATION_MS = 9 * HOUR_MS;
+
+function getDutyInterval(times: DutyTimes, previousEndAt: Timestamp | null): DutyInterval {
+  // An inspection serves all day, so one made for an earlier duty does not start this one.
+  const checkTimes = [times.preRollCallAt, times.inspectionAt].filter(
+    (at) => previousEndAt === null || at >= previousEndAt,
+  );
+  return {
+    date: times.date,
+    startAt: checkTimes.reduce(getEarliest, times.startedAt),
+    endAt: getLatest(times.endedAt, times.postRollCallAt ?? times.endedAt),
+  };
+}
+
+function listDutyIntervals(shiftTimes: DutyTimes[]): DutyInterval[] {
+  const intervals: DutyInterval[] = [];
+  for (const times of shiftTimes) {
+    const previous = intervals.at(-1);
+    const interval = getDutyInterval(times, previous?.endAt ?? null);
+    if (
+      previous?.date === interval.date &&
+      getElapsedMs(previous.endAt, interval.startAt) < MIN_DUTY_SEPARATION_MS
+    ) {
+      previous.endAt = getLatest(previous.endAt, interval.endAt);
+    } else {
+      intervals.push(interval);
+    }
+  }
+  return intervals;
+}
+
+/** `shiftTimes` are one driver's shifts in start order. */
+export function listDuties(shiftTimes: DutyTimes[]): Duty[] {
+  return listDutyIntervals(shiftTimes).map((interval, index, intervals) => {
+    const previous = intervals[index - 1];
+    const dayWindow = { startAt: interval.startAt, endAt: addMs(interval.startAt, DAY_MS) };
+    const spanMs = getDurationMs(interval);
+    return {
+      ...interval,
+      spanMinutes: roundToMinutes(spanMs),
+      dailySpanMinutes: roundToMinutes(spanMs + sumOverlapMs(dayWindow, intervals.slice(index + 1))),
+      restBeforeMinutes: previous
+        ? roundToMinutes(getDurationMs({ startAt: previous.endAt, endAt: interval.startAt }))
+        : null,
+    };
+  });
+}

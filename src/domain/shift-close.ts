@@ -1,0 +1,25 @@
+import type { Shift } from './shift';
+import { listActiveEvents, type ShiftEvent } from './shift-event';
+import { getElapsedMs, MINUTE_MS, type Timestamp } from './time';
+
+export type ManualCloseError = 'time_in_future' | 'end_before_last_event';
+
+const RESUME_WINDOW_MS = 60 * MINUTE_MS;
+
+export function canResumeWork(endEvent: ShiftEvent, now: Timestamp): boolean {
+  return getElapsedMs(endEvent.at, now) <= RESUME_WINDOW_MS;
+}
+
+export function getEarliestEndTime(shift: Pick<Shift, 'startedAt'>, events: ShiftEvent[]): Timestamp {
+  return listActiveEvents(events).at(-1)?.at ?? shift.startedAt;
+}
+
+export function findManualCloseError(
+  shift: Pick<Shift, 'startedAt'>,
+  events: ShiftEvent[],
+  endedAt: Timestamp,
+  now: Timestamp,
+): ManualCloseError | null {
+  if (endedAt > now) return 'time_in_future';
+  return endedAt < getEarliestEndTime(shift, events) ? 'end_before_last_event' : null;
+}
