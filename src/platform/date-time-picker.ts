@@ -1,0 +1,22 @@
+import type { Language } from '@/domain/company';
+import type { Timestamp } from '@/domain/time';
+
+/**
+ * The picker is shown while it is mounted. iOS draws it inline and calls `onChange` for each adjustment.
+ * Android opens a dialog, calls `onChange` if the user confirms, and then calls `onClose`.
+ */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Timestamp;
+  /** The IANA zone in which `value` is shown and edited. */
+  timeZone: string;
+  language: Language;
+  colorScheme: 'light' | 'dark';
+  accessibilityLabel: string;
+  /** `minimum` and `maximum` apply to the mode `date` only. */
+  minimum?: Timestamp;
+  maximum?: Timestamp;
+  /** Receives `value` with its date or its time of day replaced. */
+  onChange: (value: Timestamp) => void;
+  onClose: () => void;
+}
