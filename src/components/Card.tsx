@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export function Card({ className = '', ...viewProps }: ViewProps): ReactNode {
+  return <View className={`rounded-card border border-border bg-surface p-4 ${className}`} {...viewProps} />;
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+  hasDivider?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      control={
+        <View className="px-3">
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            onValueChange={onChange}
+            disabled={disabled}
+            trackColor={{ false: colors.disabled, true: colors.primary }}
+            thumbColor={colors['on-fill']}
+            hitSlop={12}
+          />
+        </View>
+      }
+    />
+  );
+}

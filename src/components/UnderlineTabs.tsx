@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface UnderlineTabsProps<Value> {
+  tabs: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function UnderlineTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: UnderlineTabsProps<Value>): ReactNode {
+  return (
+    <View role="tablist" className="flex-row border-b border-border">
+      {tabs.map((tab) => {
+        const isSelected = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(tab.value)}
+            className={`-mb-px min-h-12 shrink grow justify-center border-b-2 px-2 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+          >
+            <Text weight="semibold" color={isSelected ? 'accent' : 'secondary'} className="text-center">
+              {tab.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
