@@ -1,0 +1,33 @@
+import { AxiosError } from 'axios';
+
+import { AppError, type AppErrorCode } from '@/errors';
+
+import type { ErrorCode } from './generated';
+
+const TIMEOUT_CODES = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT] as string[];
+
+/** A failed request. It has no `cause`, because an axios error holds the token and the request body. */
+export class ApiError extends AppError {
+  override name = 'ApiError';
+
+  constructor(
+    code: AppErrorCode,
+    /** `null` when there was no response. */
+    readonly status: number | null = null,
+  ) {
+    super(code, `The request failed with code=${code} and status=${status}`);
+  }
+
+  hasStatus(statuses: number[]): boolean {
+    return this.status !== null && statuses.includes(this.status);
+  }
+}
+
+export function toApiError({ response, code = '' }: AxiosError<{ code?: ErrorCode } | null>): ApiError {
+  if (!response)
+    return new ApiError(TIMEOUT_CODES.includes(code) ? 'request_timeout' : 'network_unavailable');
+
+  // A proxy's error page has no `code`.
+  const defaultCode = response.status >= 500 ? 'service_unavailable' : 'unexpected_response';
+  return new ApiError(response.data?.code ?? defaultCode, response.status);
+}

@@ -1,0 +1,112 @@
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
+
+import type { DutyTimes } from '@/domain/duty-span';
+import type { Report, ReportSummary } from '@/domain/report';
+import type { Shift } from '@/domain/shift';
+import type { Timestamp } from '@/domain/time';
+
+import { listCorrections, replaceCorrections } from './corrections';
+import { listEvents, upsertEvent } from './events';
+import { getInspection, upsertInspection } from './inspections';
+import type { UserDatabase } from './local-store';
+import { listUnsentPhotos } from './photos';
+import { listShiftRollCalls, upsertRollCall } from './roll-calls';
+import { queueItemsTable, shiftsTable } from './schema';
+import { findShift, upsertShift } from './shifts';
+import { insertTrackPoints, listTrackPoints } from './track-points';
+
+export interface LocalReportSummary extends ReportSummary {
+  /** The shift has no unsent item or photo. */
+  isSynced: boolean;
+  /** The server acknowledged the shift's start, so its lists and totals include the shift. */
+  isOnServer: boolean;
+}
+
+const RECENT_DUTY_COUNT = 10;
+
+export function findLocalReport(db: UserDatabase, shiftId: string): Report | null {
+  const shift = findShift(db, shiftId);
+  if (!shift) return null;
+  return {
+    shift,
+    events: listEvents(db, shiftId),
+    rollCalls: listShiftRollCalls(db, shift),
+    inspection: getInspection(db, shift.inspectionId),
+    corrections: listCorrections(db, shiftId),
+    trackPoints: listTrackPoints(db, shiftId),
+  };
+}
+
+/** Stores the server's copy of a report. It deletes no local event or point. */
+export function upsertReport(db: UserDatabase, report: Report): void {
+  const { shift, events } = report;
+  for (const rollCall of report.rollCalls) upsertRollCall(db, rollCall);
+  upsertInspection(db, report.inspection);
+  upsertShift(db, shift, events);
+  for (const event of events) upsertEvent(db, event);
+  replaceCorrections(db, shift.id, report.corrections);
+  insertTrackPoints(db, shift.id, report.trackPoints, { isEnqueued: true });
+}
+
+/** Newest first. Pruning bounds the list. */
+export function listLocalSummaries(db: UserDatabase): LocalReportSummary[] {
+  const unsentPhotos = listUnsentPhotos(db);
+  const unsentItems = db.sqlite
+    .selectDistinct({ recordId: queueItemsTable.recordId, kind: queueItemsTable.kind })
+    .from(queueItemsTable)
+    .all();
+
+  return db.sqlite
+    .select({ summary: shiftsTable.summary })
+    .from(shiftsTable)
+    .where(eq(shiftsTable.userId, db.userId))
+    .orderBy(desc(shiftsTable.startedAt))
+    .all()
+    .map(({ summary }) => {
+      const unsentKinds = unsentItems
+        .filter(({ recordId }) => recordId === summary.id)
+        .map(({ kind }) => kind);
+      const hasUnsentPhoto = unsentPhotos.some(({ inspectionId }) => inspectionId === summary.inspectionId);
+      return {
+        ...summary,
+        isSynced: unsentKinds.length === 0 && !hasUnsentPhoto,
+        isOnServer: !unsentKinds.includes('shift.start'),
+      };
+    });
+}
+
+function listLastClosedSummaries(db: UserDatabase, maxCount: number): ReportSummary[] {
+  return db.sqlite
+    .select({ summary: shiftsTable.summary })
+    .from(shiftsTable)
+    .where(and(eq(shiftsTable.userId, db.userId), isNotNull(shiftsTable.endedAt)))
+    .orderBy(desc(shiftsTable.endedAt))
+    .limit(maxCount)
+    .all()
+    .map(({ summary }) => summary);
+}
+
+export function findLastClosedSummary(db: UserDatabase): ReportSummary | null {
+  return listLastClosedSummaries(db, 1)[0] ?? null;
+}
+
+/** An unclosed shift lasts until `now`. */
+export function getDutyTimes(db: UserDatabase, shift: Shift, now: Timestamp): DutyTimes {
+  const rollCalls = listShiftRollCalls(db, shift);
+  return {
+    date: shift.date,
+    startedAt: shift.startedAt,
+    endedAt: shift.endedAt ?? now,
+    preRollCallAt: rollCalls.find(({ type }) => type === 'pre')?.at ?? shift.startedAt,
+    inspectionAt: getInspection(db, shift.inspectionId).at,
+    postRollCallAt: rollCalls.find(({ type }) => type === 'post')?.at ?? null,
+  };
+}
+
+/** Returns the times of the last closed shifts, oldest first. */
+export function listRecentDutyTimes(db: UserDatabase): DutyTimes[] {
+  const now = db.clock.now();
+  return listLastClosedSummaries(db, RECENT_DUTY_COUNT)
+    .reverse()
+    .map((shift) => getDutyTimes(db, shift, now));
+}

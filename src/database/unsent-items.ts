@@ -1,0 +1,92 @@
+import { and, asc, count, eq, isNotNull } from 'drizzle-orm';
+
+import type { Shift } from '@/domain/shift';
+import type { AppErrorCode } from '@/errors';
+
+import type { UserDatabase } from './local-store';
+import { type LabelledPhoto, listUnsentPhotos } from './photos';
+import type { QueueItem } from './queue';
+import { queueItemsTable } from './schema';
+import { findShift } from './shifts';
+
+export type UnsentItem = QueueItem;
+
+export interface FailedGroup {
+  /** `null` for a roll-call or an inspection outside a shift. */
+  shift: Shift | null;
+  /** The first item's code. The later items usually failed as its consequence. */
+  errorCode: AppErrorCode;
+  items: UnsentItem[];
+}
+
+export interface UnsentItems {
+  count: number;
+  waiting: UnsentItem[];
+  failedGroups: FailedGroup[];
+  photos: LabelledPhoto[];
+}
+
+function groupFailedItems(db: UserDatabase, items: QueueItem[]): FailedGroup[] {
+  const groupsByRecordId = new Map<string, FailedGroup>();
+  for (const item of items) {
+    const { recordId, errorCode } = item;
+    if (errorCode === null) continue;
+    const group = groupsByRecordId.get(recordId) ?? { shift: findShift(db, recordId), errorCode, items: [] };
+    group.items.push(item);
+    groupsByRecordId.set(recordId, group);
+  }
+  return [...groupsByRecordId.values()];
+}
+
+export function getUnsentItems(db: UserDatabase): UnsentItems {
+  const photos = listUnsentPhotos(db);
+  const items = db.sqlite
+    .select()
+    .from(queueItemsTable)
+    .where(eq(queueItemsTable.userId, db.userId))
+    .orderBy(asc(queueItemsTable.sequence))
+    .all();
+  return {
+    count: items.length + photos.length,
+    waiting: items.filter(({ errorCode }) => errorCode === null),
+    failedGroups: groupFailedItems(db, items),
+    photos,
+  };
+}
+
+export function countUnsentItems(db: UserDatabase): number {
+  const row = db.sqlite
+    .select({ itemCount: count() })
+    .from(queueItemsTable)
+    .where(eq(queueItemsTable.userId, db.userId))
+    .get();
+  return (row?.itemCount ?? 0) + listUnsentPhotos(db).length;
+}
+
+/** Returns the code of the shift's first failed item. */
+export function findShiftRejection(db: UserDatabase, shiftId: string): AppErrorCode | null {
+  const row = db.sqlite
+    .select({ errorCode: queueItemsTable.errorCode })
+    .from(queueItemsTable)
+    .where(and(eq(queueItemsTable.recordId, shiftId), isNotNull(queueItemsTable.errorCode)))
+    .orderBy(asc(queueItemsTable.sequence))
+    .limit(1)
+    .get();
+  return row?.errorCode ?? null;
+}
+
+/** `recordId` is the id of a shift, a pre-duty roll-call or an inspection. */
+export function isRecordSent(db: UserDatabase, recordId: string): boolean {
+  const row = db.sqlite
+    .select({ sequence: queueItemsTable.sequence })
+    .from(queueItemsTable)
+    .where(eq(queueItemsTable.recordId, recordId))
+    .limit(1)
+    .get();
+  return row === undefined;
+}
+
+export function isReportSynced(db: UserDatabase, shift: Shift): boolean {
+  const hasUnsentPhoto = listUnsentPhotos(db).some(({ inspectionId }) => inspectionId === shift.inspectionId);
+  return isRecordSent(db, shift.id) && !hasUnsentPhoto;
+}

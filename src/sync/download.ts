@@ -1,0 +1,82 @@
+import type { ApiClient } from '@/api/api-client';
+import { getReport, getSyncState, type GetSyncStateResponse as SyncState } from '@/api/generated';
+import { upsertInspection } from '@/database/inspections';
+import type { UserDatabase } from '@/database/local-store';
+import { hasWaitingItems } from '@/database/queue';
+import { upsertReport } from '@/database/reports';
+import { listRollCallsByIds, upsertRollCall } from '@/database/roll-calls';
+import {
+  findUnclosedShift,
+  getShiftRevisions,
+  markShiftClosedOnServer,
+  saveShiftWithRoute,
+  setShiftRevision,
+} from '@/database/shifts';
+import { isRecordSent } from '@/database/unsent-items';
+import { updateUserState } from '@/database/users';
+import type { Shift } from '@/domain/shift';
+
+function storeSyncState(db: UserDatabase, state: SyncState): void {
+  const { vehicles, inspectionItems, openDefects } = state;
+  updateUserState(db, { vehicles, inspectionItems, openDefects });
+
+  for (const rollCall of state.rollCalls) {
+    // If the server rejected a start, only the phone knows that its roll-call is used.
+    const [localRollCall] = listRollCallsByIds(db, [rollCall.id]);
+    upsertRollCall(db, { ...rollCall, shiftId: localRollCall?.shiftId ?? rollCall.shiftId });
+  }
+  for (const inspection of state.inspections) {
+    if (isRecordSent(db, inspection.id)) upsertInspection(db, inspection);
+  }
+
+  const unclosedShiftId = findUnclosedShift(db)?.shift.id;
+  const serverCopy = state.shifts.find(({ id }) => id === unclosedShiftId);
+  if (serverCopy?.state === 'closed') markShiftClosedOnServer(db, serverCopy.id);
+}
+
+/** A shift that the phone lacks is needed if it is unclosed, or so recent that it counts toward today's hours. */
+function listOutdatedShifts(db: UserDatabase, { shifts, rollCalls }: SyncState): SyncState['shifts'] {
+  const localRevisions = getShiftRevisions(db);
+  const recentShiftIds = rollCalls.map(({ shiftId }) => shiftId);
+  const outdatedShifts = shifts.filter(({ id, state, revision }) =>
+    localRevisions.has(id)
+      ? localRevisions.get(id) !== revision
+      : state !== 'closed' || recentShiftIds.includes(id),
+  );
+  // Closed shifts come first, because the phone adopts an unclosed shift only while it has none.
+  return outdatedShifts.sort(
+    (first, second) => Number(second.state === 'closed') - Number(first.state === 'closed'),
+  );
+}
+
+function canStoreServerCopy(db: UserDatabase, { id, state }: Pick<Shift, 'id' | 'state'>): boolean {
+  const unclosedShiftId = findUnclosedShift(db)?.shift.id ?? id;
+  return isRecordSent(db, id) && (state === 'closed' || unclosedShiftId === id);
+}
+
+async function downloadShift(api: ApiClient, db: UserDatabase, shiftId: string): Promise<void> {
+  const { data: report } = await getReport({ client: api, path: { shift_id: shiftId } });
+  // The driver can have tapped, or started a shift, during the request.
+  if (!canStoreServerCopy(db, report.shift)) return;
+
+  db.write(() => {
+    upsertReport(db, report);
+    setShiftRevision(db, shiftId, report.revision);
+    // The running distance includes the points that the server does not have yet.
+    if (report.shift.state !== 'closed') saveShiftWithRoute(db, report.shift);
+  });
+}
+
+/**
+ * Call it only between uploads: an item acknowledged during a download could be missing from the response,
+ * which would then replace the newer local record. Repeat it if an item is waiting afterwards.
+ */
+export async function downloadChanges(api: ApiClient, db: UserDatabase): Promise<void> {
+  const { data: state } = await getSyncState({ client: api });
+  if (hasWaitingItems(db)) return;
+
+  db.write(() => storeSyncState(db, state));
+  for (const shift of listOutdatedShifts(db, state)) {
+    if (canStoreServerCopy(db, shift)) await downloadShift(api, db, shift.id);
+  }
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import type { ApiClient } from '@/api/api-client';
+import { ApiError } from '@/api/api-error';
+import { type ErrorCode, syncBatch } from '@/api/generated';
+import type { UserDatabase } from '@/database/local-store';
+import { dequeueItem, listWaitingItems, markItemFailed, type QueueItem } from '@/database/queue';
+import { MAX_POINTS_PER_BATCH } from '@/database/track-points';
+
+const MAX_ITEMS_PER_BATCH = 50;
+
+// This response deletes queue items, so it is validated and not only typed.
+const batchResponseSchema = z.object({
+  results: z.array(
+    z.object({ clientId: z.string(), status: z.number(), code: z.custom<ErrorCode>().nullish() }),
+  ),
+});
+
+type ItemResult = z.infer<typeof batchResponseSchema>['results'][number];
+
+export function selectNextBatch(db: UserDatabase): QueueItem[] {
+  const batch: QueueItem[] = [];
+  let pointCount = 0;
+  for (const item of listWaitingItems(db, MAX_ITEMS_PER_BATCH)) {
+    if (item.operation.kind === 'trackPoints.append') pointCount += item.operation.payload.points.length;
+    if (pointCount > MAX_POINTS_PER_BATCH) break;
+    batch.push(item);
+  }
+  return batch;
+}
+
+function isAccepted({ status }: ItemResult): boolean {
+  return status >= 200 && status < 300;
+}
+
+function isRejected({ status }: ItemResult): boolean {
+  return status >= 400 && status < 500;
+}
+
+/** Stops at the first item without a verdict: a later item may have been rejected only for the lack of it. */
+function listVerdicts(batch: QueueItem[], results: ItemResult[]): ItemResult[] {
+  const verdicts: ItemResult[] = [];
+  for (const item of batch) {
+    const result = results.find(({ clientId }) => clientId === item.clientId);
+    if (!result || !(isAccepted(result) || isRejected(result))) break;
+    verdicts.push(result);
+  }
+  return verdicts;
+}
+
+/** Dequeues the accepted items and marks the rejected ones. Throws if any item of `batch` is still waiting. */
+export async function uploadBatch(api: ApiClient, db: UserDatabase, batch: QueueItem[]): Promise<void> {
+  const items = batch.map(({ clientId, operation }) => ({ clientId, ...operation }));
+  const response = await syncBatch({ client: api, body: { items } });
+  const verdicts = listVerdicts(batch, batchResponseSchema.safeParse(response.data).data?.results ?? []);
+
+  db.write(() => {
+    for (const verdict of verdicts) {
+      if (isAccepted(verdict)) dequeueItem(db, verdict.clientId);
+      else markItemFailed(db, verdict.clientId, verdict.code ?? 'unexpected_response');
+    }
+  });
+  if (verdicts.length < batch.length) throw new ApiError('unexpected_response', response.status);
+}
