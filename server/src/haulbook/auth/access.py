@@ -1,0 +1,77 @@
+"""Resolves a token to its caller, and checks what the caller may access."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from haulbook.auth.models import AuthSession
+from haulbook.auth.tokens import decode_token
+from haulbook.companies.models import Company
+from haulbook.errors import ApiError, ErrorCode
+from haulbook.members.models import Member
+
+# Built once, because every request runs it.
+SELECT_CALLER = (
+    select(AuthSession.user_id, Member, Company)
+    .select_from(AuthSession)
+    .outerjoin(Member, col(Member.user_id) == AuthSession.user_id)
+    .outerjoin(Company, col(Company.id) == Member.company_id)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Membership:
+    member: Member
+    company: Company
+
+
+@dataclass(frozen=True)
+class Caller:
+    auth_session_id: UUID
+    token_expires_at: datetime
+    user_id: UUID
+    membership: Membership | None
+
+
+async def authenticate_token(session: AsyncSession, token: str, secret_key: SecretStr) -> Caller:
+    claims = decode_token(token, secret_key)
+    result = await session.exec(SELECT_CALLER, params={"auth_session_id": claims.auth_session_id})
+    row = result.one_or_none()
+    if row is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is revoked")
+    user_id, member, company = row
+    membership = Membership(member, company) if member else None
+    return Caller(claims.auth_session_id, claims.expires_at, user_id, membership)
+
+
+def require_membership(caller: Caller) -> Membership:
+    if caller.membership is None:
+        raise ApiError(ErrorCode.MEMBERSHIP_REQUIRED, f"user_id={caller.user_id} has no company")
+    return caller.membership
+
+
+def require_active_member(caller: Caller) -> Member:
+    membership = require_membership(caller)
+    if not membership.company.active:
+        raise ApiError(ErrorCode.COMPANY_DEACTIVATED, f"company_id={membership.company.id} is deactivated")
+    if not membership.member.active:
+        raise ApiError(ErrorCode.MEMBER_DEACTIVATED, f"member_id={membership.member.id} is deactivated")
+    return membership.member
+
+
+def require_manager(caller: Caller) -> Member:
+    member = require_active_member(caller)
+    if not member.is_manager:
+        raise ApiError(ErrorCode.FORBIDDEN, f"member_id={member.id} is not a manager")
+    return member
+
+
+def require_same_company(member: Member, company_id: UUID) -> None:
+    if member.company_id != company_id:
+        raise ApiError(ErrorCode.FORBIDDEN, f"record is outside the company of member_id={member.id}")

@@ -1,0 +1,33 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+
+from haulbook.auth.models import AuthSession
+from haulbook.errors import ApiError, ErrorCode
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=30)
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    auth_session_id: UUID
+    expires_at: datetime
+
+
+def encode_token(auth_session: AuthSession, secret_key: SecretStr) -> str:
+    payload = {"sub": str(auth_session.user_id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
+    return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
+
+
+def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
+    try:
+        payload = jwt.decode(
+            token, secret_key.get_secret_value(), [ALGORITHM], options={"require": ["exp", "sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from error
+    return TokenClaims(UUID(payload["sid"]), datetime.fromtimestamp(payload["exp"], UTC))
