@@ -1,0 +1,28 @@
+from fastapi import FastAPI
+
+from haulbook.app import create_app
+from haulbook.database import create_database_engine
+from haulbook.geocoding.database_geocoder import DatabaseGeocoder
+from haulbook.jobs.lock import PostgresJobLock
+from haulbook.live.postgres_broker import PostgresLiveBroker
+from haulbook.mail.sender import SmtpMailSender
+from haulbook.services import Services
+from haulbook.settings import Settings
+from haulbook.tiles.archive import PmtilesArchive
+
+
+def create_production_services(settings: Settings) -> Services:
+    return Services(
+        engine=create_database_engine(settings),
+        geocoder=DatabaseGeocoder(),
+        job_lock=PostgresJobLock(),
+        live_broker=PostgresLiveBroker(settings.database_url),
+        mail_sender=SmtpMailSender(settings.smtp_url) if settings.smtp_url else None,
+        tile_source=PmtilesArchive(settings.basemap_path) if settings.basemap_path else None,
+    )
+
+
+def create_production_app() -> FastAPI:
+    """Each worker of `haulbook serve` calls this."""
+    settings = Settings()
+    return create_app(settings, create_production_services(settings))

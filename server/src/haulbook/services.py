@@ -1,0 +1,32 @@
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from haulbook.geocoding.geocoder import Geocoder
+from haulbook.jobs.lock import JobLock
+from haulbook.live.broker import LiveBroker
+from haulbook.mail.sender import MailSender
+from haulbook.tiles.source import TileSource
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    """The infrastructure that an entry point supplies to `create_app`."""
+
+    engine: AsyncEngine
+    geocoder: Geocoder
+    job_lock: JobLock
+    live_broker: LiveBroker
+    mail_sender: MailSender | None
+    tile_source: TileSource | None
+
+
+async def get_services(connection: HTTPConnection) -> Services:
+    services: Services = connection.app.state.services
+    return services
+
+
+AppServices = Annotated[Services, Depends(get_services)]

@@ -1,0 +1,146 @@
+from dataclasses import replace
+
+import httpx
+import pytest
+
+from haulbook.app import create_app
+from haulbook.database import create_session_factory, open_database_engine
+from haulbook.mail.outbox import send_due_mail
+from haulbook.members.models import Role
+from haulbook.migrate import upgrade_database
+from haulbook.production import create_production_services
+from haulbook.settings import DatabaseSettings, Settings
+from haulbook.tables import load_metadata
+from tests import factories
+from tests.databases import create_temporary_database
+from tests.fake_mail_sender import FakeMailSender
+
+POOL_SIZE = 5
+TABLES = load_metadata().sorted_tables
+
+
+@pytest.fixture(scope="session")
+async def migrated_database_url():
+    """Each pytest-xdist worker has its own database."""
+    async with create_temporary_database() as url:
+        async with open_database_engine(DatabaseSettings(database_url=url)) as engine:
+            await upgrade_database(engine)
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def engine(migrated_database_url):
+    settings = DatabaseSettings(database_url=migrated_database_url, database_pool_size=POOL_SIZE)
+    async with open_database_engine(settings) as engine:
+        yield engine
+
+
+@pytest.fixture
+async def database_url(migrated_database_url, engine):
+    """The migrated database. Its tables are emptied after the test."""
+    yield migrated_database_url
+    async with engine.begin() as connection:
+        for table in reversed(TABLES):
+            await connection.execute(table.delete())
+
+
+@pytest.fixture
+def settings(database_url, tmp_path, monkeypatch):
+    # A developer's own SMTP_URL, for one, must not reach a test.
+    for name in Settings.model_fields:
+        monkeypatch.delenv(name.upper(), raising=False)
+    return Settings(
+        database_url=database_url,
+        database_pool_size=POOL_SIZE,
+        secret_key=factories.SECRET_KEY,
+        bcrypt_rounds=factories.BCRYPT_ROUNDS,
+        media_directory=tmp_path / "media",
+    )
+
+
+@pytest.fixture
+def services(settings, engine):
+    return replace(create_production_services(settings), engine=engine, mail_sender=FakeMailSender())
+
+
+@pytest.fixture
+def app(settings, services):
+    return create_app(settings, services)
+
+
+@pytest.fixture
+async def client(app):
+    """Calls the app in process. Its lifespan does not run, so no job is scheduled."""
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost") as client:
+        yield client
+
+
+@pytest.fixture
+def session_factory(database_url, engine):
+    return create_session_factory(engine)
+
+
+@pytest.fixture
+async def session(session_factory):
+    async with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def deliver_mail(session_factory, services, settings):
+    """A function that runs the mail job once and returns all the messages sent so far."""
+
+    async def deliver_mail():
+        async with session_factory.begin() as session:
+            await send_due_mail(session, services.mail_sender, settings.mail_from)
+        return services.mail_sender.messages
+
+    return deliver_mail
+
+
+@pytest.fixture
+async def company(session):
+    return await factories.create_company(session)
+
+
+@pytest.fixture
+async def other_company(session):
+    return await factories.create_company(session, name="Kita Transport")
+
+
+@pytest.fixture
+async def manager(session, company):
+    return await factories.create_actor(session, company, role=Role.MANAGER, display_name="Mika Tanaka")
+
+
+@pytest.fixture
+async def driver(session, company):
+    return await factories.create_actor(session, company, display_name="Ken Sato")
+
+
+@pytest.fixture
+async def other_driver(session, company):
+    """A second driver of `company`."""
+    return await factories.create_actor(session, company, display_name="Aya Mori")
+
+
+@pytest.fixture
+async def other_manager(session, other_company):
+    """The manager of `other_company`."""
+    return await factories.create_actor(session, other_company, role=Role.MANAGER, display_name="Jun Ito")
+
+
+@pytest.fixture
+async def new_user(session):
+    """A signed-in user with no company."""
+    return await factories.create_actor(session)
+
+
+@pytest.fixture
+async def vehicle(session, company):
+    return await factories.create_vehicle(session, company)
+
+
+@pytest.fixture
+async def inspection_item(session, company):
+    return await factories.create_inspection_item(session, company)
