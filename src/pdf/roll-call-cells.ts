@@ -1,0 +1,32 @@
+import type { RollCall } from '@/domain/roll-call';
+import { describeRollCallField, type RollCallFieldName } from '@/i18n/describe-records';
+
+import type { DocumentContext } from './document-context';
+import { html, type HtmlContent } from './html';
+import { renderAlert, renderBadge, renderLines } from './tables';
+
+export function renderRollCallField(
+  rollCall: RollCall,
+  name: RollCallFieldName,
+  { company }: DocumentContext,
+): HtmlContent {
+  const { value, isFlagged } = describeRollCallField(rollCall, name, company.language);
+  return value && isFlagged ? renderAlert(value) : value;
+}
+
+export function renderConfirmation({ confirmation }: RollCall, { formatter }: DocumentContext): HtmlContent {
+  if (!confirmation) return null;
+  return html`<b>${confirmation.confirmedByName}</b>
+    <span class="muted nowrap">${formatter.formatDateTime(confirmation.confirmedAt)}</span>`;
+}
+
+export function renderReview({ review }: RollCall, { t, formatter }: DocumentContext): HtmlContent {
+  if (!review) return null;
+  return renderLines([
+    review.retestAllowed && renderBadge(t('rollCall.retestAllowed')),
+    review.note,
+    html`<span class="muted"
+      >${t('rollCall.reviewedBy', { name: review.reviewedByName, time: formatter.formatDateTime(review.reviewedAt) })}</span
+    >`,
+  ]);
+}
