@@ -335,6 +335,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("defect_id", "inspection_id"),
     )
+    op.create_index(
+        op.f("ix_defect_occurrence_inspection_id"), "defect_occurrence", ["inspection_id"], unique=False
+    )
     op.create_table(
         "shift",
         sa.Column("id", sa.Uuid(), nullable=False),
