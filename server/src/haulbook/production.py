@@ -8,6 +8,7 @@ from haulbook.live.postgres_broker import PostgresLiveBroker
 from haulbook.mail.sender import SmtpMailSender
 from haulbook.services import Services
 from haulbook.settings import Settings
+from haulbook.shifts.track_point_writer import insert_track_points
 from haulbook.tiles.archive import PmtilesArchive
 
 
@@ -19,6 +20,7 @@ def create_production_services(settings: Settings) -> Services:
         live_broker=PostgresLiveBroker(settings.database_url),
         mail_sender=SmtpMailSender(settings.smtp_url) if settings.smtp_url else None,
         tile_source=PmtilesArchive(settings.basemap_path) if settings.basemap_path else None,
+        track_point_writer=insert_track_points,
     )
 
 

@@ -9,6 +9,7 @@ from haulbook.geocoding.geocoder import Geocoder
 from haulbook.jobs.lock import JobLock
 from haulbook.live.broker import LiveBroker
 from haulbook.mail.sender import MailSender
+from haulbook.shifts.track_point_writer import TrackPointWriter
 from haulbook.tiles.source import TileSource
 
 
@@ -22,6 +23,7 @@ class Services:
     live_broker: LiveBroker
     mail_sender: MailSender | None
     tile_source: TileSource | None
+    track_point_writer: TrackPointWriter
 
 
 async def get_services(connection: HTTPConnection) -> Services:

@@ -1,0 +1,33 @@
+from collections.abc import Awaitable, Callable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from haulbook.exports.csv_format import Cell, Label
+from haulbook.inspections.models import Inspection
+from haulbook.paging import SortFields
+from haulbook.roll_calls.models import RollCall
+from haulbook.shifts.models import Shift
+
+RecordT = TypeVar("RecordT", Shift, RollCall, Inspection)
+DetailT = TypeVar("DetailT")
+
+Columns = Mapping[Label, Callable[[DetailT], Cell]]
+
+# Every CSV starts with these.
+RECORD_COLUMNS: Columns[Shift | RollCall | Inspection] = {
+    Label("Date", "日付"): lambda record: record.date,
+    Label("Driver", "運転者"): lambda record: record.driver_name,
+    Label("Plate", "車両番号"): lambda record: record.vehicle_plate,
+}
+
+
+@dataclass(frozen=True)
+class Dataset(Generic[RecordT, DetailT]):
+    """One CSV. Its rows pair a record of `table` with one of that record's details, such as an event."""
+
+    table: type[RecordT]
+    sort_fields: SortFields
+    list_rows: Callable[[AsyncSession, Sequence[RecordT]], Awaitable[list[tuple[RecordT, DetailT]]]]
+    detail_columns: Columns[DetailT]

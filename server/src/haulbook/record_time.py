@@ -1,0 +1,22 @@
+from datetime import datetime, timedelta
+from typing import Annotated
+
+from pydantic import AfterValidator
+from pydantic_core import PydanticCustomError
+
+from haulbook.clock import get_current_time
+from haulbook.errors import ErrorCode
+from haulbook.fields import Timestamp
+
+# A wrong clock must not cost a driver their records, so only an impossible time is refused.
+MAX_CLOCK_LEAD = timedelta(days=365)
+
+
+def validate_record_time(at: datetime) -> datetime:
+    if at > get_current_time() + MAX_CLOCK_LEAD:
+        raise PydanticCustomError(ErrorCode.TIME_IN_FUTURE, "time is over a year ahead")
+    return at
+
+
+# A time from the phone's clock.
+RecordTime = Annotated[Timestamp, AfterValidator(validate_record_time)]

@@ -1,0 +1,87 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from haulbook.domain.event_deletion import list_events_to_delete
+from haulbook.domain.event_order import find_event_order_error
+from haulbook.errors import ApiError, ErrorCode
+from haulbook.members.models import Member
+from haulbook.record_insert import insert_record
+from haulbook.shifts.changes import publish_shift_change, recompute_shift, update_event_totals
+from haulbook.shifts.models import AddressState, Shift, ShiftEvent
+from haulbook.shifts.queries import get_event, list_events, lock_own_shift
+from haulbook.shifts.schemas import EventCreate, EventDelete, EventUpdate
+
+ADDRESS_FIELDS = {"address", "address_state"}
+LOCATION_FIELDS = {"lat", "lon", "accuracy_m"}
+
+
+def require_valid_event_order(shift: Shift, events: Sequence[ShiftEvent]) -> None:
+    if error_code := find_event_order_error(shift.started_at, events):
+        raise ApiError(error_code, f"the events of shift_id={shift.id} would be in an impossible order")
+
+
+def _apply_address(event: ShiftEvent, payload: EventUpdate) -> None:
+    """An event is `resolved` exactly when it has an address, and it never loses that address."""
+    if event.address_corrected:
+        return
+    if payload.address:
+        event.address = payload.address
+        event.address_state = AddressState.RESOLVED
+    elif event.address is None and payload.address_state and payload.address_state != AddressState.RESOLVED:
+        event.address_state = payload.address_state
+
+
+async def _lock_shift_of_event(session: AsyncSession, driver: Member, event_id: UUID) -> Shift:
+    shift_id = await session.scalar(select(ShiftEvent.shift_id).where(ShiftEvent.id == event_id))
+    if shift_id is None:
+        raise ApiError(ErrorCode.EVENT_NOT_FOUND, f"event_id={event_id} does not exist")
+    return await lock_own_shift(session, driver, shift_id)
+
+
+async def create_event(session: AsyncSession, driver: Member, payload: EventCreate) -> None:
+    """A closed shift accepts events too, because a phone can send them after a manager closed it."""
+    shift = await lock_own_shift(session, driver, payload.shift_id)
+    events = await list_events(session, shift)
+    event = ShiftEvent(
+        **payload.model_dump(exclude=ADDRESS_FIELDS),
+        sequence_number=len(events),
+        address_state=AddressState.PENDING,
+    )
+    _apply_address(event, payload)
+    events.append(await insert_record(session, event))
+    require_valid_event_order(shift, events)
+    await recompute_shift(session, shift, events)
+
+
+async def update_event(session: AsyncSession, driver: Member, payload: EventUpdate) -> None:
+    shift = await _lock_shift_of_event(session, driver, payload.id)
+    events = await list_events(session, shift)
+    event = get_event(events, payload.id)
+
+    # Null clears a note or a stop detail, but never a recorded location.
+    ignored_fields = ADDRESS_FIELDS | LOCATION_FIELDS if payload.lat is None else ADDRESS_FIELDS
+    event.sqlmodel_update(payload.model_dump(exclude=ignored_fields, exclude_unset=True))
+    _apply_address(event, payload)
+    update_event_totals(shift, events)
+    publish_shift_change(session, shift)
+
+
+async def delete_event(session: AsyncSession, driver: Member, payload: EventDelete) -> None:
+    shift = await _lock_shift_of_event(session, driver, payload.id)
+    events = await list_events(session, shift)
+    target_event = get_event(events, payload.id)
+    if target_event.deleted:
+        return
+
+    # A manual close does not count, because an offline phone that resumes work cannot know of it.
+    is_shift_closed = shift.post_roll_call_id is not None
+    events_to_delete = list_events_to_delete(events, target_event, is_shift_closed=is_shift_closed)
+    if not events_to_delete:
+        raise ApiError(ErrorCode.EVENT_NOT_DELETABLE, f"event_id={payload.id} cannot be deleted")
+    for event in events_to_delete:
+        event.deleted = True
+        event.delete_reason = payload.delete_reason
+    await recompute_shift(session, shift, events)

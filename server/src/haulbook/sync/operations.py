@@ -1,0 +1,58 @@
+"""Routes each kind of queue item to its service function."""
+
+from datetime import datetime
+from typing import assert_never
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from haulbook.auth.access import Membership
+from haulbook.corrections.service import apply_queued_correction
+from haulbook.errors import ApiError, ErrorCode
+from haulbook.inspections.service import attach_photo, create_inspection
+from haulbook.roll_calls.service import create_roll_call, lock_ended_shift
+from haulbook.shifts.closing import apply_queued_manual_close, close_shift
+from haulbook.shifts.events import create_event, delete_event, update_event
+from haulbook.shifts.service import start_shift, update_shift
+from haulbook.sync.items import RecordItem
+
+
+def _require_active_at(membership: Membership, at: datetime) -> None:
+    """After a deactivation, only earlier records and the shifts begun before it are accepted."""
+    member, company = membership.member, membership.company
+    if company.deactivated_at and at > company.deactivated_at:
+        raise ApiError(ErrorCode.COMPANY_DEACTIVATED, f"company_id={company.id} was deactivated before {at}")
+    if member.deactivated_at and at > member.deactivated_at:
+        raise ApiError(ErrorCode.MEMBER_DEACTIVATED, f"member_id={member.id} was deactivated before {at}")
+
+
+async def apply_record_item(session: AsyncSession, membership: Membership, item: RecordItem) -> None:
+    driver = membership.member
+    match item.kind:
+        case "rollCall.create":
+            if await lock_ended_shift(session, driver, item.payload) is None:
+                _require_active_at(membership, item.payload.at)
+            await create_roll_call(session, membership, item.payload)
+        case "inspection.create":
+            _require_active_at(membership, item.payload.at)
+            await create_inspection(session, membership, item.payload)
+        case "inspection.attachPhoto":
+            await attach_photo(session, driver, item.payload)
+        case "shift.start":
+            _require_active_at(membership, item.payload.started_at)
+            await start_shift(session, driver, item.payload)
+        case "shift.update":
+            await update_shift(session, driver, item.payload)
+        case "shift.close":
+            await close_shift(session, driver, item.payload)
+        case "shift.closeManually":
+            await apply_queued_manual_close(session, driver, item.payload)
+        case "event.create":
+            await create_event(session, driver, item.payload)
+        case "event.update":
+            await update_event(session, driver, item.payload)
+        case "event.delete":
+            await delete_event(session, driver, item.payload)
+        case "correction.create":
+            await apply_queued_correction(session, driver, item.payload)
+        case _:
+            assert_never(item)

@@ -1,0 +1,30 @@
+from fastapi import APIRouter
+
+from haulbook.auth.dependencies import ActiveOrDeactivatedMembership, CurrentCompany, CurrentMember
+from haulbook.database import DatabaseSession
+from haulbook.services import AppServices
+from haulbook.sync.batch import apply_batch
+from haulbook.sync.schemas import SyncBatchRequest, SyncBatchResponse, SyncState
+from haulbook.sync.state import build_sync_state
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.post("/batch")
+async def sync_batch(
+    body: SyncBatchRequest,
+    membership: ActiveOrDeactivatedMembership,
+    session: DatabaseSession,
+    services: AppServices,
+) -> SyncBatchResponse:
+    """Apply the items in order. Each has its own result, and a repeated `clientId` changes nothing."""
+    results = await apply_batch(session, membership, body.items, services.track_point_writer)
+    return SyncBatchResponse(results=results)
+
+
+@router.get("/state")
+async def get_sync_state(
+    member: CurrentMember, company: CurrentCompany, session: DatabaseSession
+) -> SyncState:
+    """Return the company's lists, and the caller's recent checks and shift revisions."""
+    return await build_sync_state(session, member, company)
