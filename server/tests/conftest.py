@@ -4,6 +4,7 @@ import httpx
 import pytest
 
 from haulbook.app import create_app
+from haulbook.clock import get_current_time
 from haulbook.database import create_session_factory, open_database_engine
 from haulbook.mail.outbox import send_due_mail
 from haulbook.members.models import Role
@@ -14,6 +15,8 @@ from haulbook.tables import load_metadata
 from tests import factories
 from tests.databases import create_temporary_database
 from tests.fake_mail_sender import FakeMailSender
+
+pytest_plugins = ["tests.record_fixtures"]
 
 POOL_SIZE = 5
 TABLES = load_metadata().sorted_tables
@@ -96,6 +99,11 @@ def deliver_mail(session_factory, services, settings):
         return services.mail_sender.messages
 
     return deliver_mail
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda duration: time_machine.move_to(get_current_time() + duration)
 
 
 @pytest.fixture

@@ -1,9 +1,10 @@
-"""Uses `bcrypt_sha256`, because plain bcrypt ignores all input after 72 bytes (24 Japanese characters)."""
-
 import unicodedata
 
 from fastapi.concurrency import run_in_threadpool
-from passlib.hash import bcrypt_sha256
+from passlib.context import CryptContext
+
+# Plain bcrypt ignores all input after 72 bytes, which is 24 Japanese characters.
+PASSWORD_CONTEXT = CryptContext(schemes=["bcrypt_sha256"])
 
 
 def normalize_password(password: str) -> str:
@@ -11,8 +12,9 @@ def normalize_password(password: str) -> str:
 
 
 async def hash_password(password: str, rounds: int) -> str:
-    return await run_in_threadpool(bcrypt_sha256.using(rounds=rounds).hash, normalize_password(password))
+    context = PASSWORD_CONTEXT.copy(bcrypt_sha256__rounds=rounds)
+    return await run_in_threadpool(context.hash, normalize_password(password))
 
 
 async def verify_password(password: str, password_hash: str) -> bool:
-    return await run_in_threadpool(bcrypt_sha256.verify, normalize_password(password), password_hash)
+    return await run_in_threadpool(PASSWORD_CONTEXT.verify, normalize_password(password), password_hash)

@@ -1,10 +1,11 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from haulbook.accounts.schemas import MeResponse
 from haulbook.accounts.service import build_me_response
-from haulbook.auth.dependencies import CurrentCompany, CurrentManager, CurrentMember, CurrentUser
+from haulbook.auth.dependencies import CurrentCompany, CurrentManager, CurrentMember, CurrentUser, get_caller
 from haulbook.companies import service
 from haulbook.companies.schemas import CompanyCreate, CompanyJoin, CompanyResponse, CompanyUpdate
+from haulbook.companies.time_zones import list_selectable_time_zones
 from haulbook.database import DatabaseSession
 from haulbook.rate_limits.dependencies import RequestRateLimiter
 from haulbook.rate_limits.limits import INVITE_CODE_LIMIT
@@ -48,3 +49,9 @@ async def regenerate_invite_code(
 ) -> CompanyResponse:
     company.invite_code = await service.generate_unused_invite_code(session)
     return service.build_company_response(company, manager)
+
+
+@router.get("/company/time-zones", dependencies=[Depends(get_caller)])
+async def list_time_zone_names() -> list[str]:
+    """The app's JavaScript engine cannot list time zones itself."""
+    return list_selectable_time_zones()
