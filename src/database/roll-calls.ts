@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 
 import type { RollCall } from '@/domain/roll-call';
 import type { Shift } from '@/domain/shift';
@@ -18,17 +18,24 @@ export function upsertRollCall(db: UserDatabase, record: RollCall): void {
     .run();
 }
 
-export function listRollCallsByIds(db: UserDatabase, rollCallIds: string[]): RollCall[] {
+function selectRollCalls(db: UserDatabase, condition: SQL | undefined): RollCall[] {
   const rows = db.sqlite
     .select({ record: rollCallsTable.record })
     .from(rollCallsTable)
-    .where(and(eq(rollCallsTable.userId, db.userId), inArray(rollCallsTable.id, rollCallIds)))
+    .where(condition)
     .all();
-  return sortByTime(rows.map(({ record }) => record));
+  return rows.map(({ record }) => record);
 }
 
-export function listShiftRollCalls(db: UserDatabase, { preRollCallId, postRollCallId }: Shift): RollCall[] {
-  return listRollCallsByIds(db, postRollCallId === null ? [preRollCallId] : [preRollCallId, postRollCallId]);
+export function findRollCall(db: UserDatabase, rollCallId: string): RollCall | null {
+  return selectRollCalls(db, eq(rollCallsTable.id, rollCallId))[0] ?? null;
+}
+
+/** When two phones started from one pre-duty roll-call, its `shiftId` names only one of the shifts. */
+export function listShiftRollCalls(db: UserDatabase, shift: Shift): RollCall[] {
+  const rollCallIds = [shift.preRollCallId, shift.postRollCallId].filter((id) => id !== null);
+  const condition = or(inArray(rollCallsTable.id, rollCallIds), eq(rollCallsTable.shiftId, shift.id));
+  return sortByTime(selectRollCalls(db, condition));
 }
 
 /** Newest first. */

@@ -46,9 +46,13 @@ export const rollCallsTable = sqliteTable(
       .notNull()
       .references(() => usersTable.id, CASCADE),
     record: text('record', JSON_MODE).$type<RollCall>().notNull(),
+    shiftId: text('shift_id').generatedAlwaysAs(sql`record ->> 'shiftId'`),
     at: text('at').generatedAlwaysAs(sql`record ->> 'at'`),
   },
-  (table) => [index('roll_calls_by_time').on(table.userId, table.at)],
+  (table) => [
+    index('roll_calls_by_time').on(table.userId, table.at),
+    index('roll_calls_by_shift').on(table.shiftId),
+  ],
 );
 
 export const inspectionsTable = sqliteTable(

@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 import { type ApiAuthentication, type ApiClient, buildAuthHeaders } from '@/api/api-client';
 import * as operations from '@/api/generated';
+import { parseResponse } from '@/api/parse-response';
 import { getDeviceState, updateDeviceState } from '@/database/device-state';
 import type { LocalStore } from '@/database/local-store';
 import { writeAndDeleteUnusedPhotos } from '@/database/photos';
@@ -34,6 +37,8 @@ interface SessionDependencies extends PlatformServices {
 }
 
 const TOKEN_RENEWAL_AGE_MS = DAY_MS;
+
+const tokenResponseSchema = z.object({ token: z.string() });
 
 export function createSessionService(dependencies: SessionDependencies): SessionService {
   const { api, store, sessionStore, authentication, clock, photoStore, tokenStorage } = dependencies;
@@ -77,9 +82,9 @@ export function createSessionService(dependencies: SessionDependencies): Session
     if (!session || Math.abs(getElapsedMs(session.tokenIssuedAt, clock.now())) < TOKEN_RENEWAL_AGE_MS) return;
 
     const previousToken = await authentication.getToken();
-    const { data } = await operations.renewToken({ client: api });
+    const { token } = parseResponse(tokenResponseSchema, await operations.renewToken({ client: api }));
     if (previousToken !== (await authentication.getToken())) return;
-    await tokenStorage.writeToken(data.token);
+    await tokenStorage.writeToken(token);
     updateStoredSession(store, { tokenIssuedAt: clock.now() });
   }
 

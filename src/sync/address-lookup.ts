@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import { reverseGeocode } from '@/api/generated';
+import { parseResponse } from '@/api/parse-response';
 import { listPendingEventRows, setAddressRefusalCount, updatePendingEvent } from '@/database/events';
 import type { UserDatabase } from '@/database/local-store';
 import type { Coordinates } from '@/domain/geo';
@@ -13,6 +16,8 @@ export interface AddressLookup {
 
 const REFUSAL_STATUSES = [404, 422];
 const MAX_REFUSAL_COUNT = 3;
+
+const addressResponseSchema = z.object({ address: z.string() });
 
 export function listAddressLookups(db: UserDatabase): AddressLookup[] {
   return listPendingEventRows(db).flatMap(({ id, record: { lat, lon }, addressRefusalCount }) =>
@@ -30,10 +35,9 @@ function countRefusal(db: UserDatabase, { eventId, refusalCount }: AddressLookup
 /** Stores the address or counts the refusal. Throws when the server gave neither. */
 export async function lookUpAddress(api: ApiClient, db: UserDatabase, lookup: AddressLookup): Promise<void> {
   try {
-    const { data } = await reverseGeocode({ client: api, query: lookup.position });
-    db.write(() =>
-      updatePendingEvent(db, lookup.eventId, { address: data.address, addressState: 'resolved' }),
-    );
+    const response = await reverseGeocode({ client: api, query: lookup.position });
+    const { address } = parseResponse(addressResponseSchema, response);
+    db.write(() => updatePendingEvent(db, lookup.eventId, { address, addressState: 'resolved' }));
   } catch (error) {
     if (!(error instanceof ApiError && error.hasStatus(REFUSAL_STATUSES))) throw error;
     db.write(() => countRefusal(db, lookup));

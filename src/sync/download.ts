@@ -4,8 +4,9 @@ import { upsertInspection } from '@/database/inspections';
 import type { UserDatabase } from '@/database/local-store';
 import { hasWaitingItems } from '@/database/queue';
 import { upsertReport } from '@/database/reports';
-import { listRollCallsByIds, upsertRollCall } from '@/database/roll-calls';
+import { findRollCall, upsertRollCall } from '@/database/roll-calls';
 import {
+  findShift,
   findUnclosedShift,
   getShiftRevisions,
   markShiftClosedOnServer,
@@ -16,14 +17,15 @@ import { isRecordSent } from '@/database/unsent-items';
 import { updateUserState } from '@/database/users';
 import type { Shift } from '@/domain/shift';
 
+type ShiftReference = Pick<Shift, 'id' | 'state'>;
+
 function storeSyncState(db: UserDatabase, state: SyncState): void {
   const { vehicles, inspectionItems, openDefects } = state;
   updateUserState(db, { vehicles, inspectionItems, openDefects });
 
   for (const rollCall of state.rollCalls) {
     // If the server rejected a start, only the phone knows that its roll-call is used.
-    const [localRollCall] = listRollCallsByIds(db, [rollCall.id]);
-    upsertRollCall(db, { ...rollCall, shiftId: localRollCall?.shiftId ?? rollCall.shiftId });
+    upsertRollCall(db, { ...rollCall, shiftId: findRollCall(db, rollCall.id)?.shiftId ?? rollCall.shiftId });
   }
   for (const inspection of state.inspections) {
     if (isRecordSent(db, inspection.id)) upsertInspection(db, inspection);
@@ -49,19 +51,25 @@ function listOutdatedShifts(db: UserDatabase, { shifts, rollCalls }: SyncState):
   );
 }
 
-function canStoreServerCopy(db: UserDatabase, { id, state }: Pick<Shift, 'id' | 'state'>): boolean {
+function canStoreServerCopy(db: UserDatabase, { id, state }: ShiftReference): boolean {
   const unclosedShiftId = findUnclosedShift(db)?.shift.id ?? id;
   return isRecordSent(db, id) && (state === 'closed' || unclosedShiftId === id);
 }
 
-async function downloadShift(api: ApiClient, db: UserDatabase, shiftId: string): Promise<void> {
-  const { data: report } = await getReport({ client: api, path: { shift_id: shiftId } });
+async function downloadShift(api: ApiClient, db: UserDatabase, { id, state }: ShiftReference): Promise<void> {
+  // The phone that records a shift already has its points. They are fetched once more after the close.
+  const includeTrackPoints = state === 'closed' || findShift(db, id) === null;
+  const { data: report } = await getReport({
+    client: api,
+    path: { shift_id: id },
+    query: { includeTrackPoints },
+  });
   // The driver can have tapped, or started a shift, during the request.
   if (!canStoreServerCopy(db, report.shift)) return;
 
   db.write(() => {
     upsertReport(db, report);
-    setShiftRevision(db, shiftId, report.revision);
+    setShiftRevision(db, id, report.revision);
     // The running distance includes the points that the server does not have yet.
     if (report.shift.state !== 'closed') saveShiftWithRoute(db, report.shift);
   });
@@ -77,6 +85,6 @@ export async function downloadChanges(api: ApiClient, db: UserDatabase): Promise
 
   db.write(() => storeSyncState(db, state));
   for (const shift of listOutdatedShifts(db, state)) {
-    if (canStoreServerCopy(db, shift)) await downloadShift(api, db, shift.id);
+    if (canStoreServerCopy(db, shift)) await downloadShift(api, db, shift);
   }
 }

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import { type ErrorCode, syncBatch } from '@/api/generated';
+import { parseResponse } from '@/api/parse-response';
 import type { UserDatabase } from '@/database/local-store';
 import { dequeueItem, listWaitingItems, markItemFailed, type QueueItem } from '@/database/queue';
 import { MAX_POINTS_PER_BATCH } from '@/database/track-points';
 
 const MAX_ITEMS_PER_BATCH = 50;
 
-// This response deletes queue items, so it is validated and not only typed.
 const batchResponseSchema = z.object({
   results: z.array(
     z.object({ clientId: z.string(), status: z.number(), code: z.custom<ErrorCode>().nullish() }),
@@ -52,7 +52,7 @@ function listVerdicts(batch: QueueItem[], results: ItemResult[]): ItemResult[] {
 export async function uploadBatch(api: ApiClient, db: UserDatabase, batch: QueueItem[]): Promise<void> {
   const items = batch.map(({ clientId, operation }) => ({ clientId, ...operation }));
   const response = await syncBatch({ client: api, body: { items } });
-  const verdicts = listVerdicts(batch, batchResponseSchema.safeParse(response.data).data?.results ?? []);
+  const verdicts = listVerdicts(batch, parseResponse(batchResponseSchema, response).results);
 
   db.write(() => {
     for (const verdict of verdicts) {

@@ -49,8 +49,8 @@ export function createLocationControl(dependencies: TrackingDependencies): Locat
     } else if (lifecycle.isForeground()) {
       // Android refuses to start a foreground service from the background.
       await location.startTracking({
-        title: i18n.t('trackingNotice.title'),
-        body: i18n.t('trackingNotice.body'),
+        title: i18n.t('settings:trackingNotice.title'),
+        body: i18n.t('settings:trackingNotice.body'),
       });
     }
   }, crashReporter.reportError);

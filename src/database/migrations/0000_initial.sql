@@ -65,11 +65,13 @@ CREATE TABLE `roll_calls` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
 	`record` text NOT NULL,
+	`shift_id` text GENERATED ALWAYS AS (record ->> 'shiftId') VIRTUAL,
 	`at` text GENERATED ALWAYS AS (record ->> 'at') VIRTUAL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `roll_calls_by_time` ON `roll_calls` (`user_id`,`at`);--> statement-breakpoint
+CREATE INDEX `roll_calls_by_shift` ON `roll_calls` (`shift_id`);--> statement-breakpoint
 CREATE TABLE `shifts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
