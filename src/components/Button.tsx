@@ -61,7 +61,7 @@ export function Button({
       aria-label={accessibleName}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 min-w-12 justify-center ${className}`}
     >
       <View className={`flex-row items-center justify-center py-1 ${sizeClassName} ${faceClassName}`}>

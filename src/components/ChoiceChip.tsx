@@ -47,7 +47,7 @@ export function ChoiceChip({
     <Touchable
       aria-label={accessibleName ?? faceProps.label}
       accessibilityState={{ selected: faceProps.selected }}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-12 max-w-full justify-center"
     >
       <ChipFace {...faceProps} />

@@ -18,7 +18,7 @@ export function FloatingAddButton({ label, onPress }: FloatingAddButtonProps): R
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="absolute bottom-4 min-h-[52px] flex-row items-center gap-2 self-center rounded-full bg-primary pl-5 pr-6"
       style={FLOATING_SHADOW}
     >

@@ -37,7 +37,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-12 w-12 items-center justify-center rounded-full ${VARIANTS[variant].className}`}
       style={variant === 'floating' ? FLOATING_SHADOW : undefined}
     >

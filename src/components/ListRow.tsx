@@ -78,7 +78,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           aria-checked={selected}
           feedback="highlight"
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={onPress}
           className={contentClassName}
         >
           <RowContent {...props} />

@@ -53,7 +53,7 @@ export function Notice({
   );
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} className={className}>
+    <Touchable onPress={onPress} className={className}>
       {content}
     </Touchable>
   ) : (

@@ -17,6 +17,10 @@ const VARIANTS = {
     boxClassName: 'rounded-control border',
     inputClassName: 'min-h-[66px] px-3.5 text-[36px] font-bold',
   },
+  code: {
+    boxClassName: 'rounded-control border',
+    inputClassName: 'min-h-[60px] px-3.5 text-[24px] font-bold tracking-[6px]',
+  },
   underlined: { boxClassName: '-mt-2 border-b', inputClassName: 'min-h-12 px-0 text-[18px]' },
 };
 

@@ -22,6 +22,7 @@ export interface FormSubmission {
   submitCount: number;
   isDirty: boolean;
   errorMessage: string | null;
+  clearErrors: () => void;
 }
 
 export function useFormSubmit<Input extends FieldValues, Output>({
@@ -62,6 +63,11 @@ export function useFormSubmit<Input extends FieldValues, Output>({
     }
   }
 
+  function clearErrors(): void {
+    form.clearErrors();
+    setErrorMessage(null);
+  }
+
   return {
     submit,
     isSubmitting,
@@ -69,5 +75,6 @@ export function useFormSubmit<Input extends FieldValues, Output>({
     submitCount,
     isDirty,
     errorMessage,
+    clearErrors,
   };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -29,7 +29,8 @@ function cancelConfirmation(): void {
   answerConfirmation(false);
 }
 
-export function ConfirmationHost(): ReactNode {
+// Without `memo`, rendering the Overlay would update OverlayHost, which would render this again.
+export const ConfirmationHost = memo(function ConfirmationHost(): ReactNode {
   const { t } = useTranslation();
   const request = useConfirmationStore((state) => state.request);
   useEffect(() => cancelConfirmation, []);
@@ -57,4 +58,4 @@ export function ConfirmationHost(): ReactNode {
       </View>
     </Overlay>
   );
-}
+});

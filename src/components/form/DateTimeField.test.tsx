@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '@testing/render-screen';
+
+import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
+
+const DEFAULT_VALUE = '2027-01-22T00:00:00.000Z';
+
+async function renderField(props: Partial<DateTimeFieldProps>) {
+  const onChange = jest.fn();
+  await renderScreen(
+    <DateTimeField
+      label="End"
+      value={null}
+      onChange={onChange}
+      timeZone="Asia/Tokyo"
+      defaultValue={DEFAULT_VALUE}
+      {...props}
+    />,
+  );
+  return onChange;
+}
+
+it('shows the value in the given time zone', async () => {
+  await renderField({ value: '2027-01-22T00:00:00.000Z', timeZone: 'America/New_York' });
+
+  expect(screen.getByRole('button', { name: 'End, date: Thu, 21 Jan' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'End, time: 19:00' })).toBeOnTheScreen();
+});
+
+it('takes defaultValue when an empty field is opened', async () => {
+  const onChange = await renderField({ value: null });
+
+  await fireEvent.press(screen.getByText('Set time'));
+
+  expect(onChange).toHaveBeenCalledWith(DEFAULT_VALUE);
+});
+
+it('reports the picked time', async () => {
+  const onChange = await renderField({ value: DEFAULT_VALUE });
+  await fireEvent.press(screen.getByText('09:00'));
+
+  await fireEvent(screen.getByTestId('date-time-picker'), 'change', '2027-01-22T00:30:00.000Z');
+
+  expect(onChange).toHaveBeenCalledWith('2027-01-22T00:30:00.000Z');
+});
+
+it('clears the value', async () => {
+  const onChange = await renderField({ value: DEFAULT_VALUE, isClearable: true });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Clear End' }));
+
+  expect(onChange).toHaveBeenCalledWith(null);
+});

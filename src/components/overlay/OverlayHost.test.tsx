@@ -1,0 +1,73 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { renderScreen } from '@testing/render-screen';
+
+import { Text } from '../Text';
+import { requestConfirmation } from './confirmation';
+import { MenuSheet } from './MenuSheet';
+import { Sheet } from './Sheet';
+
+function ScreenWithMenu() {
+  const [isMenuOpen, setIsMenuOpen] = useState(true);
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
+  return (
+    <>
+      <Text>Timeline</Text>
+      {isMenuOpen && (
+        <MenuSheet
+          title="Menu"
+          items={[{ label: 'Edit', onPress: () => setIsEditorOpen(true) }]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {isEditorOpen && (
+        <Sheet title="Editor" onClose={() => setIsEditorOpen(false)}>
+          {null}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+it('hides the screen from screen readers while a sheet is open', async () => {
+  await renderScreen(<ScreenWithMenu />);
+
+  expect(screen.queryByText('Timeline')).toBeNull();
+});
+
+it('replaces a menu with the sheet that its item opens', async () => {
+  await renderScreen(<ScreenWithMenu />);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Editor');
+});
+
+it('unmounts a closed sheet after its exit animation', async () => {
+  await renderScreen(<ScreenWithMenu />);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  await waitFor(() =>
+    expect(screen.queryByText('Menu', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+});
+
+it("closes only the top overlay on Android's back button", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderScreen(<ScreenWithMenu />);
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await act(
+    () => void requestConfirmation({ title: 'Delete?', message: 'It is kept.', confirmLabel: 'Delete' }),
+  );
+
+  await act(() => addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 } as never));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Menu');
+});

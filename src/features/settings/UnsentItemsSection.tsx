@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { IconCircle } from '@/components/IconCircle';
+import { ListRow } from '@/components/ListRow';
+import { SectionTitle } from '@/components/SectionTitle';
+
+import { SyncErrorNotice } from './SyncErrorNotice';
+import { UnsentRowView } from './UnsentRowView';
+import { useUnsentRows } from './use-unsent-rows';
+
+const MAX_ROW_COUNT = 4;
+
+export function UnsentItemsSection(): ReactNode {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { rows, sendAction } = useUnsentRows();
+
+  if (rows.length === 0) {
+    return (
+      <>
+        <SectionTitle title={t('unsent.title')} />
+        <ListRow
+          title={t('unsent.allSent')}
+          subtitle={t('unsent.allSentMessage')}
+          leading={<IconCircle icon="cloud-done-outline" tone="success" />}
+          hasDivider={false}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <SectionTitle title={t('unsent.title')} action={sendAction} />
+      <SyncErrorNotice className="mx-4 mb-1" />
+      {rows.slice(0, MAX_ROW_COUNT).map((row) => (
+        <UnsentRowView key={row.key} row={row} />
+      ))}
+      {rows.length > MAX_ROW_COUNT && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('unsent.showAll')}
+          onPress={() => navigation.navigate('UnsentItems')}
+        />
+      )}
+    </>
+  );
+}
