@@ -11,7 +11,7 @@ export interface AlcoholBlock {
 export interface StartContext {
   at: Timestamp;
   timeZone: string;
-  vehicleId: string;
+  vehicleId: string | null;
 }
 
 /** The records that a start would use. Work can start when both exist and there is no `alcoholBlock`. */

@@ -40,6 +40,11 @@ export function getDurationMs({ startAt, endAt }: TimeInterval): number {
   return Math.max(0, getElapsedMs(startAt, endAt));
 }
 
+/** Rounds down, as a running timer does. */
+export function countWholeMinutes(startAt: Timestamp, endAt: Timestamp): number {
+  return Math.floor(getDurationMs({ startAt, endAt }) / MINUTE_MS);
+}
+
 /** Returns how much of `window` the non-overlapping `intervals` cover. */
 export function sumOverlapMs(window: TimeInterval, intervals: TimeInterval[]): number {
   return intervals

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormDateTimeField } from '@/components/form/FormDateTimeField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { useZodForm } from '@/components/form/use-zod-form';
+import { useFormatter } from '@/i18n/use-formatter';
+import { useServices } from '@/services/ServicesProvider';
+
+import { reasonRule, timeRule } from './correction-rules';
+import { ReasonField } from './ReasonField';
+import type { EventSheetProps } from './sheet-props';
+import { useShiftEditor } from './use-shift-editor';
+
+const timeSchema = z.object({ at: timeRule, reason: reasonRule });
+
+export function CorrectTimeSheet({ shift, event, onClose }: EventSheetProps): ReactNode {
+  const { t } = useTranslation('corrections');
+  const { formatTime } = useFormatter(shift.timeZone);
+  const { generateId } = useServices();
+  const { correctEvents } = useShiftEditor(shift.id);
+  const form = useZodForm(timeSchema, { at: event.at, reason: '' });
+
+  async function saveTime({ at, reason }: z.output<typeof timeSchema>): Promise<void> {
+    if (at === event.at) return form.setError('at', { message: t('correctTime.unchanged') });
+    await correctEvents({ reason, changes: [{ id: generateId(), eventId: event.id, kind: 'time', at }] });
+    onClose();
+  }
+
+  return (
+    <FormSheet title={t('correctTime.title')} form={form} onSubmit={saveTime} onClose={onClose}>
+      <FormDateTimeField
+        control={form.control}
+        name="at"
+        label={t('time')}
+        hint={t('correctTime.hint', { time: formatTime(event.at) })}
+        timeZone={shift.timeZone}
+        defaultValue={event.at}
+      />
+      <ReasonField control={form.control} name="reason" commonReasons={['late', 'battery']} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+
+import type { UserDatabase } from '@/database/local-store';
+import { findUnclosedShift } from '@/database/shifts';
+import type { HourLimits } from '@/domain/company';
+import {
+  getHourReminderTimes,
+  type HourReminderKind,
+  type HourReminderTimes,
+  NO_HOUR_REMINDERS,
+} from '@/domain/driver-hours';
+import type { Timestamp } from '@/domain/time';
+import { i18n } from '@/i18n/i18n';
+import type { AppServices } from '@/services/app-services';
+import { useServices } from '@/services/ServicesProvider';
+import { useMembership } from '@/services/session-hooks';
+import { useLocalQuery } from '@/services/use-local-query';
+
+import { findLatestDuty } from './duty-queries';
+
+function readReminderTimes(db: UserDatabase, limits: HourLimits): HourReminderTimes {
+  const current = findUnclosedShift(db);
+  const duty = current && findLatestDuty(db);
+  return duty ? getHourReminderTimes(current.shift, current.events, duty.startAt, limits) : NO_HOUR_REMINDERS;
+}
+
+function updateReminder(
+  { notifications, clock }: AppServices,
+  kind: HourReminderKind,
+  at: Timestamp | null,
+): Promise<void> {
+  if (at === null || at <= clock.now()) return notifications.cancelNotification(kind);
+  return notifications.scheduleNotification({
+    id: kind,
+    at,
+    title: i18n.t(`today:reminder.${kind}.title`),
+    body: i18n.t(`today:reminder.${kind}.body`),
+  });
+}
+
+/** Keeps the local notifications in step with the shift. The system delivers them while the app is closed. */
+export function useHourReminders(): void {
+  const services = useServices();
+  const { continuousDriving, dutySpan } = useLocalQuery(
+    readReminderTimes,
+    useMembership().company.hourLimits,
+  );
+
+  useEffect(() => {
+    Promise.all([
+      updateReminder(services, 'continuousDriving', continuousDriving),
+      updateReminder(services, 'dutySpan', dutySpan),
+    ]).catch(services.crashReporter.reportError);
+  }, [services, continuousDriving, dutySpan]);
+}
