@@ -1,3 +1,4 @@
+import os
 from dataclasses import replace
 
 import httpx
@@ -18,8 +19,14 @@ from tests.fake_mail_sender import FakeMailSender
 
 pytest_plugins = ["tests.record_fixtures"]
 
-POOL_SIZE = 5
 TABLES = load_metadata().sorted_tables
+
+
+@pytest.fixture(scope="session", autouse=True)
+def clear_settings_variables():
+    """Keep a developer's own settings, such as SMTP_URL, out of the tests."""
+    for name in Settings.model_fields:
+        os.environ.pop(name.upper(), None)
 
 
 @pytest.fixture(scope="session")
@@ -33,7 +40,7 @@ async def migrated_database_url():
 
 @pytest.fixture(scope="session")
 async def engine(migrated_database_url):
-    settings = DatabaseSettings(database_url=migrated_database_url, database_pool_size=POOL_SIZE)
+    settings = DatabaseSettings(database_url=migrated_database_url, database_pool_size=factories.POOL_SIZE)
     async with open_database_engine(settings) as engine:
         yield engine
 
@@ -48,17 +55,8 @@ async def database_url(migrated_database_url, engine):
 
 
 @pytest.fixture
-def settings(database_url, tmp_path, monkeypatch):
-    # A developer's own SMTP_URL, for one, must not reach a test.
-    for name in Settings.model_fields:
-        monkeypatch.delenv(name.upper(), raising=False)
-    return Settings(
-        database_url=database_url,
-        database_pool_size=POOL_SIZE,
-        secret_key=factories.SECRET_KEY,
-        bcrypt_rounds=factories.BCRYPT_ROUNDS,
-        media_directory=tmp_path / "media",
-    )
+def settings(database_url, tmp_path):
+    return factories.build_settings(database_url, tmp_path / "media")
 
 
 @pytest.fixture

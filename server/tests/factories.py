@@ -11,11 +11,23 @@ from haulbook.auth.service import start_auth_session
 from haulbook.companies.models import Company, Language
 from haulbook.inspection_items.models import InspectionItem
 from haulbook.members.models import Member, Role
+from haulbook.settings import Settings
 from haulbook.vehicles.models import Vehicle
 
 SECRET_KEY = SecretStr("test-secret-key-0123456789abcdef0123456789")
 BCRYPT_ROUNDS = 4
+POOL_SIZE = 5
 PASSWORD = "correct horse battery"
+
+
+def build_settings(database_url, media_directory):
+    return Settings(
+        database_url=database_url,
+        database_pool_size=POOL_SIZE,
+        secret_key=SECRET_KEY,
+        bcrypt_rounds=BCRYPT_ROUNDS,
+        media_directory=media_directory,
+    )
 
 
 def build_auth_headers(token):

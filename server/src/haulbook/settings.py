@@ -26,7 +26,7 @@ class Settings(DatabaseSettings):
     media_directory: Path = Path("media")
     basemap_path: Path | None = None
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
-    mail_from: str = "Haulbook <haulbook@localhost>"
+    mail_from: str = Field(default="Haulbook <haulbook@localhost>", pattern=r"^.+@.+$")
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     rate_limit_per_ip: int = Field(default=300, ge=1)
 

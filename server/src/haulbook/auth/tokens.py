@@ -18,15 +18,19 @@ class TokenClaims:
     expires_at: datetime
 
 
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(auth_session: AuthSession, secret_key: SecretStr) -> str:
     payload = {"sub": str(auth_session.user_id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret_key), ALGORITHM)
 
 
 def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
-            token, secret_key.get_secret_value(), [ALGORITHM], options={"require": ["exp", "sid"]}
+            token, load_signing_key(secret_key), [ALGORITHM], options={"require": ["exp", "sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from error
