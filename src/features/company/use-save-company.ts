@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { type CompanyUpdate, updateCompany } from '@/api/generated';
+import { showToast } from '@/components/overlay/toast';
+import { useServices } from '@/services/ServicesProvider';
+
+/** Returns the submit handler of a company settings screen. */
+export function useSaveCompany(): (body: CompanyUpdate) => Promise<void> {
+  const { t } = useTranslation('company');
+  const { api, queryClient, session } = useServices();
+  const navigation = useNavigation();
+
+  return async (body) => {
+    await updateCompany({ client: api, body });
+    await session.refreshAccount();
+    // The audit check depends on the hour limits.
+    void queryClient.invalidateQueries({ queryKey: ['reports'] });
+    navigation.goBack();
+    showToast({ title: t('settingsSaved') });
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { listDefects, listReports } from '@/api/generated';
+import type { Defect } from '@/domain/inspection';
+import type { ReportSummary } from '@/domain/report';
+import { useServices } from '@/services/ServicesProvider';
+
+export type HistoryKind = 'defects' | 'shifts';
+export type HistoryEntry = Defect | ReportSummary;
+
+interface HistoryPage {
+  items: HistoryEntry[];
+  nextCursor: string | null;
+}
+
+export const DEFECTS_QUERY_KEY = ['defects'];
+/** A vehicle has at most one open defect for each of the 200 items that a checklist can hold. */
+const MAX_OPEN_DEFECT_COUNT = 200;
+
+const HISTORY_SOURCES = {
+  defects: { queryKey: DEFECTS_QUERY_KEY, listEntries: listDefects },
+  shifts: { queryKey: ['reports'], listEntries: listReports },
+};
+
+export function useOpenDefects(vehicleId: string): UseQueryResult<Defect[]> {
+  const { api } = useServices();
+  const query = { vehicleId, state: 'open', limit: MAX_OPEN_DEFECT_COUNT } as const;
+  return useQuery({
+    queryKey: [...DEFECTS_QUERY_KEY, query],
+    queryFn: async () => (await listDefects({ client: api, query })).data.items,
+  });
+}
+
+/** Newest first. Open defects are left out, because `useOpenDefects` lists them. */
+export function useVehicleHistory(
+  vehicleId: string,
+  kind: HistoryKind,
+): UseInfiniteQueryResult<HistoryEntry[]> {
+  const { api } = useServices();
+  const { queryKey, listEntries } = HISTORY_SOURCES[kind];
+  return useInfiniteQuery({
+    queryKey: [...queryKey, 'vehicleHistory', vehicleId],
+    queryFn: async ({ pageParam }): Promise<HistoryPage> =>
+      (await listEntries({ client: api, query: { vehicleId, cursor: pageParam } })).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) =>
+      pages.flatMap(({ items }) => items).filter(({ state }) => kind === 'shifts' || state !== 'open'),
+  });
+}
