@@ -12,7 +12,7 @@ import { renderActivityCharts } from './activity-chart';
 import { type ApprovalBox, buildDocument, type PdfDocument, renderSheet } from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
 import { renderCorrectionTable, renderEventTable, renderStopTable } from './event-tables';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { type InspectionPhotos, renderInspectionSummary } from './inspection-tables';
 import { renderConfirmation } from './roll-call-cells';
 import { renderRollCallTable } from './roll-call-table';
@@ -28,7 +28,7 @@ export interface DailyReportContent {
 function renderStatusBadges(
   { report: { shift }, isSynced }: DailyReportContent,
   { t }: DocumentContext,
-): HtmlContent {
+): HtmlNode {
   return [
     shift.state !== 'closed' && renderBadge(t('daily.notClosed')),
     shift.routeIncomplete && renderBadge(t('records:routeIncomplete')),

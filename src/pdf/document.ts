@@ -2,7 +2,7 @@ import type { DateRange } from '@/domain/calendar';
 import type { PrintDocument } from '@/platform/printer';
 
 import type { DocumentContext } from './document-context';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { STYLESHEET } from './stylesheet';
 
 export interface PdfDocument extends PrintDocument {
@@ -24,16 +24,16 @@ interface DocumentContent {
 export interface ApprovalBox {
   label: string;
   /** Absent until someone has confirmed, which leaves the box empty for a stamp. */
-  content?: HtmlContent;
+  content?: HtmlNode;
 }
 
 interface SheetContent {
   title: string;
-  period: HtmlContent;
+  period: HtmlNode;
   approvalBoxes: ApprovalBox[];
   /** Identifies the record in the footer, which can be on a later page than the header. */
   subject: string;
-  body: HtmlContent;
+  body: HtmlNode;
 }
 
 export function describeScope(scope: DocumentScope, { formatter }: DocumentContext): string {

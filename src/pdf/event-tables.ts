@@ -16,7 +16,7 @@ import {
 } from '@/i18n/describe-records';
 
 import type { DocumentContext } from './document-context';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { type Column, MISSING_VALUE, renderAlert, renderBadge, renderLines, renderTable } from './tables';
 
 function renderEventNotes(event: ShiftEvent, { corrections }: Report, { t }: DocumentContext): Html {
@@ -35,12 +35,12 @@ export function renderEventTable(report: Report, route: Route, context: Document
   const symbols = mapWaypointSymbols(report.events);
   const legDistancesKm = mapLegDistancesKm(report, route);
 
-  function renderType({ type }: ShiftEvent): HtmlContent {
+  function renderType({ type }: ShiftEvent): HtmlNode {
     const label = t(`records:eventType.${type}`);
     return type === 'incident' ? renderAlert(label) : label;
   }
 
-  function renderLegDistance({ id }: ShiftEvent): HtmlContent {
+  function renderLegDistance({ id }: ShiftEvent): HtmlNode {
     const distanceKm = legDistancesKm.get(id);
     return distanceKm !== undefined && formatter.formatDistance(distanceKm);
   }
@@ -90,7 +90,7 @@ export function renderStopTable(
     return minutes === null ? MISSING_VALUE : t('minutes', { minutes });
   }
 
-  function renderWaiting({ waitingMinutes }: Stop): HtmlContent {
+  function renderWaiting({ waitingMinutes }: Stop): HtmlNode {
     return isLongWait(waitingMinutes)
       ? renderAlert(formatMinutes(waitingMinutes))
       : formatMinutes(waitingMinutes);

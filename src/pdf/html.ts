@@ -8,15 +8,15 @@ class Markup {
 export type Html = Markup;
 
 /** `null`, `undefined` and `false` render nothing, as in JSX. */
-export type HtmlContent = Html | string | number | null | undefined | false | HtmlContent[];
+export type HtmlNode = Html | string | number | null | undefined | false | HtmlNode[];
 
-function serializeContent(content: HtmlContent): string {
-  if (content instanceof Markup) return content.source;
-  if (Array.isArray(content)) return content.map(serializeContent).join('');
-  return content === null || content === undefined || content === false ? '' : escape(String(content));
+function serializeNode(node: HtmlNode): string {
+  if (node instanceof Markup) return node.source;
+  if (Array.isArray(node)) return node.map(serializeNode).join('');
+  return node === null || node === undefined || node === false ? '' : escape(String(node));
 }
 
 /** Template tag that escapes every interpolated value, except markup from another `html` template. */
-export function html(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
-  return new Markup(literals.map((literal, index) => literal + serializeContent(values[index])).join(''));
+export function html(literals: TemplateStringsArray, ...values: HtmlNode[]): Html {
+  return new Markup(literals.map((literal, index) => literal + serializeNode(values[index])).join(''));
 }

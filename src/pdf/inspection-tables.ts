@@ -9,7 +9,7 @@ import {
 } from '@/domain/inspection';
 
 import type { DocumentContext } from './document-context';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { renderAlert, renderBlock, renderLegend, renderLines, renderTable } from './tables';
 
 /** Data URIs by inspection item id. */
@@ -19,11 +19,11 @@ const OUTCOME_SYMBOLS: Record<InspectionOutcome, string> = { ok: '✓', ng: '✕
 const GRID_COLUMN_COUNT = 3;
 const NG_ROWS_PER_BLOCK = 6;
 
-export function renderOutcomeSymbol(outcome: InspectionOutcome): HtmlContent {
+export function renderOutcomeSymbol(outcome: InspectionOutcome): HtmlNode {
   return outcome === 'ng' ? renderAlert(OUTCOME_SYMBOLS.ng) : OUTCOME_SYMBOLS[outcome];
 }
 
-export function renderOutcome(outcome: InspectionOutcome, { t }: DocumentContext): HtmlContent {
+export function renderOutcome(outcome: InspectionOutcome, { t }: DocumentContext): HtmlNode {
   const label = `${OUTCOME_SYMBOLS[outcome]} ${t(`records:inspectionOutcome.${outcome}`)}`;
   return outcome === 'ng' ? renderAlert(label) : label;
 }
@@ -32,7 +32,7 @@ function renderPhoto(
   { itemId, label, photoKey }: InspectionResult,
   photos: InspectionPhotos,
   { t }: DocumentContext,
-): HtmlContent {
+): HtmlNode {
   const dataUri = photos[itemId];
   if (dataUri) return html`<img class="photo" alt="${label}" src="${dataUri}" />`;
   return html`<span class="muted"
@@ -86,7 +86,7 @@ export function renderInspectionSummary(
   inspection: Inspection,
   photos: InspectionPhotos,
   context: DocumentContext,
-): HtmlContent {
+): HtmlNode {
   const { t, formatter } = context;
   const title = t('inspection.titleWithTime', { time: formatter.formatTime(inspection.at) });
   const ngTable = renderNgTable(title, inspection, photos, context);

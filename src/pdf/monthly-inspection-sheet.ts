@@ -10,7 +10,7 @@ import { sortByTime } from '@/domain/time';
 
 import { buildDocument, type PdfDocument, renderSheet } from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { renderOutcomeSymbol } from './inspection-tables';
 import { renderAlert, renderBlock, renderLegend, renderLines, renderTable } from './tables';
 
@@ -31,7 +31,7 @@ function getItemKey({ itemId, label }: InspectionResult): string {
   return `${itemId} ${label}`;
 }
 
-function renderDayOutcome(item: InspectionResult, dayInspections: Inspection[]): HtmlContent {
+function renderDayOutcome(item: InspectionResult, dayInspections: Inspection[]): HtmlNode {
   const results = dayInspections
     .flatMap((inspection) => inspection.results)
     .filter((result) => getItemKey(result) === getItemKey(item));
@@ -54,7 +54,7 @@ function renderResultGrid(
   );
   const inspectorNames = uniq(inspections.map(({ driverName }) => driverName));
 
-  function renderRow(label: string, renderDay: (dayInspections: Inspection[]) => HtmlContent): Html {
+  function renderRow(label: string, renderDay: (dayInspections: Inspection[]) => HtmlNode): Html {
     return html`<tr>
       <th>${label}</th>
       ${dates.map((date) => html`<td>${renderDay(inspectionsByDate[date] ?? [])}</td>`)}
@@ -94,11 +94,11 @@ function renderResultGrid(
   );
 }
 
-function renderDefectTable(defects: Defect[], { t, formatter }: DocumentContext): HtmlContent {
+function renderDefectTable(defects: Defect[], { t, formatter }: DocumentContext): HtmlNode {
   if (defects.length === 0)
     return renderBlock(t('monthly.defects'), html`<p class="remark">${t('monthly.noDefects')}</p>`);
 
-  function renderState({ state }: Defect): HtmlContent {
+  function renderState({ state }: Defect): HtmlNode {
     const label = t(`records:defectState.${state}`);
     return state === 'open' ? renderAlert(label) : label;
   }

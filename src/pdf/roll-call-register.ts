@@ -2,12 +2,12 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import { isPostRollCallMissing, type ReportSummary } from '@/domain/report';
-import { listRetestIds } from '@/domain/retests';
+import { listRetestIds } from '@/domain/roll-call-review';
 import type { RollCall, RollCallType } from '@/domain/roll-call';
 
 import { buildDocument, describeScope, type DocumentScope, type PdfDocument, renderSheet } from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { listRegisterRows, type RegisterRow } from './register-rows';
 import { renderConfirmation, renderReview, renderRollCallField } from './roll-call-cells';
 import { type Column, renderAlert, renderBadge, renderLines, renderTable } from './tables';
@@ -28,9 +28,9 @@ function buildRollCallColumns(type: RollCallType, context: DocumentContext): Col
   function buildColumn(
     header: string,
     widthPercent: number | undefined,
-    listLines: (rollCall: RollCall, row: RegisterRow) => HtmlContent[],
+    listLines: (rollCall: RollCall, row: RegisterRow) => HtmlNode[],
   ): Column<RegisterRow> {
-    const renderCell = (row: RegisterRow): HtmlContent => row[type] && renderLines(listLines(row[type], row));
+    const renderCell = (row: RegisterRow): HtmlNode => row[type] && renderLines(listLines(row[type], row));
     return {
       header: renderLines([header]),
       widthPercent,
@@ -39,7 +39,7 @@ function buildRollCallColumns(type: RollCallType, context: DocumentContext): Col
     };
   }
 
-  function listRemarks(rollCall: RollCall): HtmlContent[] {
+  function listRemarks(rollCall: RollCall): HtmlNode[] {
     const labelledRemarks = (
       ['methodDetail', 'symptoms', 'instructions', 'dutyReport', 'handoverNote'] as const
     ).map(
@@ -81,7 +81,7 @@ function buildDutyColumns(retestIds: Set<string>, { t }: DocumentContext): Colum
     ]);
   }
 
-  function renderInspectionStatus({ shift }: RegisterRow): HtmlContent {
+  function renderInspectionStatus({ shift }: RegisterRow): HtmlNode {
     if (!shift) return null;
     return shift.ngCount > 0
       ? renderAlert(t('records:inspectionOutcome.ng'))

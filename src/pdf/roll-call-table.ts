@@ -4,7 +4,7 @@ import type { RollCall } from '@/domain/roll-call';
 import { ROLL_CALL_FIELD_NAMES } from '@/i18n/describe-records';
 
 import type { DocumentContext } from './document-context';
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 import { renderReview, renderRollCallField } from './roll-call-cells';
 import { MISSING_VALUE, renderAlert } from './tables';
 
@@ -13,7 +13,7 @@ export function renderRollCallTable(report: Report, context: DocumentContext): H
   const { t, formatter } = context;
   const rollCalls = [findShiftRollCall(report, 'pre'), findShiftRollCall(report, 'post')];
 
-  function renderRow(label: string, renderValue: (rollCall: RollCall) => HtmlContent): HtmlContent {
+  function renderRow(label: string, renderValue: (rollCall: RollCall) => HtmlNode): HtmlNode {
     const values = rollCalls.map((rollCall) => rollCall && renderValue(rollCall));
     if (!values.some(Boolean)) return null;
     return html`<tr>

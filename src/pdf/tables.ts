@@ -1,13 +1,13 @@
 import chunk from 'lodash/chunk';
 
-import { html, type Html, type HtmlContent } from './html';
+import { html, type Html, type HtmlNode } from './html';
 
 export interface Column<Row> {
-  header: HtmlContent;
+  header: HtmlNode;
   /** Columns without a width share the remaining space. */
   widthPercent?: number;
   align?: 'center' | 'right';
-  renderCell: (row: Row) => HtmlContent;
+  renderCell: (row: Row) => HtmlNode;
 }
 
 interface TableContent<Row> {
@@ -17,12 +17,12 @@ interface TableContent<Row> {
   rowsPerBlock?: number;
   /** A header row above the column headers. */
   groupHeader?: Html;
-  legend?: HtmlContent;
+  legend?: HtmlNode;
 }
 
 export interface Field {
   label: string;
-  value: HtmlContent;
+  value: HtmlNode;
 }
 
 /** Printed for a value that was not recorded. */
@@ -31,7 +31,7 @@ export const MISSING_VALUE = '—';
 const DEFAULT_ROWS_PER_BLOCK = 30;
 
 /** A block moves to the next page as a whole when it does not fit. */
-export function renderBlock(title: string | null, content: HtmlContent, className = ''): Html {
+export function renderBlock(title: string | null, content: HtmlNode, className = ''): Html {
   return html`<section class="block ${className}">${title && html`<h2>${title}</h2>`}${content}</section>`;
 }
 
@@ -93,12 +93,12 @@ export function renderFields(fields: Field[]): Html {
   </table>`;
 }
 
-export function renderLegend(content: HtmlContent): HtmlContent {
+export function renderLegend(content: HtmlNode): HtmlNode {
   return content ? html`<p class="legend">${content}</p>` : null;
 }
 
 /** Omits empty lines, and keeps the line breaks that a user typed. */
-export function renderLines(lines: HtmlContent[]): Html[] {
+export function renderLines(lines: HtmlNode[]): Html[] {
   return lines.filter(Boolean).map((line) => html`<p><span class="multiline">${line}</span></p>`);
 }
 

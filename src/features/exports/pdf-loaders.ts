@@ -1,0 +1,135 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import { getReport, listDefects, listInspections, listReports, listRollCalls } from '@/api/generated';
+import { getCalendarMonth } from '@/domain/calendar';
+import type { Shift } from '@/domain/shift';
+import { getDocumentOptions } from '@/features/reports/deliver-document';
+import { loadInspectionPhotos } from '@/features/reports/inspection-photos';
+import type { ReportFilter } from '@/features/reports/report-filter';
+import type { DailyReportContent } from '@/pdf/daily-report';
+import { buildDailyReportBatch } from '@/pdf/daily-report-batch';
+import type { DocumentScope, PdfDocument } from '@/pdf/document';
+import { buildMonthlyInspectionSheets } from '@/pdf/monthly-inspection-sheet';
+import { buildRollCallRegister } from '@/pdf/roll-call-register';
+import type { AppServices } from '@/services/app-services';
+
+import type { PdfFormat } from './export-formats';
+import { type ExportPart, formatSliceLabel, takeSlice } from './export-parts';
+import type { ExportControls } from './use-export-job';
+
+interface PdfRequest extends ExportControls {
+  services: AppServices;
+  /** Has the date range of `part`. */
+  filter: ReportFilter;
+  part: ExportPart;
+}
+
+type PageLoader<Query, Item> = (options: {
+  client: AppServices['api'];
+  query: Query & { cursor?: string; limit: number };
+  signal: AbortSignal;
+}) => Promise<{ data: { items: Item[]; nextCursor: string | null } }>;
+
+const MAX_PAGE_SIZE = 200;
+
+async function fetchAllPages<Query, Item>(
+  loadPage: PageLoader<NoInfer<Query>, Item>,
+  query: Query,
+  { services, signal }: PdfRequest,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const { data } = await loadPage({
+      client: services.api,
+      query: { ...query, cursor, limit: MAX_PAGE_SIZE },
+      signal,
+    });
+    items.push(...data.items);
+    cursor = data.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+function buildScope(
+  { filter, part }: PdfRequest,
+  record: Pick<Shift, 'driverName' | 'vehiclePlate'>,
+): DocumentScope {
+  const filterLabels = compact([
+    filter.driverId && record.driverName,
+    filter.vehicleId && record.vehiclePlate,
+    formatSliceLabel(part),
+  ]);
+  return { ...part.range, filterLabels };
+}
+
+// One request for each report keeps every response small enough for a slow connection.
+async function loadDailyReports(request: PdfRequest): Promise<PdfDocument | null> {
+  const { services, filter, part, signal, onProgress } = request;
+  const shifts = takeSlice((await fetchAllPages(listReports, filter, request)).reverse(), part);
+  const [firstShift] = shifts;
+  if (!firstShift) return null;
+
+  const contents: DailyReportContent[] = [];
+  for (const { id } of shifts) {
+    onProgress({ step: 'loadingReports', loadedCount: contents.length, totalCount: shifts.length });
+    const { data: report } = await getReport({ client: services.api, path: { shift_id: id }, signal });
+    contents.push({
+      report,
+      photos: await loadInspectionPhotos(services, report.inspection),
+      isSynced: true,
+    });
+  }
+  return buildDailyReportBatch(contents, buildScope(request, firstShift), getDocumentOptions(services));
+}
+
+// Slices divide the drivers, so that a duty's roll-calls and its re-test stay in one file.
+async function loadRollCallRegister(request: PdfRequest): Promise<PdfDocument | null> {
+  const { services, filter, part } = request;
+  const [shifts, rollCalls] = await Promise.all([
+    fetchAllPages(listReports, filter, request),
+    fetchAllPages(listRollCalls, { ...filter, byShiftDate: true }, request),
+  ]);
+  const [firstRollCall] = rollCalls;
+  if (!firstRollCall) return null;
+
+  const driverIds = new Set(takeSlice(uniq(rollCalls.map(({ driverId }) => driverId)).sort(), part));
+  const isInSlice = ({ driverId }: { driverId: string }): boolean => driverIds.has(driverId);
+  return buildRollCallRegister(
+    {
+      scope: buildScope(request, firstRollCall),
+      shifts: shifts.filter(isInSlice),
+      rollCalls: rollCalls.filter(isInSlice),
+    },
+    getDocumentOptions(services),
+  );
+}
+
+// The driver filter does not apply: it would blank the days on which someone else inspected the vehicle.
+async function loadMonthlyInspectionSheets(request: PdfRequest): Promise<PdfDocument | null> {
+  const { services, filter, part } = request;
+  const query = { ...part.range, vehicleId: filter.vehicleId };
+  const [inspections, defects] = await Promise.all([
+    fetchAllPages(listInspections, query, request),
+    fetchAllPages(listDefects, query, request),
+  ]);
+  const vehicleIds = new Set(takeSlice(uniq(inspections.map(({ vehicleId }) => vehicleId)).sort(), part));
+  if (vehicleIds.size === 0) return null;
+
+  return buildMonthlyInspectionSheets(
+    {
+      month: getCalendarMonth(part.range.startDate),
+      inspections: inspections.filter(({ vehicleId }) => vehicleIds.has(vehicleId)),
+      defects,
+    },
+    getDocumentOptions(services),
+  );
+}
+
+/** Each loader resolves to `null` when no record matches. */
+export const PDF_LOADERS: Record<PdfFormat, (request: PdfRequest) => Promise<PdfDocument | null>> = {
+  dailyReports: loadDailyReports,
+  rollCallRegister: loadRollCallRegister,
+  monthlyInspection: loadMonthlyInspectionSheets,
+};

@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { ChipFace } from '@/components/ChoiceChip';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { normalizeInput } from '@/domain/typed-input';
+import { FLOATING_SHADOW } from '@/theme/effects';
+import { useTheme } from '@/theme/ThemeProvider';
+
+interface FilterOption {
+  id: string;
+  label: string;
+  description?: string;
+}
+
+interface FilterDropdownProps {
+  name: string;
+  /** The label of the option that turns the filter off. */
+  allLabel: string;
+  options: FilterOption[];
+  selectedId: string | undefined;
+  onChange: (selectedId: string | undefined) => void;
+}
+
+const ALL_OPTION_ID = 'all';
+const MIN_OPTION_COUNT_FOR_SEARCH = 12;
+const MENU_MARGIN = 16;
+const MENU_RADIUS = 12;
+
+function buildSearchKey(text: string): string {
+  return normalizeInput(text).toLowerCase().replace(/[\s-]/g, '');
+}
+
+function OptionRow({ option, selected }: { option: FilterOption; selected?: boolean }): ReactNode {
+  return (
+    <View className="min-h-12 flex-row items-center gap-3 px-4 py-2">
+      <View className="flex-1">
+        <Text weight={selected ? 'semibold' : 'medium'} color={selected ? 'accent' : 'title'}>
+          {option.label}
+        </Text>
+        {option.description ? <Text variant="caption">{option.description}</Text> : null}
+      </View>
+      {selected && <Icon name="checkmark" color="accent" />}
+    </View>
+  );
+}
+
+export function FilterDropdown({
+  name,
+  allLabel,
+  options,
+  selectedId,
+  onChange,
+}: FilterDropdownProps): ReactNode {
+  const { t } = useTranslation('reports');
+  const { colors } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const label = selectedId ? (options.find(({ id }) => id === selectedId)?.label ?? name) : allLabel;
+  const items = [{ id: ALL_OPTION_ID, label: allLabel }, ...options].map((option: FilterOption) => ({
+    ...option,
+    fullLabel: [option.label, option.description].filter(Boolean).join(', '),
+  }));
+
+  return (
+    <Dropdown
+      accessibilityLabel={`${name}: ${label}`}
+      data={items}
+      valueField="id"
+      labelField="fullLabel"
+      value={selectedId ?? ALL_OPTION_ID}
+      onChange={({ id }: FilterOption) => onChange(id === ALL_OPTION_ID ? undefined : id)}
+      renderItem={(option: FilterOption, selected) => <OptionRow option={option} selected={selected} />}
+      search={options.length >= MIN_OPTION_COUNT_FOR_SEARCH}
+      searchQuery={(keyword, fullLabel) => buildSearchKey(fullLabel).includes(buildSearchKey(keyword))}
+      searchPlaceholder={t('filter.search')}
+      searchPlaceholderTextColor={colors.secondary}
+      autoScroll={false}
+      activeColor={colors['primary-soft']}
+      // The chip replaces the library's own text and arrow.
+      renderLeftIcon={(isOpen) => (
+        <View className="min-h-12 max-w-56 justify-center">
+          <ChipFace
+            label={label}
+            selected={isOpen || selectedId !== undefined}
+            trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+          />
+        </View>
+      )}
+      renderRightIcon={() => null}
+      selectedTextProps={{ style: { display: 'none' } }}
+      inputSearchStyle={{ color: colors.title, borderColor: colors.border, borderRadius: 8 }}
+      containerStyle={{
+        ...FLOATING_SHADOW,
+        left: MENU_MARGIN,
+        width: windowWidth - 2 * MENU_MARGIN,
+        overflow: 'hidden',
+        borderRadius: MENU_RADIUS,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+      }}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { CalendarMonth } from '@/domain/calendar';
+import { useUnreviewedRollCallCount } from '@/features/roll-call-review/use-unreviewed-roll-call-count';
+
+interface ShortcutProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-0.5 rounded-control border border-border bg-surface px-1 py-2"
+    >
+      <Icon name={icon} color="accent" />
+      <Text size={13} weight="semibold" color="title" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ManagerShortcuts({ month }: { month: CalendarMonth }): ReactNode {
+  const { t } = useTranslation('reports');
+  const { navigate } = useNavigation();
+  const unreviewedCount = useUnreviewedRollCallCount();
+  const openRollCalls = (): void => navigate('RollCallList', {});
+
+  return (
+    <View className="gap-2">
+      {unreviewedCount > 0 && (
+        <Notice
+          tone="danger"
+          title={t('list.rollCallsToReview', { count: unreviewedCount })}
+          onPress={openRollCalls}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <Shortcut icon="people-outline" label={t('shortcut.rollCalls')} onPress={openRollCalls} />
+        <Shortcut
+          icon="stats-chart-outline"
+          label={t('shortcut.monthSummary')}
+          onPress={() => navigate('MonthSummary', { month })}
+        />
+        <Shortcut
+          icon="shield-checkmark-outline"
+          label={t('shortcut.auditCheck')}
+          onPress={() => navigate('AuditCheck', { month })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { getCalendarMonth } from '@/domain/calendar';
+import { useFormatter } from '@/i18n/use-formatter';
+import { useMembership } from '@/services/session-hooks';
+
+import { FilterBar } from '../filters/FilterBar';
+import type { ReportFilterProps } from '../report-filter';
+import { useRefetchOnFocus } from '../use-refetch-on-focus';
+import { DayGroupedList } from './DayGroupedList';
+import { EmptyReportList } from './EmptyReportList';
+import { ManagerShortcuts } from './ManagerShortcuts';
+import { ReportRow } from './ReportRow';
+import { TotalsBar } from './TotalsBar';
+import { useReportList } from './use-report-list';
+
+export function ReportList(filterProps: ReportFilterProps): ReactNode {
+  const { navigate } = useNavigation();
+  const { formatDistance } = useFormatter();
+  const { member } = useMembership();
+  const list = useReportList(filterProps.filter);
+  useRefetchOnFocus(list.query.refetch);
+
+  return (
+    <DayGroupedList
+      items={list.reports}
+      query={list.query}
+      header={
+        <>
+          <FilterBar {...filterProps} />
+          <View className="gap-2 px-4">
+            <TotalsBar
+              {...filterProps}
+              totals={list.query.data || list.reports.length > 0 ? list.totals : undefined}
+            />
+            {member.role === 'manager' && (
+              <ManagerShortcuts month={getCalendarMonth(filterProps.filter.startDate)} />
+            )}
+          </View>
+        </>
+      }
+      emptyState={<EmptyReportList {...filterProps} />}
+      renderDayTrailing={(date) => (
+        <Text size={14} color="secondary" tabular>
+          {formatDistance(list.totalsByDate[date]?.distanceKm ?? 0)}
+        </Text>
+      )}
+      renderItem={(report) => (
+        <ReportRow report={report} onPress={() => navigate('ReportDetail', { shiftId: report.id })} />
+      )}
+    />
+  );
+}
