@@ -37,4 +37,4 @@ class LiveBroker(Protocol):
         """Deliver `notifications` if the commit that `session` is about to make succeeds."""
 
     async def listen(self, on_notification: NotificationHandler, on_connect: Callable[[], None]) -> None:
-        """Receive notifications until cancelled. Those published before a call of `on_connect` can be lost."""
+        """Receive notifications until cancelled. Those published before `on_connect` runs can be lost."""

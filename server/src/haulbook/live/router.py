@@ -7,11 +7,12 @@ from haulbook.live.connection import serve_socket
 from haulbook.live.notifications import notify_driver_changed
 from haulbook.live.schemas import LiveMessage, LivePositionUpdate, LiveSnapshot, SocketCredentials
 from haulbook.live.snapshot import build_snapshot
+from haulbook.schemas import ErrorResponse
 from haulbook.settings import AppSettings
 
 router = APIRouter(tags=["live"])
 # OpenAPI has no WebSocket operations, so a callback, which is never served, declares the message schemas.
-socket_documentation = APIRouter()
+socket_documentation = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 
 
 @socket_documentation.post("/live/updates", response_model=LiveMessage)
