@@ -1,5 +1,7 @@
+import { DateTime } from 'luxon';
+
 import type { Language } from '@/domain/company';
-import type { Timestamp } from '@/domain/time';
+import { type Timestamp, toTimestamp } from '@/domain/time';
 
 /**
  * The picker is shown while it is mounted. iOS draws it inline and calls `onChange` for each adjustment.
@@ -19,4 +21,14 @@ export interface DateTimePickerProps {
   /** Receives `value` with its date or its time of day replaced. */
   onChange: (value: Timestamp) => void;
   onClose: () => void;
+}
+
+/** Returns `value` with the date, or the hour and minute, that `selection` has in `timeZone`. */
+export function replaceDateOrTime(
+  { mode, value, timeZone }: Pick<DateTimePickerProps, 'mode' | 'value' | 'timeZone'>,
+  selection: Date,
+): Timestamp {
+  const { year, month, day, hour, minute } = DateTime.fromJSDate(selection, { zone: timeZone });
+  const fields = mode === 'date' ? { year, month, day } : { hour, minute, second: 0, millisecond: 0 };
+  return toTimestamp(DateTime.fromISO(value, { zone: timeZone }).set(fields).toMillis());
 }

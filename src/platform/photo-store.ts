@@ -1,4 +1,6 @@
 export const PHOTO_MIME_TYPE = 'image/jpeg';
+export const PHOTO_QUALITY = 0.7;
+export const MAX_PHOTO_EDGE_PX = 1600;
 
 /** Photos on the phone, addressed by file name because iOS changes absolute paths when the app is updated. */
 export interface PhotoStore {

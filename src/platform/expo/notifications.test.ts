@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+
+import { buildTime } from '@testing/factories';
+
+import { createNotificationScheduler } from './notifications';
+
+// In Jest the module detects Expo Go, and then logs a warning when it is loaded.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications');
+
+const expoNotifications = jest.mocked(Notifications);
+
+function mockPromptAnswer(granted: boolean) {
+  expoNotifications.requestPermissionsAsync.mockResolvedValue({
+    granted,
+  } as Notifications.NotificationPermissionsStatus);
+}
+
+it('schedules a notification under its id, so that a second one replaces it', async () => {
+  const at = buildTime('09:30');
+
+  await createNotificationScheduler().scheduleNotification({
+    id: 'break',
+    at,
+    title: 'Break due',
+    body: 'In 30 min',
+  });
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'break',
+    content: { title: 'Break due', body: 'In 30 min', sound: true },
+    trigger: { type: 'date', date: Date.parse(at), channelId: 'reminders' },
+  });
+});
+
+it('cancels a notification by its id', async () => {
+  await createNotificationScheduler().cancelNotification('break');
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('break');
+});
+
+it('creates a high-importance channel with the translated name', async () => {
+  mockPromptAnswer(true);
+
+  await createNotificationScheduler().requestAccess('休憩のお知らせ');
+
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('reminders', {
+    name: '休憩のお知らせ',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+});
+
+it('reports a refused prompt', async () => {
+  mockPromptAnswer(false);
+
+  expect(await createNotificationScheduler().requestAccess('Reminders')).toBe(false);
+});
+
+it('shows a notification that is due while the app is open', async () => {
+  createNotificationScheduler();
+  const handler = expoNotifications.setNotificationHandler.mock.lastCall?.[0];
+
+  expect(await handler?.handleNotification({} as Notifications.Notification)).toMatchObject({
+    shouldShowBanner: true,
+  });
+});
