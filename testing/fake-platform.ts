@@ -1,5 +1,4 @@
 import type { AxiosAdapter } from 'axios';
-import { randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
 
 import type { Timestamp } from '@/domain/time';
@@ -7,18 +6,9 @@ import type { PlatformServices } from '@/platform/platform-services';
 
 import { buildTime, TEST_TIME_ZONE } from './factories';
 import { createFakeWebView, FakeDateTimePicker, FakeViewfinder, SAMPLE_PHOTO_URI } from './fake-components';
-import { FakeAppLifecycle } from '../dev/stand-ins/fake-app-lifecycle';
-import { FakeClock } from '../dev/stand-ins/fake-clock';
-import { FakeConnectivity } from '../dev/stand-ins/fake-connectivity';
-import { FakeDownloader } from '../dev/stand-ins/fake-downloader';
-import { FakeLocationService } from '../dev/stand-ins/fake-location-service';
-import { FakeNotificationScheduler } from '../dev/stand-ins/fake-notification-scheduler';
-import { FakePrinter } from '../dev/stand-ins/fake-printer';
-import { FakeShareSheet } from '../dev/stand-ins/fake-share-sheet';
-import { FakeTransport, rejectWithNetworkError } from '../dev/stand-ins/fake-transport';
+import { rejectWithNetworkError } from '../dev/stand-ins/fake-transport';
 import { openInMemoryDatabase } from '../dev/stand-ins/in-memory-database';
-import { InMemoryPhotoStore } from '../dev/stand-ins/in-memory-photo-store';
-import { InMemoryTokenStorage } from '../dev/stand-ins/in-memory-token-storage';
+import { createStandIns } from '../dev/stand-ins/stand-ins';
 
 export interface FakePlatformOptions {
   /** The clock stands still at this time until a test moves it. */
@@ -37,17 +27,14 @@ export async function createFakePlatform({
   httpAdapter = rejectWithNetworkError,
 }: FakePlatformOptions = {}) {
   const { Database } = await initSqlJs();
-  const clock = new FakeClock(() => Date.parse(now));
-  const connectivity = new FakeConnectivity();
-  const transport = new FakeTransport(connectivity, { httpAdapter, openWebSocket: rejectWebSocket });
+  const standIns = createStandIns(() => Date.parse(now), { httpAdapter, openWebSocket: rejectWebSocket });
   const postWebViewMessage = jest.fn();
+  jest.spyOn(standIns.location, 'openSettings');
 
   const platform = {
+    ...standIns,
     apiUrl,
-    generateId: (): string => randomUUID(),
     camera: { requestAccess: jest.fn(async () => true), Viewfinder: FakeViewfinder },
-    clock,
-    connectivity,
     crashReporter: { reportError: jest.fn() },
     database: openInMemoryDatabase(new Database()),
     device: {
@@ -56,23 +43,11 @@ export async function createFakePlatform({
       getTimeZone: jest.fn(() => TEST_TIME_ZONE),
       openAppSettings: jest.fn(async () => {}),
     },
-    downloader: new FakeDownloader(transport),
     haptics: { playFeedback: jest.fn() },
-    lifecycle: new FakeAppLifecycle(),
-    location: new FakeLocationService(
-      clock,
-      jest.fn(async () => {}),
-    ),
-    notifications: new FakeNotificationScheduler(),
     photoLibrary: {
       pickPhoto: jest.fn(async (): Promise<string | null> => SAMPLE_PHOTO_URI),
       recoverPickedPhoto: jest.fn(async (): Promise<string | null> => null),
     },
-    photoStore: new InMemoryPhotoStore(randomUUID),
-    printer: new FakePrinter(),
-    shareSheet: new FakeShareSheet(),
-    tokenStorage: new InMemoryTokenStorage(),
-    transport,
     DateTimePicker: FakeDateTimePicker,
     WebView: createFakeWebView(postWebViewMessage),
   } satisfies PlatformServices;

@@ -11,6 +11,7 @@ import {
 } from '@/platform/location';
 
 import demo from '../demo.json';
+import type { FakeAppLifecycle } from './fake-app-lifecycle';
 
 const PRECISE_ACCURACY_M = 8;
 const APPROXIMATE_ACCURACY_M = 2000;
@@ -35,7 +36,7 @@ export class FakeLocationService implements LocationService {
 
   constructor(
     private readonly clock: Clock,
-    readonly openSettings: () => Promise<void>,
+    private readonly lifecycle: FakeAppLifecycle,
   ) {}
 
   getAccess = async (): Promise<LocationAccess> => this.store.getState().access;
@@ -52,6 +53,12 @@ export class FakeLocationService implements LocationService {
     const { access, promptAnswer } = this.store.getState();
     if (access === 'foregroundOnly') this.store.setState({ access: promptAnswer });
     return this.getAccess();
+  };
+
+  /** Acts as a user who allows location in the settings and returns to the app. */
+  openSettings = async (): Promise<void> => {
+    this.setAccess('granted');
+    this.lifecycle.reopenApp();
   };
 
   getCurrentFix = async (): Promise<LocationFix | null> => {
