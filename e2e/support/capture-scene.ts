@@ -1,0 +1,72 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import type { Language } from '@/domain/company';
+
+import type { Phone } from './phone';
+
+interface Variant {
+  language: Language | 'system';
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+}
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const INITIAL_VARIANT: Variant = { language: 'system', colorScheme: 'light', viewport: LARGE_VIEWPORT };
+const MAX_FRAME_COUNT = 8;
+
+const VARIANTS = (['en', 'ja'] as const)
+  .flatMap((language) =>
+    [LARGE_VIEWPORT, SMALL_VIEWPORT].flatMap((viewport) =>
+      (['light', 'dark'] as const).map((colorScheme) => ({ language, colorScheme, viewport })),
+    ),
+  )
+  .filter((variant) => VARIANT_PATTERN.test(formatVariant(variant)));
+
+function formatVariant({ language, colorScheme, viewport }: Variant) {
+  return `${language}-${colorScheme}-${viewport.width}`;
+}
+
+async function applyVariant(page: Page, { language, colorScheme, viewport }: Variant) {
+  await page.evaluate((preferences) => window.preview.services.preferences.update(preferences), { language });
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+}
+
+/** Repeats until two frames are equal, because lists and map tiles settle some frames after a change. */
+async function saveStableScreenshot(page: Page, path: string) {
+  let previousFrame: Buffer | null = null;
+  for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount++) {
+    const frame = await page.screenshot({ path, animations: 'disabled' });
+    if (previousFrame?.equals(frame)) return;
+    previousFrame = frame;
+  }
+}
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
+}
+
+/**
+ * Saves the current screen as `<variant>/<name>.png` in each language, colour scheme and size, and fails the
+ * test on a serious axe violation. Wait for the screen's content first.
+ */
+export async function captureScene({ page }: Phone, name: string) {
+  await page.evaluate(() => document.fonts.ready);
+  for (const variant of VARIANTS) {
+    const sceneName = `${formatVariant(variant)}/${name}`;
+    await applyVariant(page, variant);
+    await saveStableScreenshot(page, `${OUTPUT_DIRECTORY}/${sceneName}.png`);
+    // Only the colour scheme changes what axe checks.
+    if (variant.language === 'en' && variant.viewport === LARGE_VIEWPORT) {
+      expect.soft(await listSeriousViolations(page), `axe violations in ${sceneName}`).toEqual([]);
+    }
+  }
+  await applyVariant(page, INITIAL_VARIANT);
+}

@@ -1,0 +1,29 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { promisify } from 'node:util';
+import sirv from 'sirv';
+
+import { startTestServer } from '@testing/test-server';
+
+const PREVIEW_DIRECTORY = 'dev/preview';
+
+async function servePreviewExport() {
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], { cwd: PREVIEW_DIRECTORY });
+  const server = createServer(sirv(`${PREVIEW_DIRECTORY}/dist`))
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(server, 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** Starts the preview and the server, unless `PREVIEW_URL` and `API_URL` name running ones. */
+export default async function setUpServers() {
+  process.env.PREVIEW_URL ??= await servePreviewExport();
+  if (process.env.API_URL !== undefined) return;
+
+  const server = await startTestServer({ hasDemoCompany: true });
+  process.env.API_URL = server.apiUrl;
+  return server.stop;
+}
