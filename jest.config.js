@@ -54,6 +54,12 @@ module.exports = {
     },
     defineNativeProject('ios'),
     defineNativeProject('android'),
-    { ...nodeProject, displayName: 'integration', roots: ['<rootDir>/integration'] },
+    {
+      ...nodeProject,
+      displayName: 'integration',
+      roots: ['<rootDir>/integration'],
+      globalSetup: '<rootDir>/integration/support/global-setup.ts',
+      globalTeardown: '<rootDir>/integration/support/global-teardown.ts',
+    },
   ],
 };

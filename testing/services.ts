@@ -9,11 +9,12 @@ import type { Defect, Inspection, InspectionItem } from '@/domain/inspection';
 import type { Report } from '@/domain/report';
 import type { RollCall } from '@/domain/roll-call';
 import type { Timestamp } from '@/domain/time';
+import type { PlatformServices } from '@/platform/platform-services';
 import { createAppServices } from '@/services/app-services';
 
 import { buildCompany, buildMember, buildVehicle, USER_ID } from './factories';
 import { FakeHttp } from './fake-http';
-import { createFakePlatform, type FakePlatform } from './fake-platform';
+import { createFakePlatform } from './fake-platform';
 
 export const TEST_TOKEN = 'test-token';
 export const TEST_USER = { id: USER_ID, email: 'ken.sato@example.com' };
@@ -54,7 +55,7 @@ function seedRows(db: UserDatabase, rows: SeededRows) {
 }
 
 /** Launches the app's services on `platform`. A second call with the same platform simulates a restart. */
-export function launchServices(platform: FakePlatform) {
+export function launchServices(platform: PlatformServices) {
   const services = createAppServices(platform);
   // A garbage collection timer would keep Jest's process alive.
   const { queries, mutations } = services.queryClient.getDefaultOptions();

@@ -1,8 +1,6 @@
-import { z } from 'zod';
-
 import { type ApiAuthentication, type ApiClient, buildAuthHeaders } from '@/api/api-client';
 import * as operations from '@/api/generated';
-import { parseResponse } from '@/api/parse-response';
+import { getVerifiedBody } from '@/api/verified-body';
 import { getDeviceState, updateDeviceState } from '@/database/device-state';
 import type { LocalStore } from '@/database/local-store';
 import { writeAndDeleteUnusedPhotos } from '@/database/photos';
@@ -38,13 +36,14 @@ interface SessionDependencies extends PlatformServices {
 
 const TOKEN_RENEWAL_AGE_MS = DAY_MS;
 
-const tokenResponseSchema = z.object({ token: z.string() });
-
 export function createSessionService(dependencies: SessionDependencies): SessionService {
   const { api, store, sessionStore, authentication, clock, photoStore, tokenStorage } = dependencies;
 
   async function signInWithToken(token: string): Promise<void> {
-    const { data: account } = await operations.getMe({ client: api, headers: buildAuthHeaders(token) });
+    const account = getVerifiedBody(
+      await operations.getMe({ client: api, headers: buildAuthHeaders(token) }),
+      'user',
+    );
     // Until the new session is stored, the previous user's queue must not be sent with this token.
     if (!sessionStore.isSignedIn(account.user.id)) updateStoredSession(store, { isExpired: true });
     await tokenStorage.writeToken(token);
@@ -70,7 +69,7 @@ export function createSessionService(dependencies: SessionDependencies): Session
 
   async function refreshAccount(): Promise<void> {
     const requestNumber = ++accountRequestCount;
-    const { data: account } = await operations.getMe({ client: api });
+    const account = getVerifiedBody(await operations.getMe({ client: api }), 'user');
     if (!sessionStore.isSignedIn(account.user.id) || requestNumber < storedAccountRequestNumber) return;
     storedAccountRequestNumber = requestNumber;
     updateStoredSession(store, { account });
@@ -82,7 +81,7 @@ export function createSessionService(dependencies: SessionDependencies): Session
     if (!session || Math.abs(getElapsedMs(session.tokenIssuedAt, clock.now())) < TOKEN_RENEWAL_AGE_MS) return;
 
     const previousToken = await authentication.getToken();
-    const { token } = parseResponse(tokenResponseSchema, await operations.renewToken({ client: api }));
+    const { token } = getVerifiedBody(await operations.renewToken({ client: api }), 'token');
     if (previousToken !== (await authentication.getToken())) return;
     await tokenStorage.writeToken(token);
     updateStoredSession(store, { tokenIssuedAt: clock.now() });

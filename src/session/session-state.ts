@@ -1,4 +1,4 @@
-import { getDeviceState, type User } from '@/database/device-state';
+import type { StoredSession, User } from '@/database/device-state';
 import type { LocalStore } from '@/database/local-store';
 import { findShiftInProgress } from '@/database/shifts';
 import type { Company, Member } from '@/domain/company';
@@ -15,8 +15,7 @@ export type SessionState =
   | ({ status: 'deactivated' } & Membership)
   | ({ status: 'member' } & Membership);
 
-export function readSessionState(store: LocalStore): SessionState {
-  const { session } = getDeviceState(store);
+export function deriveSessionState(store: LocalStore, session: StoredSession | null): SessionState {
   if (!session) return { status: 'signedOut', reason: null, email: null, isShiftRecording: false };
 
   const { user, member, company } = session.account;

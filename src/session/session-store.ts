@@ -5,7 +5,7 @@ import { getDeviceState, type StoredSession, updateDeviceState } from '@/databas
 import type { LocalStore, UserDatabase } from '@/database/local-store';
 import { AppError } from '@/errors';
 
-import { type Membership, readSessionState, type SessionState } from './session-state';
+import { type Membership, deriveSessionState, type SessionState } from './session-state';
 
 /** Who uses the phone. SQLite is the source, so neither launch nor the location task waits for the network. */
 export interface SessionStore {
@@ -25,10 +25,12 @@ export function updateStoredSession(store: LocalStore, fields: Partial<StoredSes
 }
 
 export function createSessionStore(store: LocalStore): SessionStore {
-  const state = createStore(() => readSessionState(store));
-  store.subscribe(() =>
-    state.setState((previous) => replaceEqualDeep(previous, readSessionState(store)), true),
-  );
+  let storedSession = getDeviceState(store).session;
+  const state = createStore(() => deriveSessionState(store, storedSession));
+  store.subscribe(() => {
+    storedSession = getDeviceState(store).session;
+    state.setState(replaceEqualDeep(state.getState(), deriveSessionState(store, storedSession)), true);
+  });
 
   function getMembership(): Membership {
     const current = state.getState();
@@ -37,9 +39,8 @@ export function createSessionStore(store: LocalStore): SessionStore {
   }
 
   function getUserDatabase(): UserDatabase {
-    const { session } = getDeviceState(store);
-    if (!session) throw new AppError('unauthenticated', 'No session is stored');
-    return { ...store, userId: session.account.user.id };
+    if (!storedSession) throw new AppError('unauthenticated', 'No session is stored');
+    return { ...store, userId: storedSession.account.user.id };
   }
 
   function findSignedInDatabase(): UserDatabase | null {

@@ -1,9 +1,7 @@
-import { z } from 'zod';
-
 import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import { reverseGeocode } from '@/api/generated';
-import { parseResponse } from '@/api/parse-response';
+import { getVerifiedBody } from '@/api/verified-body';
 import { listPendingEventRows, setAddressRefusalCount, updatePendingEvent } from '@/database/events';
 import type { UserDatabase } from '@/database/local-store';
 import type { Coordinates } from '@/domain/geo';
@@ -16,8 +14,6 @@ export interface AddressLookup {
 
 const REFUSAL_STATUSES = [404, 422];
 const MAX_REFUSAL_COUNT = 3;
-
-const addressResponseSchema = z.object({ address: z.string() });
 
 export function listAddressLookups(db: UserDatabase): AddressLookup[] {
   return listPendingEventRows(db).flatMap(({ id, record: { lat, lon }, addressRefusalCount }) =>
@@ -36,7 +32,7 @@ function countRefusal(db: UserDatabase, { eventId, refusalCount }: AddressLookup
 export async function lookUpAddress(api: ApiClient, db: UserDatabase, lookup: AddressLookup): Promise<void> {
   try {
     const response = await reverseGeocode({ client: api, query: lookup.position });
-    const { address } = parseResponse(addressResponseSchema, response);
+    const { address } = getVerifiedBody(response, 'address');
     db.write(() => updatePendingEvent(db, lookup.eventId, { address, addressState: 'resolved' }));
   } catch (error) {
     if (!(error instanceof ApiError && error.hasStatus(REFUSAL_STATUSES))) throw error;

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api/api-client';
 import { getReport, getSyncState, type GetSyncStateResponse as SyncState } from '@/api/generated';
+import { getVerifiedBody } from '@/api/verified-body';
 import { upsertInspection } from '@/database/inspections';
 import type { UserDatabase } from '@/database/local-store';
 import { hasWaitingItems } from '@/database/queue';
@@ -59,11 +60,12 @@ function canStoreServerCopy(db: UserDatabase, { id, state }: ShiftReference): bo
 async function downloadShift(api: ApiClient, db: UserDatabase, { id, state }: ShiftReference): Promise<void> {
   // The phone that records a shift already has its points. They are fetched once more after the close.
   const includeTrackPoints = state === 'closed' || findShift(db, id) === null;
-  const { data: report } = await getReport({
+  const response = await getReport({
     client: api,
     path: { shift_id: id },
     query: { includeTrackPoints },
   });
+  const report = getVerifiedBody(response, 'shift');
   // The driver can have tapped, or started a shift, during the request.
   if (!canStoreServerCopy(db, report.shift)) return;
 
@@ -80,7 +82,7 @@ async function downloadShift(api: ApiClient, db: UserDatabase, { id, state }: Sh
  * which would then replace the newer local record. Repeat it if an item is waiting afterwards.
  */
 export async function downloadChanges(api: ApiClient, db: UserDatabase): Promise<void> {
-  const { data: state } = await getSyncState({ client: api });
+  const state = getVerifiedBody(await getSyncState({ client: api }), 'shifts');
   if (hasWaitingItems(db)) return;
 
   db.write(() => storeSyncState(db, state));

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
 import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
-import { parseResponse } from '@/api/parse-response';
+import type { UploadPhotoResponse } from '@/api/generated';
+import { getVerifiedBody } from '@/api/verified-body';
 import { getInspection, upsertInspection } from '@/database/inspections';
 import type { UserDatabase } from '@/database/local-store';
 import { type LabelledPhoto, updatePhoto } from '@/database/photos';
@@ -14,13 +13,14 @@ const REJECTION_STATUSES = [413, 415, 422];
 // On a weak signal, a photo would never finish within the timeout of an ordinary request.
 const PHOTO_TIMEOUT_MS = 2 * MINUTE_MS;
 
-const photoResponseSchema = z.object({ photoKey: z.string() });
-
 // The generated operation would serialize React Native's file descriptor as JSON.
 async function postPhoto(api: ApiClient, form: FormData): Promise<string> {
   const headers = { 'Content-Type': 'multipart/form-data' };
-  const response = await api.instance.post('/media', form, { headers, timeout: PHOTO_TIMEOUT_MS });
-  return parseResponse(photoResponseSchema, response).photoKey;
+  const response = await api.instance.post<UploadPhotoResponse>('/media', form, {
+    headers,
+    timeout: PHOTO_TIMEOUT_MS,
+  });
+  return getVerifiedBody(response, 'photoKey').photoKey;
 }
 
 function attachPhoto(db: UserDatabase, { inspectionId, itemId }: LabelledPhoto, photoKey: string): void {

@@ -1,22 +1,12 @@
-import { z } from 'zod';
-
 import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
-import { type ErrorCode, syncBatch } from '@/api/generated';
-import { parseResponse } from '@/api/parse-response';
+import { syncBatch, type SyncResult } from '@/api/generated';
+import { getVerifiedBody } from '@/api/verified-body';
 import type { UserDatabase } from '@/database/local-store';
 import { dequeueItem, listWaitingItems, markItemFailed, type QueueItem } from '@/database/queue';
 import { MAX_POINTS_PER_BATCH } from '@/database/track-points';
 
 const MAX_ITEMS_PER_BATCH = 50;
-
-const batchResponseSchema = z.object({
-  results: z.array(
-    z.object({ clientId: z.string(), status: z.number(), code: z.custom<ErrorCode>().nullish() }),
-  ),
-});
-
-type ItemResult = z.infer<typeof batchResponseSchema>['results'][number];
 
 export function selectNextBatch(db: UserDatabase): QueueItem[] {
   const batch: QueueItem[] = [];
@@ -29,17 +19,17 @@ export function selectNextBatch(db: UserDatabase): QueueItem[] {
   return batch;
 }
 
-function isAccepted({ status }: ItemResult): boolean {
+function isAccepted({ status }: SyncResult): boolean {
   return status >= 200 && status < 300;
 }
 
-function isRejected({ status }: ItemResult): boolean {
+function isRejected({ status }: SyncResult): boolean {
   return status >= 400 && status < 500;
 }
 
 /** Stops at the first item without a verdict: a later item may have been rejected only for the lack of it. */
-function listVerdicts(batch: QueueItem[], results: ItemResult[]): ItemResult[] {
-  const verdicts: ItemResult[] = [];
+function listVerdicts(batch: QueueItem[], results: SyncResult[]): SyncResult[] {
+  const verdicts: SyncResult[] = [];
   for (const item of batch) {
     const result = results.find(({ clientId }) => clientId === item.clientId);
     if (!result || !(isAccepted(result) || isRejected(result))) break;
@@ -52,7 +42,7 @@ function listVerdicts(batch: QueueItem[], results: ItemResult[]): ItemResult[] {
 export async function uploadBatch(api: ApiClient, db: UserDatabase, batch: QueueItem[]): Promise<void> {
   const items = batch.map(({ clientId, operation }) => ({ clientId, ...operation }));
   const response = await syncBatch({ client: api, body: { items } });
-  const verdicts = listVerdicts(batch, parseResponse(batchResponseSchema, response).results);
+  const verdicts = listVerdicts(batch, getVerifiedBody(response, 'results').results);
 
   db.write(() => {
     for (const verdict of verdicts) {

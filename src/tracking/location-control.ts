@@ -1,12 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { enqueueOperation } from '@/database/queue';
-import { saveShift } from '@/database/shifts';
 import { i18n } from '@/i18n/i18n';
 import type { LocationAccess } from '@/platform/location';
 import { createSerialTask } from '@/sync/serial-task';
 
-import { findTrackedShift, type TrackedShift } from './tracked-shift';
+import { findTrackedShift, markLocationRestricted } from './tracked-shift';
 import type { TrackingDependencies } from './tracking-dependencies';
 
 export interface LocationControl {
@@ -18,16 +16,6 @@ export interface LocationControl {
   reconcile: () => Promise<void>;
   /** Shows the system's prompts for foreground and then background access. */
   requestAccess: () => Promise<LocationAccess>;
-}
-
-function markLocationRestricted({ db, shift }: TrackedShift): void {
-  db.write(() => {
-    saveShift(db, { ...shift, locationRestricted: true, routeIncomplete: true });
-    enqueueOperation(db, shift.id, {
-      kind: 'shift.update',
-      payload: { shiftId: shift.id, locationRestricted: true },
-    });
-  });
 }
 
 export function createLocationControl(dependencies: TrackingDependencies): LocationControl {
@@ -49,8 +37,8 @@ export function createLocationControl(dependencies: TrackingDependencies): Locat
     } else if (lifecycle.isForeground()) {
       // Android refuses to start a foreground service from the background.
       await location.startTracking({
-        title: i18n.t('settings:trackingNotice.title'),
-        body: i18n.t('settings:trackingNotice.body'),
+        title: i18n.t('trackingNotice.title'),
+        body: i18n.t('trackingNotice.body'),
       });
     }
   }, crashReporter.reportError);

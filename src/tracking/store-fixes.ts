@@ -1,12 +1,22 @@
 import { findLastTrackPoint, insertTrackPoints } from '@/database/track-points';
 import { type LocationFix, shouldStoreFix, type TrackPoint } from '@/domain/sampling';
+import { getElapsedMs, MINUTE_MS } from '@/domain/time';
 
-import type { TrackedShift } from './tracked-shift';
+import { markLocationRestricted, type TrackedShift } from './tracked-shift';
+
+// Sampling accepts a fix that is up to a minute ahead of the clock.
+const MAX_CLOCK_LAG_MS = 2 * MINUTE_MS;
 
 /** Stores the fixes that pass sampling, and returns their count. It reads only the shift's last point. */
-export function storeFixes({ db, shift }: TrackedShift, fixes: LocationFix[]): number {
+export function storeFixes(tracked: TrackedShift, fixes: LocationFix[]): number {
+  const { db, shift } = tracked;
   const now = db.clock.now();
   const lastStoredPoint = findLastTrackPoint(db, shift.id);
+
+  // After the clock is set back, sampling discards every fix until it catches up, which may be never.
+  const clockLagMs = getElapsedMs(now, lastStoredPoint?.at ?? shift.startedAt);
+  if (clockLagMs > MAX_CLOCK_LAG_MS && !shift.locationRestricted) markLocationRestricted(tracked);
+
   const points: TrackPoint[] = [];
   for (const fix of fixes) {
     const lastPoint = points.at(-1) ?? lastStoredPoint;

@@ -1,5 +1,6 @@
 import type { UserDatabase } from '@/database/local-store';
-import { findShiftInProgress } from '@/database/shifts';
+import { enqueueOperation } from '@/database/queue';
+import { findShiftInProgress, saveShift } from '@/database/shifts';
 import type { Shift } from '@/domain/shift';
 import type { SessionStore } from '@/session/session-store';
 
@@ -17,4 +18,13 @@ export function findTrackedShift(session: SessionStore): TrackedShift | null {
   const db = session.getUserDatabase();
   const shift = findShiftInProgress(db);
   return shift && { db, shift };
+}
+
+/** Records that the phone could not track part of the shift, so that its report says "route incomplete". */
+export function markLocationRestricted({ db, shift }: TrackedShift): void {
+  const payload = { shiftId: shift.id, locationRestricted: true } as const;
+  db.write(() => {
+    saveShift(db, { ...shift, locationRestricted: true, routeIncomplete: true });
+    enqueueOperation(db, shift.id, { kind: 'shift.update', payload });
+  });
 }

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+
+import { recordEvent } from '@/commands/record-event';
+import { listVehicles } from '@/database/company-lists';
+import { findLocalReport } from '@/database/reports';
+import { findRollCall } from '@/database/roll-calls';
+import { findShift, findUnclosedShift } from '@/database/shifts';
+import {
+  buildReport,
+  buildRollCall,
+  buildShift,
+  buildTime,
+  buildVehicle,
+  SHIFT_ID,
+} from '@testing/factories';
+import { buildFixes } from '@testing/recordings';
+import { createTestServices } from '@testing/services';
+import { flushPromises, stubDownload, stubUpload } from '@testing/sync-stubs';
+
+const OPEN_REPORT = buildReport();
+const ENDED_AT = buildTime('15:00');
+const MANUAL_CLOSE = {
+  endedAt: ENDED_AT,
+  closedAt: ENDED_AT,
+  reason: 'Abandoned',
+  closedByName: 'Mika Tanaka',
+};
+const CLOSED_REPORT = {
+  ...OPEN_REPORT,
+  shift: buildShift({ ...OPEN_REPORT.shift, state: 'closed', endedAt: ENDED_AT, manualClose: MANUAL_CLOSE }),
+};
+const OTHER_OPEN_REPORT = buildReport({ shift: buildShift({ id: randomUUID() }) });
+
+it("replaces the company's lists", async () => {
+  const { services, http, db } = await createTestServices();
+  const vehicles = [buildVehicle({ id: randomUUID() })];
+  stubDownload(http, { vehicles });
+
+  await services.sync.synchronize();
+
+  expect(listVehicles(db)).toEqual(vehicles);
+});
+
+it("adopts the server's open shift with its points", async () => {
+  const { services, http, db } = await createTestServices();
+  const trackPoints = buildFixes(buildTime('06:00'), 11);
+  stubDownload(http, { reports: [{ ...OPEN_REPORT, trackPoints }] });
+
+  await services.sync.synchronize();
+
+  expect(findLocalReport(db, SHIFT_ID)).toMatchObject({
+    shift: { distanceKm: expect.closeTo(1.5) },
+    trackPoints,
+  });
+});
+
+it('adopts no second open shift', async () => {
+  const { services, http, db } = await createTestServices({ reports: [OPEN_REPORT] });
+  stubDownload(http, { reports: [OTHER_OPEN_REPORT] });
+
+  await services.sync.synchronize();
+
+  expect(findShift(db, OTHER_OPEN_REPORT.shift.id)).toBeNull();
+});
+
+it('adopts the next shift in the download that closes the local one', async () => {
+  const { services, http, db } = await createTestServices({ reports: [OPEN_REPORT] });
+  stubDownload(http, { reports: [OTHER_OPEN_REPORT, CLOSED_REPORT] });
+
+  await services.sync.synchronize();
+
+  expect(findUnclosedShift(db).shift.id).toBe(OTHER_OPEN_REPORT.shift.id);
+});
+
+it("downloads a closed shift that one of the day's roll-calls served", async () => {
+  const { services, http, db } = await createTestServices();
+  stubDownload(http, { reports: [CLOSED_REPORT], rollCalls: CLOSED_REPORT.rollCalls });
+
+  await services.sync.synchronize();
+
+  expect(findLocalReport(db, SHIFT_ID)).toEqual(CLOSED_REPORT);
+});
+
+it('fetches a shift once for each revision', async () => {
+  const { services, http } = await createTestServices({ reports: [OPEN_REPORT] });
+
+  for (const revision of [1, 1, 2]) {
+    stubDownload(http, { reports: [OPEN_REPORT], revision });
+    await services.sync.synchronize();
+  }
+
+  expect(http.listRequests(`GET /reports/${SHIFT_ID}`)).toHaveLength(2);
+});
+
+it('keeps a shift that has a failed item, but stops tracking when the server closed it', async () => {
+  const { services, http, db, platform } = await createTestServices({ reports: [OPEN_REPORT] });
+  stubUpload(http, () => 'overlapping_breaks');
+  stubDownload(http, { reports: [CLOSED_REPORT] });
+  recordEvent(services, 'breakStart');
+
+  await services.sync.synchronize();
+  await flushPromises();
+
+  expect(findShift(db, SHIFT_ID).state).toBe('onBreak');
+  expect(platform.location.isTracking()).toBe(false);
+});
+
+it('discards a report during whose request the driver tapped', async () => {
+  const { services, http, db } = await createTestServices({ reports: [OPEN_REPORT] });
+  stubDownload(http, { reports: [CLOSED_REPORT] });
+  http.stub(`GET /reports/${SHIFT_ID}`, () => {
+    recordEvent(services, 'breakStart');
+    return { ...CLOSED_REPORT, revision: 1 };
+  });
+
+  await services.sync.synchronize();
+
+  expect(findShift(db, SHIFT_ID).state).toBe('onBreak');
+});
+
+it('keeps a roll-call used when the server does not have its shift', async () => {
+  const rollCall = buildRollCall({ shiftId: SHIFT_ID });
+  const { services, http, db } = await createTestServices({ rollCalls: [rollCall] });
+  stubDownload(http, { rollCalls: [{ ...rollCall, shiftId: null }] });
+
+  await services.sync.synchronize();
+
+  expect(findRollCall(db, rollCall.id).shiftId).toBe(SHIFT_ID);
+});
+
+it('repeats a failed download with the next flush', async () => {
+  const { services, http, db } = await createTestServices();
+  await services.sync.synchronize();
+  stubDownload(http, { vehicles: [] });
+
+  await services.sync.flush();
+
+  expect(listVehicles(db)).toEqual([]);
+});
