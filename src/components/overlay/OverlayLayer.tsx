@@ -76,7 +76,7 @@ export function OverlayLayer({
         style={[styles.frame, placement === 'bottom' && { paddingTop: insets.top + SHEET_TOP_MARGIN }]}
       >
         <Animated.View
-          role="dialog"
+          role={placement === 'center' ? 'alertdialog' : 'dialog'}
           aria-modal={isTopmost}
           aria-label={label}
           onAccessibilityEscape={onDismiss}

@@ -1,0 +1,69 @@
+import { updateMember } from '@/api/generated';
+
+import { revokePhoneToken, submitInviteCode } from '../support/account-steps';
+import { createAccount, generateCredentials } from '../support/accounts';
+import { captureScene } from '../support/capture-scene';
+import { startWork } from '../support/driver-steps';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in and sign-up', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.getByRole('textbox', { name: 'Email' }).fill('ken.sato@example.com');
+  await page.getByRole('textbox', { name: 'Password' }).fill('secret');
+  await captureScene(phone, 'sign-in');
+
+  await phone.setOnline(false);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('Cannot reach the server')).toBeVisible();
+  await captureScene(phone, 'sign-in-offline');
+
+  await page.getByRole('tab', { name: 'Sign up' }).click();
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+  await captureScene(phone, 'sign-up-invalid');
+});
+
+test('signed out during a shift', async ({ company, driverPhone: phone }) => {
+  await startWork(phone);
+  await revokePhoneToken(phone, company.driver);
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await captureScene(phone, 'sign-in-shift-recording');
+});
+
+test('password reset', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.getByRole('textbox', { name: 'Email' }).fill(generateCredentials().email);
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await captureScene(phone, 'password-forgot');
+
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox', { name: '6-digit code' }).fill('482913');
+  await captureScene(phone, 'password-reset');
+});
+
+test('onboarding', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount());
+  const { page } = phone;
+  await captureScene(phone, 'onboarding-welcome');
+
+  await page.getByRole('button', { name: 'Create a company' }).click();
+  await captureScene(phone, 'onboarding-create');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await submitInviteCode(phone, 'K7M4Q0');
+  await expect(page.getByText('Code not found')).toBeVisible();
+  await captureScene(phone, 'onboarding-join');
+});
+
+test('deactivated member', async ({ company, driverPhone }) => {
+  await updateMember({
+    client: company.manager.api,
+    path: { member_id: company.driver.member.id },
+    body: { active: false },
+  });
+  await driverPhone.synchronize();
+  await expect(driverPhone.page.getByText('Your access is deactivated')).toBeVisible();
+  await captureScene(driverPhone, 'deactivated');
+});

@@ -1,0 +1,63 @@
+import { captureScene } from '../support/capture-scene';
+import { getButton, startWork } from '../support/driver-steps';
+import { expect, test } from '../support/fixtures';
+import { selectTab } from '../support/manager-steps';
+import { startRejectedShift } from '../support/rejected-shift';
+import { generateRoundTrip } from '../support/route';
+
+test('settings', async ({ driverPhone: phone }) => {
+  const { page } = phone;
+  await selectTab(phone, 'Settings');
+  await captureScene(phone, 'settings');
+
+  await page.getByRole('button', { name: 'Appearance' }).click();
+  await captureScene(phone, 'settings-appearance');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'edit name' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Kenji Sato');
+  await captureScene(phone, 'settings-profile-name');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Discard changes?')).toBeVisible();
+  await captureScene(phone, 'settings-discard');
+});
+
+test('account screens', async ({ driverPhone: phone }) => {
+  const { page } = phone;
+  await selectTab(phone, 'Settings');
+  for (const [rowTitle, sceneName] of [
+    ['What is tracked', 'settings-tracking-info'],
+    ['Change password', 'settings-change-password'],
+    ['Delete account', 'settings-delete-account'],
+  ] as const) {
+    await page.getByRole('button', { name: rowTitle }).click();
+    await captureScene(phone, sceneName);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScene(phone, 'settings-sign-out');
+});
+
+test('waiting items', async ({ driverPhone: phone }) => {
+  await phone.setOnline(false);
+  await startWork(phone);
+  await phone.driveRoute(generateRoundTrip(3));
+  await selectTab(phone, 'Settings');
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await captureScene(phone, 'unsent-offline');
+
+  await getButton(phone, 'Show all').click();
+  await captureScene(phone, 'unsent-list');
+});
+
+test('rejected shift', async ({ company, driverPhone: phone, openPhone }) => {
+  await startRejectedShift(phone, await openPhone(company.driver));
+  await selectTab(phone, 'Settings');
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await captureScene(phone, 'unsent-rejected');
+
+  await getButton(phone, 'Delete account').click();
+  await captureScene(phone, 'settings-delete-account-on-duty');
+});

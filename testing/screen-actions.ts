@@ -1,0 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Types each value into the text field that has its key as a label. */
+export async function fillFields(textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+}
