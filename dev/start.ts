@@ -6,7 +6,9 @@ import { networkInterfaces } from 'node:os';
 import demo from './demo.json';
 import { DEV_SERVER_MODULE, probePort, PYTHON_PATH, waitForUrl } from './server-process';
 
-const { API_PORT = '8000', METRO_PORT = '8081', PREVIEW_PORT = '8082', DATABASE_URL } = process.env;
+const API_PORT = process.env.API_PORT ?? '8000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const LOOPBACK_ADDRESS = '127.0.0.1';
 /** The address at which a phone reaches this computer. `localhost` keeps every port off the network. */
 const DEV_HOST = process.env.DEV_HOST ?? findLanAddress() ?? 'localhost';
@@ -60,7 +62,7 @@ function printSummary(): void {
     Browser preview           http://localhost:${PREVIEW_PORT}
     Development client        http://${DEV_HOST}:${METRO_PORT}
     API                       ${API_URL}
-    Data                      ${DATABASE_URL ? 'PostgreSQL' : 'in memory; set DATABASE_URL to keep it'}
+    Data                      ${process.env.DATABASE_URL ? 'PostgreSQL' : 'in memory; set DATABASE_URL to keep it'}
 
   Demo logins, with the password ${demo.password}
 

@@ -1,16 +1,16 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import sirv from 'sirv';
 
 import { startTestServer } from '@testing/test-server';
 
+import { runExpoCli } from '../../scripts/expo-cli';
+
 const PREVIEW_DIRECTORY = 'dev/preview';
 
 async function servePreviewExport() {
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], { cwd: PREVIEW_DIRECTORY });
+  runExpoCli(['export', '--platform', 'web'], PREVIEW_DIRECTORY);
   const server = createServer(sirv(`${PREVIEW_DIRECTORY}/dist`))
     .listen(0, '127.0.0.1')
     .unref();
