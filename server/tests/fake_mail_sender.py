@@ -1,6 +1,3 @@
-from haulbook.mail.sender import MailDeliveryError
-
-
 class FakeMailSender:
     def __init__(self):
         self.messages = []
@@ -8,5 +5,5 @@ class FakeMailSender:
 
     async def send(self, message):
         if not self.is_available:
-            raise MailDeliveryError("connection refused")
+            raise ConnectionRefusedError
         self.messages.append(message)

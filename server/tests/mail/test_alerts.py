@@ -63,6 +63,12 @@ async def test_name_with_a_line_break_stays_in_the_subject(send_alcohol_alert):
     assert message["Subject"] == "Alcohol detected before duty: Ken Bcc: {time}"
 
 
+async def test_name_is_not_decoded_as_an_encoded_word(send_alcohol_alert):
+    [message] = await send_alcohol_alert(driver_name="=?utf-8?q?Ken=0ASato?=")
+
+    assert "Ken=0ASato" in message["Subject"]
+
+
 @pytest.mark.parametrize("language", Language)
 @pytest.mark.usefixtures("manager")
 async def test_ng_alert_lists_each_item_with_its_note(session, company, deliver_mail, language):

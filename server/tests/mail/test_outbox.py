@@ -52,6 +52,13 @@ async def test_retry_delay_is_at_most_15_minutes(fail_delivery, deliver_mail, ad
     assert len(await deliver_mail()) == 1
 
 
+async def test_unsendable_message_does_not_block_the_others(session, manager, deliver_mail):
+    queue_mail(session, manager.user.id, MailText("Invalid\nheader", "Body"), lifetime=timedelta(days=1))
+    await session.commit()
+
+    assert [message["Subject"] for message in await deliver_mail()] == ["Subject"]
+
+
 async def test_expired_message_is_not_sent(deliver_mail, advance_clock):
     advance_clock(timedelta(days=1))
 

@@ -3,11 +3,12 @@ import ssl
 import pytest
 import trustme
 from aiosmtpd.smtp import AuthResult
+from aiosmtplib import SMTPConnectError, SMTPException
 from pydantic import AnyUrl
 
 from haulbook.mail.models import OutboxMessage
 from haulbook.mail.outbox import build_email
-from haulbook.mail.sender import MailDeliveryError, SmtpMailSender
+from haulbook.mail.sender import SmtpMailSender
 from tests.mail.smtp_server import run_smtp_server
 from tests.server_process import find_free_port
 
@@ -60,11 +61,11 @@ async def test_smtps_url_connects_with_tls(tls_context):
 async def test_password_is_never_sent_without_tls():
     with (
         run_smtp_server(authenticator=check_credentials, auth_require_tls=False) as mailbox,
-        pytest.raises(MailDeliveryError, match="STARTTLS"),
+        pytest.raises(SMTPException, match="STARTTLS"),
     ):
         await send_mail(f"smtp://mail%40example.com:pass%2Fword@127.0.0.1:{mailbox.port}")
 
 
-async def test_unreachable_server_raises_a_delivery_error():
-    with pytest.raises(MailDeliveryError):
+async def test_unreachable_server_fails_the_delivery():
+    with pytest.raises(SMTPConnectError):
         await send_mail(f"smtp://127.0.0.1:{find_free_port()}")

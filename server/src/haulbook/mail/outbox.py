@@ -13,7 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from haulbook.auth.models import User
 from haulbook.clock import get_current_time
 from haulbook.mail.models import OutboxMessage
-from haulbook.mail.sender import MailDeliveryError, MailSender
+from haulbook.mail.sender import MailSender
 from haulbook.mail.templates import MailText
 
 logger = logging.getLogger(__name__)
@@ -77,8 +77,9 @@ async def send_due_mail(session: AsyncSession, sender: MailSender, mail_from: st
         try:
             await sender.send(build_email(message, mail_from, recipient))
             sent_ids.append(message.id)
-        except MailDeliveryError as error:
-            logger.warning("Delivery of message_id=%s failed: %s", message.id, error)
+        except Exception as error:
+            # Whatever its cause, one failure must not roll back the batch and block the other messages.
+            logger.warning("Delivery of message_id=%s failed: %r", message.id, error)
             failed_messages.append(message)
 
     # Rows are written only now, so that no row lock is held while the SMTP server is slow.

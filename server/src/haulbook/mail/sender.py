@@ -8,13 +8,9 @@ from pydantic import AnyUrl
 SMTP_TIMEOUT_SECONDS = 15
 
 
-class MailDeliveryError(Exception):
-    pass
-
-
 class MailSender(Protocol):
     async def send(self, message: EmailMessage) -> None:
-        """Raise `MailDeliveryError` unless the message was accepted."""
+        """Raise an exception unless the message was accepted."""
 
 
 class SmtpMailSender:
@@ -23,18 +19,15 @@ class SmtpMailSender:
 
     async def send(self, message: EmailMessage) -> None:
         url = self._url
-        # `start_tls=None` upgrades only if the server offers it, which must not decide for a password.
+        # A password requires TLS. Without one, `start_tls=None` uses TLS if the server offers it.
         requires_start_tls = url.scheme == "smtp" and url.username is not None
-        try:
-            await aiosmtplib.send(
-                message,
-                hostname=url.host,
-                port=url.port,
-                username=unquote(url.username) if url.username else None,
-                password=unquote(url.password) if url.password else None,
-                use_tls=url.scheme == "smtps",
-                start_tls=True if requires_start_tls else None,
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
-        except (aiosmtplib.SMTPException, OSError) as error:
-            raise MailDeliveryError(repr(error)) from error
+        await aiosmtplib.send(
+            message,
+            hostname=url.host,
+            port=url.port,
+            username=unquote(url.username) if url.username else None,
+            password=unquote(url.password) if url.password else None,
+            use_tls=url.scheme == "smtps",
+            start_tls=True if requires_start_tls else None,
+            timeout=SMTP_TIMEOUT_SECONDS,
+        )

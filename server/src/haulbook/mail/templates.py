@@ -3,15 +3,18 @@ from dataclasses import dataclass
 from haulbook.companies.models import Language
 
 
+def sanitize_header(text: str) -> str:
+    """Remove line breaks, and split `=?`, which starts an encoded word that can decode to one."""
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
 @dataclass(frozen=True)
 class MailText:
     subject: str
     body: str
 
     def format(self, **values: object) -> "MailText":
-        # A header cannot hold the line break that a typed name can.
-        subject = " ".join(self.subject.format(**values).split())
-        return MailText(subject, self.body.format(**values))
+        return MailText(sanitize_header(self.subject.format(**values)), self.body.format(**values))
 
 
 RESET_CODE_TEMPLATES = {
