@@ -23,6 +23,8 @@ from haulbook.tiles.archive import PmtilesArchive
 # Longer than the app's upload interval of 60 s, so a phone reuses its connection.
 KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# uvicorn's default of 5 s kills a worker that is still importing on a busy host.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
@@ -69,6 +71,7 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         access_log=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )

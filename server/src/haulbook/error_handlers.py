@@ -4,6 +4,7 @@ import logging
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+from asgi_correlation_id import correlation_id
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -66,4 +67,6 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> Response:
-        return render_error(ApiError(ErrorCode.INTERNAL_ERROR, "unexpected error; see the server's log"))
+        return render_error(
+            ApiError(ErrorCode.INTERNAL_ERROR, f"see request_id={correlation_id.get()} in the log")
+        )
