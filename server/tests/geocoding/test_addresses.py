@@ -38,9 +38,9 @@ async def test_names_the_nearest_street(import_osm, find_address):
 
 
 @pytest.mark.parametrize(
-    ("north_m", "expected_address"), [(49, "Main Street, Springfield"), (51, "Springfield")]
+    ("north_m", "expected_address"), [(74, "Main Street, Springfield"), (76, "Springfield")]
 )
-async def test_names_a_street_only_within_50_m(import_osm, find_address, north_m, expected_address):
+async def test_names_a_street_only_within_75_m(import_osm, find_address, north_m, expected_address):
     await import_osm(MAIN_STREET, *SPRINGFIELD)
 
     assert await find_address(north_m=north_m) == expected_address
@@ -49,7 +49,7 @@ async def test_names_a_street_only_within_50_m(import_osm, find_address, north_m
 async def test_ignores_a_street_whose_search_bounds_alone_are_near(import_osm, find_address):
     await import_osm(MAIN_STREET, *SPRINGFIELD)
 
-    assert await find_address(east_m=540, north_m=40) == "Springfield"
+    assert await find_address(east_m=560, north_m=60) == "Springfield"
 
 
 async def test_omits_the_house_number_of_another_street(import_osm, find_address):
@@ -87,9 +87,9 @@ async def test_a_closed_street_covers_its_inside_only_as_an_area(
 
 
 async def test_names_an_unnamed_road_by_its_number(import_osm, find_address):
-    await import_osm(build_street("", highway="motorway", ref="I 65"), *SPRINGFIELD)
+    await import_osm(MAIN_STREET, build_street("", north_m=300, highway="motorway", ref="I 65"), *SPRINGFIELD)
 
-    assert await find_address() == "I 65, Springfield"
+    assert await find_address(north_m=300) == "I 65, Springfield"
 
 
 async def test_prefers_a_street_name_to_a_road_number(import_osm, find_address):
@@ -98,17 +98,10 @@ async def test_prefers_a_street_name_to_a_road_number(import_osm, find_address):
     assert await find_address(north_m=20) == "Main Street, Springfield"
 
 
-async def test_prefers_a_street_in_range_to_the_distant_street_of_a_house(import_osm, find_address):
-    await import_osm(MAIN_STREET, build_house("7", "Distant Lane", north_m=15), *SPRINGFIELD)
+async def test_prefers_the_address_of_a_house_that_is_nearer_than_the_street(import_osm, find_address):
+    await import_osm(MAIN_STREET, build_house("7", "Back Lane", north_m=15), *SPRINGFIELD)
 
-    assert await find_address(north_m=15) == "Main Street, Springfield"
-
-
-async def test_a_nearer_house_decides_between_two_streets(import_osm, find_address):
-    house = build_house("7", "Back Lane", north_m=25)
-    await import_osm(MAIN_STREET, build_street("Back Lane", north_m=60), house, *SPRINGFIELD)
-
-    assert await find_address(north_m=20) == "7 Back Lane, Springfield"
+    assert await find_address(north_m=12) == "7 Back Lane, Springfield"
 
 
 async def test_ignores_a_proposed_road(import_osm, find_address):

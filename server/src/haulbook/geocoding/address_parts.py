@@ -67,11 +67,8 @@ def _find_name(features: list[Feature], *kinds: FeatureKind) -> str | None:
 
 
 def _find_street(features: list[Feature]) -> str | None:
-    """A house decides between the streets in range. It overrides none, as its tag can be wrong or distant."""
-    street_names = {feature.name for feature in features if feature.kind == FeatureKind.STREET}
-    if street_names:
-        return next(feature.name for feature in features if feature.name in street_names)
-    return _find_name(features, FeatureKind.HOUSE, FeatureKind.NUMBERED_ROAD)
+    street_name = _find_name(features, FeatureKind.HOUSE, FeatureKind.STREET)
+    return street_name or _find_name(features, FeatureKind.NUMBERED_ROAD)
 
 
 def _find_municipality(features: list[Feature], admin_areas_by_level: dict[int, str]) -> str | None:

@@ -34,8 +34,9 @@ LOCALITY_KINDS = (FeatureKind.HAMLET, FeatureKind.VILLAGE, FeatureKind.TOWN, Fea
 SEARCH_RADIUS_M = {
     FeatureKind.CENSUS_TOWN: 50,
     FeatureKind.HOUSE: 50,
-    FeatureKind.STREET: 50,
-    FeatureKind.NUMBERED_ROAD: 50,
+    # Measured to the centre line. In Liechtenstein, 99.5% of the addressed buildings are this near a street.
+    FeatureKind.STREET: 75,
+    FeatureKind.NUMBERED_ROAD: 75,
     FeatureKind.HAMLET: 500,
     FeatureKind.VILLAGE: 2_000,
     FeatureKind.TOWN: 4_000,
