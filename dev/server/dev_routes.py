@@ -2,18 +2,18 @@
 
 from fastapi import APIRouter
 
+from dev.server.demo_config import DEPOT_LAT, DEPOT_LON
 from dev.server.stand_ins import FakeMailSender
-from dev.server.town.routing import find_route
-from dev.server.town.sites import DEPOT, SHIPPERS
+from dev.server.town.routing import find_route_to_next_site
 
 
 def create_dev_router(mail_sender: FakeMailSender) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
 
     @router.get("/route")
-    def get_round_trip() -> list[dict[str, float]]:
-        waypoints = [*find_route(DEPOT, SHIPPERS[1]), *find_route(SHIPPERS[1], DEPOT)]
-        return [{"lat": waypoint.lat, "lon": waypoint.lon} for waypoint in [waypoints[-1], *waypoints]]
+    def get_route_to_next_site(lat: float = DEPOT_LAT, lon: float = DEPOT_LON) -> list[dict[str, float]]:
+        waypoints = find_route_to_next_site(lat, lon)
+        return [{"lat": lat, "lon": lon}, *({"lat": point.lat, "lon": point.lon} for point in waypoints)]
 
     @router.get("/mail")
     def list_sent_mail(to: str) -> list[dict[str, str]]:

@@ -43,7 +43,7 @@ def _build_report(recorder: ShiftRecorder) -> tuple[Shift, list[SQLModel], list[
         SYNC_ITEM_ADAPTER.validate_python(item).payload
         for item in recorder.list_sync_items(until=recorder.at)
     ]
-    pre_roll_call, inspection, start, *earlier_events, track, end_event, post_roll_call, close = payloads
+    pre_roll_call, inspection, start, start_event, track, *later_events, post_roll_call, close = payloads
 
     def build_columns(payload: ApiSchema, at: datetime) -> dict[str, Any]:
         return dict(payload) | {
@@ -67,7 +67,7 @@ def _build_report(recorder: ShiftRecorder) -> tuple[Shift, list[SQLModel], list[
     )
     events = [
         ShiftEvent(**dict(event), sequence_number=index)
-        for index, event in enumerate([*earlier_events, end_event])
+        for index, event in enumerate([start_event, *later_events])
     ]
     require_valid_event_order(shift, events)
     update_event_totals(shift, events)

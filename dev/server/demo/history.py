@@ -20,17 +20,16 @@ def plan_past_shifts(
     random = Random(session.driver.name)
     start_times = _list_start_times(session.driver, next_start_at - MIN_START_INTERVAL)
     odometer_km = random.randrange(60_000, 320_000)
-    refuel_odometer_km = float(odometer_km)
 
     scripts = []
     for index, start_time in enumerate(start_times, start=1):
         scenario = scenarios.get((session.driver, len(start_times) - index), Scenario())
         started_at = start_time + timedelta(seconds=random.randint(-600, 900))
         recorder = ShiftRecorder(session, started_at, odometer_km + scenario.odometer_gap_km)
-        script = ShiftScript(recorder, scenario, random, refuel_odometer_km)
+        script = ShiftScript(recorder, scenario, random)
         script.play_shift()
         scripts.append(script)
-        odometer_km, refuel_odometer_km = recorder.odometer_km, script.refuel_odometer_km
+        odometer_km = recorder.odometer_km
     return scripts
 
 

@@ -24,7 +24,7 @@ def plan_live_shift(session: DriverSession, started_at: datetime, odometer_km: f
     """Equal arguments give an equal plan, so a restarted server continues the shift."""
     recorder = ShiftRecorder(session, started_at, odometer_km)
     scenario = Scenario(delivery_count=8, handling_minutes=(6, 10), is_location_denied=session.driver == RIKU)
-    ShiftScript(recorder, scenario, Random(session.driver.name), odometer_km).play_shift()
+    ShiftScript(recorder, scenario, Random(session.driver.name)).play_shift()
     return recorder
 
 
@@ -40,13 +40,13 @@ async def simulate_truck(app: FastAPI, driver: Driver) -> None:
     try:
         session = await sign_in_driver(app, driver)
         while True:
-            await _drive_shift(await _plan_current_shift(session))
+            await _drive_shift(await plan_current_shift(session))
     except (RequestRefusedError, LookupError) as error:
         # A user of the demo can close the shift, deactivate the driver or change the plate.
         logger.warning("Stopped simulating %s: %r", driver.name, error)
 
 
-async def _plan_current_shift(session: DriverSession) -> ShiftRecorder:
+async def plan_current_shift(session: DriverSession) -> ShiftRecorder:
     last_shift = (await session.client.request("GET", "/reports"))["items"][0]
     odometer_km = last_shift["endOdometerKm"] or last_shift["startOdometerKm"] or 0
     if last_shift["state"] == "closed":

@@ -37,10 +37,11 @@ async def seed_demo_company(app: FastAPI) -> None:
     manager = await create_company(app)
     sessions = {driver: await sign_in_driver(app, driver) for driver in DRIVERS}
     scenarios = build_past_scenarios(await sessions[DAIKI].client.upload_photo(draw_tyre_photo()))
+    # These offsets find Aya at a delivery, Emi on her break, and Daiki and Hiro on the road.
     open_shift_starts = {
         AYA: now - timedelta(minutes=219),
-        DAIKI: now - timedelta(minutes=150),
-        EMI: now - timedelta(minutes=250),
+        DAIKI: now - timedelta(minutes=195),
+        EMI: now - timedelta(minutes=272),
         RIKU: now - timedelta(minutes=50),
         HIRO: max(now - timedelta(minutes=75), get_start_of_day(now)),
     }

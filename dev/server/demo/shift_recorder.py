@@ -48,13 +48,13 @@ class ShiftRecorder:
         )
         self.shift_id = self.generate_id()
         self._start_odometer_km = start_odometer_km
-        self._distance_km = 0.0
+        self.distance_km = 0.0
         self._items: list[tuple[datetime, JsonObject]] = []
         self._points: list[RecordedPoint] = []
 
     @property
     def odometer_km(self) -> int:
-        return round(self._start_odometer_km + self._distance_km)
+        return round(self._start_odometer_km + self.distance_km)
 
     def generate_id(self) -> UUID:
         return next(self._ids)
@@ -83,11 +83,11 @@ class ShiftRecorder:
 
     def drive_to(self, destination: Site) -> None:
         lon, lat = locate_site(self.site)
-        self._points.append(RecordedPoint(self.at, lat, lon, self._distance_km))
+        self._points.append(RecordedPoint(self.at, lat, lon, self.distance_km))
         for waypoint in find_route(self.site, destination):
             self.advance_clock(waypoint.minutes)
-            self._distance_km += waypoint.distance_km
-            self._points.append(RecordedPoint(self.at, waypoint.lat, waypoint.lon, self._distance_km))
+            self.distance_km += waypoint.distance_km
+            self._points.append(RecordedPoint(self.at, waypoint.lat, waypoint.lon, self.distance_km))
         self.site = destination
 
     def list_sync_items(self, until: datetime, after: datetime | None = None) -> list[JsonObject]:
@@ -99,7 +99,7 @@ class ShiftRecorder:
         items = [(at, item) for at, item in self._items if is_in_interval(at)]
         points = [point for point in self._points if is_in_interval(point.at)]
         if points and not self.is_location_denied:
-            items.append((points[-1].at, self._build_points_item(points)))
+            items.append((points[0].at, self._build_points_item(points)))
         return [item for _, item in sorted(items, key=lambda timed_item: timed_item[0])]
 
     def build_live_position(self, at: datetime) -> JsonObject:

@@ -11,7 +11,6 @@ from dev.server.demo.shift_recorder import ShiftRecorder
 from dev.server.town.sites import CONSIGNEES, DEPOT, FUEL_STATION, REST_AREAS, SHIPPERS, Site
 
 CHECKS_DURATION = timedelta(minutes=12)
-REFUEL_INTERVAL_KM = 350
 INSTRUCTIONS = [None, None, "Strong wind on the bridges. Keep your speed down.", "Watch for school children."]
 
 
@@ -24,12 +23,10 @@ class ShiftScript:
     recorder: ShiftRecorder
     scenario: Scenario
     random: Random
-    refuel_odometer_km: float
-    """The odometer reading at the vehicle's last refuel."""
 
     def play_shift(self) -> None:
         shipper = self.random.choice(SHIPPERS)
-        consignees = self.random.sample(CONSIGNEES, self.scenario.delivery_count or self.random.randint(2, 3))
+        consignees = self.random.sample(CONSIGNEES, self.scenario.delivery_count or self.random.randint(3, 4))
 
         self._start_work()
         self._load_cargo(shipper)
@@ -40,8 +37,7 @@ class ShiftScript:
         if self.scenario.incident_note:
             self.recorder.advance_clock(2)
             self.recorder.record_event("incident", note=self.scenario.incident_note)
-        if self.recorder.odometer_km - self.refuel_odometer_km > REFUEL_INTERVAL_KM:
-            self._refuel_vehicle()
+        self._refuel_vehicle()
         self._end_work()
 
     def _start_work(self) -> None:
@@ -146,9 +142,8 @@ class ShiftScript:
         recorder = self.recorder
         recorder.drive_to(FUEL_STATION)
         recorder.advance_clock(8)
-        fuel_litres = (recorder.odometer_km - self.refuel_odometer_km) / recorder.session.driver.km_per_litre
+        fuel_litres = recorder.distance_km / recorder.session.driver.km_per_litre
         recorder.record_event("refuel", fuelLitres=round(fuel_litres, 1))
-        self.refuel_odometer_km = recorder.odometer_km
 
     def _end_work(self) -> None:
         recorder = self.recorder

@@ -10,10 +10,11 @@ import shapely
 
 from dev.server.town.projection import KM_PER_DEGREE, project_to_lon_lat
 from dev.server.town.roads import ROADS, find_nearest_road
-from dev.server.town.sites import SITES, Site
+from dev.server.town.sites import DEPOT, SITES, Site
 from dev.server.town.terrain import URBAN_AREA
 
 AVERAGE_SPEED_KMH = {"motorway": 58, "primary": 38, "secondary": 29}
+MIN_TRIP_DISTANCE_KM = 3
 SIMPLIFY_TOLERANCE_DEGREES = 0.0001
 # The server reports a gap in the route when two track points are over 10 minutes apart.
 MAX_STEP_DEGREES = 0.025
@@ -44,15 +45,32 @@ def _build_road_graph() -> "networkx.Graph[tuple[float, ...]]":
         road = find_nearest_road(line.interpolate(0.5, normalized=True))
         minutes = 60 * line.length / AVERAGE_SPEED_KMH[road.road_class]
         graph.add_edge(line.coords[0], line.coords[-1], line=line, minutes=minutes)
+    # The coast cuts off a few roads.
+    graph.remove_nodes_from(set(graph) - networkx.node_connected_component(graph, (DEPOT.x, DEPOT.y)))
     return graph
 
 
 @cache
 def find_route(origin: Site, destination: Site) -> list[Waypoint]:
     """Return the waypoints after `origin`, up to and including `destination`."""
+    return _find_waypoints((origin.x, origin.y), destination)
+
+
+def find_route_to_next_site(lat: float, lon: float) -> list[Waypoint]:
+    """Start at the junction nearest to the position, and end at the nearest site that is worth a drive."""
+    nodes = list(_build_road_graph())
+    node_locations = shapely.get_coordinates(project_to_lon_lat(shapely.MultiPoint(nodes)))
+    origin = nodes[np.hypot(*((node_locations - (lon, lat)) * KM_PER_DEGREE).T).argmin()]
+
+    distances_km = {site: site.position.distance(shapely.Point(origin)) for site in SITES}
+    distant_sites = [site for site in SITES if distances_km[site] > MIN_TRIP_DISTANCE_KM]
+    return _find_waypoints(origin, min(distant_sites, key=lambda site: distances_km[site]))
+
+
+def _find_waypoints(origin: tuple[float, ...], destination: Site) -> list[Waypoint]:
     graph = _build_road_graph()
     total_minutes, nodes = networkx.bidirectional_dijkstra(
-        graph, (origin.x, origin.y), (destination.x, destination.y), weight="minutes"
+        graph, origin, (destination.x, destination.y), weight="minutes"
     )
     plan_points: list[tuple[float, ...]] = []
     for start_node, end_node in pairwise(nodes):

@@ -21,6 +21,7 @@ TILE_EXTENT = 4096
 TILE_MARGIN = 1 / 32
 SIDE_STREET_MIN_ZOOM = 12
 BUILDING_MIN_ZOOM = 14
+MINOR_DISTRICTS = {"Katsushima", "Heiwajima", "Shibaura", "Takaido", "Nakahara", "Tsurumi"}
 ROAD_MIN_ZOOMS = {"motorway": 5, "primary": 7, "secondary": 9}
 
 
@@ -97,7 +98,7 @@ def _list_overview_features() -> list[TileFeature]:
         for road in ROADS
     ]
     districts = [
-        _build_feature("places", 7, position, kind="locality", name=name, population_rank=9)
+        _build_feature("places", 9 if name in MINOR_DISTRICTS else 7, position, kind="locality", name=name)
         for name, position in DISTRICTS.items()
     ]
     return [
