@@ -8,7 +8,7 @@ import { matchErrorCode } from '@testing/matchers';
 import { createTestServices } from '@testing/services';
 import { listQueuedKinds } from '@testing/sync-stubs';
 
-import { discardInspectionDraft, saveInspection, saveInspectionDraft } from './save-inspection';
+import { saveInspection, saveInspectionDraft } from './save-inspection';
 
 const NG_RESULT = { ...buildInspectionResult({ result: 'ng', note: 'Low' }), photoFileName: null };
 
@@ -67,11 +67,11 @@ it("moves the draft's photo to the saved inspection", async () => {
   expect(services.photoStore.hasPhoto(photoFileName)).toBe(true);
 });
 
-it('deletes the photo of a discarded draft', async () => {
+it('deletes a photo that the draft no longer names', async () => {
   const { services } = await createTestServices();
   const photoFileName = await saveDraftWithPhoto(services);
 
-  discardInspectionDraft(services);
+  saveInspectionDraft(services, { vehicleId: VEHICLE_ID, date: TEST_DATE, answers: {}, cameraItemId: null });
 
   expect(services.photoStore.hasPhoto(photoFileName)).toBe(false);
 });

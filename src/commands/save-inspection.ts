@@ -53,16 +53,9 @@ export function saveInspection(
   return inspection;
 }
 
-export function saveInspectionDraft(
-  services: CommandServices,
-  inspectionDraft: InspectionDraft | null,
-): void {
+export function saveInspectionDraft(services: CommandServices, inspectionDraft: InspectionDraft): void {
   const { db } = getCommandContext(services);
   writeAndDeleteUnusedPhotos(db, services.photoStore, () => updateUserState(db, { inspectionDraft }));
-}
-
-export function discardInspectionDraft(services: CommandServices): void {
-  saveInspectionDraft(services, null);
 }
 
 /** The inspection keeps its NG result and note. A photo that can still be uploaded is not removed. */

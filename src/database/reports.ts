@@ -1,9 +1,7 @@
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 
-import type { DutyTimes } from '@/domain/duty-span';
+import { type Duty, listDuties } from '@/domain/duty-span';
 import type { Report, ReportSummary } from '@/domain/report';
-import type { Shift } from '@/domain/shift';
-import type { Timestamp } from '@/domain/time';
 
 import { listCorrections, replaceCorrections } from './corrections';
 import { listEvents, upsertEvent } from './events';
@@ -75,38 +73,25 @@ export function listLocalSummaries(db: UserDatabase): LocalReportSummary[] {
     });
 }
 
-function listLastClosedSummaries(db: UserDatabase, maxCount: number): ReportSummary[] {
-  return db.sqlite
+export function findLastClosedSummary(db: UserDatabase): ReportSummary | null {
+  const row = db.sqlite
     .select({ summary: shiftsTable.summary })
     .from(shiftsTable)
     .where(and(eq(shiftsTable.userId, db.userId), isNotNull(shiftsTable.endedAt)))
     .orderBy(desc(shiftsTable.endedAt))
-    .limit(maxCount)
-    .all()
-    .map(({ summary }) => summary);
+    .limit(1)
+    .get();
+  return row?.summary ?? null;
 }
 
-export function findLastClosedSummary(db: UserDatabase): ReportSummary | null {
-  return listLastClosedSummaries(db, 1)[0] ?? null;
-}
-
-/** An unclosed shift lasts until `now`. */
-export function getDutyTimes(db: UserDatabase, shift: Shift, now: Timestamp): DutyTimes {
-  const rollCalls = listShiftRollCalls(db, shift);
-  return {
-    date: shift.date,
-    startedAt: shift.startedAt,
-    endedAt: shift.endedAt ?? now,
-    preRollCallAt: rollCalls.find(({ type }) => type === 'pre')?.at ?? shift.startedAt,
-    inspectionAt: getInspection(db, shift.inspectionId).at,
-    postRollCallAt: rollCalls.find(({ type }) => type === 'post')?.at ?? null,
-  };
-}
-
-/** Returns the times of the last closed shifts, oldest first. */
-export function listRecentDutyTimes(db: UserDatabase): DutyTimes[] {
-  const now = db.clock.now();
-  return listLastClosedSummaries(db, RECENT_DUTY_COUNT)
-    .reverse()
-    .map((shift) => getDutyTimes(db, shift, now));
+/** Returns the duty of the unclosed shift, which ends at that shift's start, or else the last finished duty. */
+export function findLatestDuty(db: UserDatabase): Duty | null {
+  const rows = db.sqlite
+    .select({ dutyTimes: shiftsTable.dutyTimes })
+    .from(shiftsTable)
+    .where(eq(shiftsTable.userId, db.userId))
+    .orderBy(desc(shiftsTable.startedAt))
+    .limit(RECENT_DUTY_COUNT)
+    .all();
+  return listDuties(rows.map(({ dutyTimes }) => dutyTimes).reverse()).at(-1) ?? null;
 }

@@ -6,6 +6,7 @@ import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm
 
 import type { Vehicle } from '@/domain/company';
 import type { Correction } from '@/domain/correction';
+import type { DutyTimes } from '@/domain/duty-span';
 import type { Defect, Inspection, InspectionItem } from '@/domain/inspection';
 import type { ReportSummary } from '@/domain/report';
 import type { RollCall } from '@/domain/roll-call';
@@ -94,8 +95,9 @@ export const shiftsTable = sqliteTable(
       .notNull()
       .references(() => usersTable.id, CASCADE),
     record: text('record', JSON_MODE).$type<Shift>().notNull(),
-    /** This and `hasWorkEnded` derive from the events, which the report list and tracking then need not read. */
+    // The next three derive from the shift's other rows, which frequent queries then need not read.
     summary: text('summary', JSON_MODE).$type<ReportSummary>().notNull(),
+    dutyTimes: text('duty_times', JSON_MODE).$type<DutyTimes>().notNull(),
     hasWorkEnded: integer('has_work_ended', BOOLEAN_MODE).notNull(),
     /** The server's revision at the last download of this shift. */
     revision: integer('revision'),

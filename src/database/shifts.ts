@@ -1,6 +1,9 @@
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
+import type { DutyTimes } from '@/domain/duty-span';
+import type { Inspection } from '@/domain/inspection';
 import { summarizeReport } from '@/domain/report';
+import type { RollCall } from '@/domain/roll-call';
 import { buildShiftRoute } from '@/domain/route';
 import type { Shift } from '@/domain/shift';
 import type { ShiftEvent } from '@/domain/shift-event';
@@ -59,6 +62,17 @@ export function findLatestShift(db: UserDatabase): Shift | null {
   return row?.record ?? null;
 }
 
+function buildDutyTimes(shift: Shift, rollCalls: RollCall[], inspection: Inspection): DutyTimes {
+  return {
+    date: shift.date,
+    startedAt: shift.startedAt,
+    endedAt: shift.endedAt ?? shift.startedAt,
+    preRollCallAt: rollCalls.find(({ type }) => type === 'pre')?.at ?? shift.startedAt,
+    inspectionAt: inspection.at,
+    postRollCallAt: rollCalls.find(({ type }) => type === 'post')?.at ?? null,
+  };
+}
+
 /** Stores `record` as it is. Its roll-calls and inspection must be stored first. */
 export function upsertShift(db: UserDatabase, record: Shift, events: ShiftEvent[]): void {
   const rollCalls = listShiftRollCalls(db, record);
@@ -66,6 +80,7 @@ export function upsertShift(db: UserDatabase, record: Shift, events: ShiftEvent[
   const fields = {
     record,
     summary: summarizeReport({ shift: record, events, rollCalls, inspection }),
+    dutyTimes: buildDutyTimes(record, rollCalls, inspection),
     hasWorkEnded: findWorkEnd(record, events) !== null,
   };
   db.sqlite

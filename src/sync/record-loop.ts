@@ -6,7 +6,6 @@ import { deleteExpiredRecords } from '@/database/pruning';
 import { hasWaitingItems, requeueFailedItems } from '@/database/queue';
 import type { SyncKind } from '@/database/sync-operation';
 import { enqueueTrackPoints, listShiftIdsWithPointsToEnqueue } from '@/database/track-points';
-import type { Timestamp } from '@/domain/time';
 import { type AppErrorCode, getErrorCode } from '@/errors';
 
 import { downloadChanges } from './download';
@@ -18,7 +17,6 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the last attempt failed. */
   errorCode: AppErrorCode | null;
-  lastSyncedAt: Timestamp | null;
 }
 
 /** Uploads the queue, and then downloads if that was requested. One loop does both, so they never overlap. */
@@ -39,8 +37,8 @@ const REPORT_LIST_KINDS: SyncKind[] = [
 ];
 
 export function createRecordLoop(dependencies: SyncDependencies): RecordLoop {
-  const { api, session, clock, crashReporter, photoStore, onReportsChanged } = dependencies;
-  const status = createStore<SyncStatus>(() => ({ isSyncing: false, errorCode: null, lastSyncedAt: null }));
+  const { api, session, crashReporter, photoStore, onReportsChanged } = dependencies;
+  const status = createStore<SyncStatus>(() => ({ isSyncing: false, errorCode: null }));
   let downloadRequestCount = 0;
   let servedDownloadRequestCount = 0;
   let isRequeueRequested = false;
@@ -87,7 +85,7 @@ export function createRecordLoop(dependencies: SyncDependencies): RecordLoop {
     status.setState({ isSyncing: true });
     try {
       await exchangeRecords(db);
-      status.setState({ isSyncing: false, errorCode: null, lastSyncedAt: clock.now() });
+      status.setState({ isSyncing: false, errorCode: null });
     } catch (error) {
       status.setState({ isSyncing: false, errorCode: getErrorCode(error) });
       throw error;

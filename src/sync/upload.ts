@@ -6,6 +6,9 @@ import type { UserDatabase } from '@/database/local-store';
 import { dequeueItem, listWaitingItems, markItemFailed, type QueueItem } from '@/database/queue';
 import { MAX_POINTS_PER_BATCH } from '@/database/track-points';
 
+/** `errorCode` is `null` when the server accepted the item. */
+type Verdict = Pick<QueueItem, 'clientId' | 'errorCode'>;
+
 const MAX_ITEMS_PER_BATCH = 50;
 
 export function selectNextBatch(db: UserDatabase): QueueItem[] {
@@ -19,21 +22,15 @@ export function selectNextBatch(db: UserDatabase): QueueItem[] {
   return batch;
 }
 
-function isAccepted({ status }: SyncResult): boolean {
-  return status >= 200 && status < 300;
-}
-
-function isRejected({ status }: SyncResult): boolean {
-  return status >= 400 && status < 500;
-}
-
 /** Stops at the first item without a verdict: a later item may have been rejected only for the lack of it. */
-function listVerdicts(batch: QueueItem[], results: SyncResult[]): SyncResult[] {
-  const verdicts: SyncResult[] = [];
-  for (const item of batch) {
-    const result = results.find(({ clientId }) => clientId === item.clientId);
-    if (!result || !(isAccepted(result) || isRejected(result))) break;
-    verdicts.push(result);
+function listVerdicts(batch: QueueItem[], results: SyncResult[]): Verdict[] {
+  const verdicts: Verdict[] = [];
+  for (const { clientId } of batch) {
+    const { status = 0, code } = results.find((result) => result.clientId === clientId) ?? {};
+    if (status >= 200 && status < 300) verdicts.push({ clientId, errorCode: null });
+    else if (status >= 400 && status < 500)
+      verdicts.push({ clientId, errorCode: code ?? 'unexpected_response' });
+    else break;
   }
   return verdicts;
 }
@@ -45,9 +42,9 @@ export async function uploadBatch(api: ApiClient, db: UserDatabase, batch: Queue
   const verdicts = listVerdicts(batch, getVerifiedBody(response, 'results').results);
 
   db.write(() => {
-    for (const verdict of verdicts) {
-      if (isAccepted(verdict)) dequeueItem(db, verdict.clientId);
-      else markItemFailed(db, verdict.clientId, verdict.code ?? 'unexpected_response');
+    for (const { clientId, errorCode } of verdicts) {
+      if (errorCode === null) dequeueItem(db, clientId);
+      else markItemFailed(db, clientId, errorCode);
     }
   });
   if (verdicts.length < batch.length) throw new ApiError('unexpected_response', response.status);

@@ -77,6 +77,7 @@ CREATE TABLE `shifts` (
 	`user_id` text NOT NULL,
 	`record` text NOT NULL,
 	`summary` text NOT NULL,
+	`duty_times` text NOT NULL,
 	`has_work_ended` integer NOT NULL,
 	`revision` integer,
 	`is_closed_on_server` integer DEFAULT false NOT NULL,
