@@ -1,10 +1,13 @@
+import os
 import unicodedata
 
-from fastapi.concurrency import run_in_threadpool
+from anyio import CapacityLimiter, to_thread
 from passlib.context import CryptContext
 
 # Plain bcrypt ignores all input after 72 bytes, which is 24 Japanese characters.
 PASSWORD_CONTEXT = CryptContext(schemes=["bcrypt_sha256"])
+# Keeps a burst of sign-ins from taking all the threads and the CPU time of other requests.
+HASHING_LIMITER = CapacityLimiter(os.cpu_count() or 1)
 
 
 def normalize_password(password: str) -> str:
@@ -13,8 +16,10 @@ def normalize_password(password: str) -> str:
 
 async def hash_password(password: str, rounds: int) -> str:
     context = PASSWORD_CONTEXT.copy(bcrypt_sha256__rounds=rounds)
-    return await run_in_threadpool(context.hash, normalize_password(password))
+    return await to_thread.run_sync(context.hash, normalize_password(password), limiter=HASHING_LIMITER)
 
 
 async def verify_password(password: str, password_hash: str) -> bool:
-    return await run_in_threadpool(PASSWORD_CONTEXT.verify, normalize_password(password), password_hash)
+    return await to_thread.run_sync(
+        PASSWORD_CONTEXT.verify, normalize_password(password), password_hash, limiter=HASHING_LIMITER
+    )
