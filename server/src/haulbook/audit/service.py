@@ -78,7 +78,9 @@ async def _check_roll_calls(session: AsyncSession, manager: Member, query: Month
         for roll_call in await session.exec(unreviewed.order_by(col(RollCall.at)))
     ]
 
-    unconfirmed = select(RollCall.date, RollCall.id).where(*conditions, col(RollCall.confirmation).is_(None))
+    unconfirmed = select(col(RollCall.date), RollCall.id).where(
+        *conditions, col(RollCall.confirmation).is_(None)
+    )
     unconfirmed_ids_by_date = defaultdict(list)
     for date, roll_call_id in await session.exec(unconfirmed.order_by(col(RollCall.at))):
         unconfirmed_ids_by_date[date].append(roll_call_id)

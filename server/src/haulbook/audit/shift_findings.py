@@ -1,11 +1,13 @@
 from collections.abc import Iterator, Sequence
-from datetime import date
+from datetime import date, timedelta
 from typing import TypedDict
 from uuid import UUID
 
 from haulbook.audit.schemas import IncompleteShiftFinding, OdometerFinding, OpenDefectFinding
+from haulbook.clock import get_current_time
 from haulbook.defects.models import Defect
 from haulbook.domain.shift_totals import ShiftState
+from haulbook.jobs.long_shifts import LONG_SHIFT_HOURS
 from haulbook.shifts.models import Shift
 
 # Drivers round a reading, and move a truck within the yard.
@@ -33,7 +35,8 @@ def build_shift_reference(shift: Shift) -> ShiftReference:
 
 
 def check_completion(shift: Shift) -> Iterator[IncompleteShiftFinding]:
-    if shift.state != ShiftState.CLOSED:
+    is_overdue = get_current_time() - shift.started_at > timedelta(hours=LONG_SHIFT_HOURS)
+    if shift.state != ShiftState.CLOSED and is_overdue:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="unclosedShift")
     if shift.is_post_roll_call_missing:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="missingPostRollCall")

@@ -1,11 +1,10 @@
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from haulbook.clock import get_current_time
 from haulbook.corrections.models import Correction, CorrectionKind
 from haulbook.corrections.schemas import AddEventChange, CorrectionRequest, LocationChange, QueuedCorrection
 from haulbook.domain.shift_event import ShiftEventType, find_event_time
@@ -20,19 +19,9 @@ from haulbook.shifts.models import AddressState, Shift, ShiftEvent
 from haulbook.shifts.queries import get_event, list_events, lock_own_shift
 
 
-async def group_corrections_by_shift(
-    session: AsyncSession, shifts: Sequence[Shift]
-) -> dict[UUID, list[Correction]]:
-    """Each list is in order of arrival."""
-    statement = (
-        select(Correction)
-        .where(col(Correction.shift_id).in_([shift.id for shift in shifts]))
-        .order_by(col(Correction.sequence_number))
-    )
-    corrections_by_shift_id = defaultdict(list)
-    for correction in await session.exec(statement):
-        corrections_by_shift_id[correction.shift_id].append(correction)
-    return corrections_by_shift_id
+async def list_corrections(session: AsyncSession, shifts: Sequence[Shift]) -> list[Correction]:
+    statement = select(Correction).where(col(Correction.shift_id).in_([shift.id for shift in shifts]))
+    return list(await session.exec(statement.order_by(col(Correction.sequence_number))))
 
 
 def _find_newer_correction(history: Sequence[Correction], correction: Correction) -> Correction | None:
@@ -60,9 +49,7 @@ def _correct_time(
 
 
 def _correct_location(event: ShiftEvent, correction: Correction, history: Sequence[Correction]) -> None:
-    if event.address and not event.address_corrected:
-        raise ApiError(ErrorCode.LOCATION_ALREADY_RECORDED, f"event_id={event.id} has a recorded address")
-    if _find_newer_correction(history, correction) is None:
+    if not event.has_recorded_address and _find_newer_correction(history, correction) is None:
         event.address = correction.address
         event.address_state = AddressState.RESOLVED
         event.address_corrected = True
@@ -90,7 +77,7 @@ def _require_possible_times(
     require_valid_event_order(shift, events)
 
 
-async def correct_shift(
+async def _correct_shift(
     session: AsyncSession,
     shift: Shift,
     request: CorrectionRequest,
@@ -100,7 +87,7 @@ async def correct_shift(
 ) -> None:
     """Apply all changes, then validate the result. The caller's rollback undoes a refused request."""
     events = await list_events(session, shift)
-    history = (await group_corrections_by_shift(session, [shift]))[shift.id]
+    history = await list_corrections(session, [shift])
 
     for change in request.changes:
         correction = Correction(
@@ -128,6 +115,17 @@ async def correct_shift(
     await recompute_shift(session, shift, events)
 
 
+async def apply_online_correction(
+    session: AsyncSession, member: Member, shift: Shift, request: CorrectionRequest
+) -> None:
+    located_ids = {change.event_id for change in request.changes if isinstance(change, LocationChange)}
+    for event in await list_events(session, shift):
+        if event.id in located_ids and event.has_recorded_address:
+            raise ApiError(ErrorCode.LOCATION_ALREADY_RECORDED, f"event_id={event.id} has a recorded address")
+    await _correct_shift(session, shift, request, corrected_by=member, corrected_at=get_current_time())
+
+
 async def apply_queued_correction(session: AsyncSession, driver: Member, payload: QueuedCorrection) -> None:
+    """A location typed for an event whose address was found meanwhile enters only the history."""
     shift = await lock_own_shift(session, driver, payload.shift_id)
-    await correct_shift(session, shift, payload, corrected_by=driver, corrected_at=payload.corrected_at)
+    await _correct_shift(session, shift, payload, corrected_by=driver, corrected_at=payload.corrected_at)

@@ -3,6 +3,7 @@ import io
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from haulbook.companies.models import Language
@@ -21,7 +22,7 @@ YES = Label("Yes", "はい")
 NO = Label("No", "いいえ")
 
 # A `str` is user text.
-Value = Label | str | bool | float | date | datetime | None
+Value = Label | str | bool | float | date | datetime | UUID | None
 # A list puts each value on its own line of the cell.
 Cell = Value | list[Value]
 

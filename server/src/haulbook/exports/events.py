@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
@@ -5,7 +6,7 @@ from typing import NamedTuple
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.corrections.models import Correction, CorrectionKind
-from haulbook.corrections.service import group_corrections_by_shift
+from haulbook.corrections.service import list_corrections
 from haulbook.domain.shift_event import ShiftEventType
 from haulbook.exports.csv_format import Label
 from haulbook.exports.dataset import Columns, Dataset
@@ -46,13 +47,14 @@ def _find_original_time(corrections: Sequence[Correction]) -> datetime | None:
 
 async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tuple[Shift, EventRow]]:
     events_by_shift_id = await group_events_by_shift(session, shifts)
-    corrections_by_shift_id = await group_corrections_by_shift(session, shifts)
-    rows = []
-    for shift in shifts:
-        for event in events_by_shift_id[shift.id]:
-            corrections = [entry for entry in corrections_by_shift_id[shift.id] if entry.event_id == event.id]
-            rows.append((shift, EventRow(event, corrections)))
-    return rows
+    corrections_by_event_id = defaultdict(list)
+    for correction in await list_corrections(session, shifts):
+        corrections_by_event_id[correction.event_id].append(correction)
+    return [
+        (shift, EventRow(event, corrections_by_event_id[event.id]))
+        for shift in shifts
+        for event in events_by_shift_id[shift.id]
+    ]
 
 
 COLUMNS: Columns[EventRow] = {
@@ -74,7 +76,7 @@ COLUMNS: Columns[EventRow] = {
     Label("Corrected by", "訂正者"): lambda row: [entry.corrected_by_name for entry in row.corrections],
     Label("Corrected at", "訂正日時"): lambda row: [entry.corrected_at for entry in row.corrections],
     Label("Received at", "受信日時"): lambda row: row.event.received_at,
-    Label("Report ID", "日報ID"): lambda row: str(row.event.shift_id),
+    Label("Report ID", "日報ID"): lambda row: row.event.shift_id,
 }
 
 DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_rows, COLUMNS)

@@ -41,14 +41,18 @@ COLUMNS: Columns[RollCall] = {
     Label("Vehicle, road and trip report", "車両・道路・運行の状況"): lambda row: row.duty_report,
     Label("Handover note", "交替運転者への通告"): lambda row: row.handover_note,
     Label("Flagged", "要確認"): lambda row: row.flagged,
-    Label("Reviewed by", "対応者"): lambda row: row.review and row.review.reviewed_by_name,
-    Label("Reviewed at", "対応日時"): lambda row: row.review and row.review.reviewed_at,
-    Label("Review note", "対応内容"): lambda row: row.review and row.review.note,
-    Label("Re-test allowed", "再測定の許可"): lambda row: row.review and row.review.retest_allowed,
-    Label("Confirmed by", "確認者"): lambda row: row.confirmation and row.confirmation.confirmed_by_name,
-    Label("Confirmed at", "確認日時"): lambda row: row.confirmation and row.confirmation.confirmed_at,
+    Label("Reviewed by", "対応者"): lambda row: row.review.reviewed_by_name if row.review else None,
+    Label("Reviewed at", "対応日時"): lambda row: row.review.reviewed_at if row.review else None,
+    Label("Review note", "対応内容"): lambda row: row.review.note if row.review else None,
+    Label("Re-test allowed", "再測定の許可"): lambda row: row.review.retest_allowed if row.review else None,
+    Label("Confirmed by", "確認者"): lambda row: (
+        row.confirmation.confirmed_by_name if row.confirmation else None
+    ),
+    Label("Confirmed at", "確認日時"): lambda row: (
+        row.confirmation.confirmed_at if row.confirmation else None
+    ),
     Label("Received at", "受信日時"): lambda row: row.received_at,
-    Label("Report ID", "日報ID"): lambda row: row.shift_id and str(row.shift_id),
+    Label("Report ID", "日報ID"): lambda row: row.shift_id,
 }
 
 DATASET = Dataset(RollCall, ROLL_CALL_SORT_FIELDS, _list_rows, COLUMNS)

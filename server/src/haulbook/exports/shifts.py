@@ -8,7 +8,7 @@ from haulbook.domain.time import TimeInterval, round_to_minutes
 from haulbook.exports.csv_format import Label
 from haulbook.exports.dataset import Columns, Dataset
 from haulbook.shifts.duties import group_duties_by_driver
-from haulbook.shifts.models import Shift
+from haulbook.shifts.models import ManualClose, Shift
 from haulbook.shifts.queries import SHIFT_SORT_FIELDS
 
 
@@ -16,6 +16,7 @@ class ShiftRow(NamedTuple):
     shift: Shift
     # Set on a duty's first shift only, so that the column adds up to the month's duty span.
     duty: Duty | None
+    manual_close: ManualClose | None
 
 
 def _compute_driving_minutes(shift: Shift) -> int | None:
@@ -31,7 +32,9 @@ async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tup
     duties_by_shift_id = {
         duty.first_shift_id: duty for duties in duties_by_driver_id.values() for duty in duties
     }
-    return [(shift, ShiftRow(shift, duties_by_shift_id.get(shift.id))) for shift in shifts]
+    return [
+        (shift, ShiftRow(shift, duties_by_shift_id.get(shift.id), shift.manual_close)) for shift in shifts
+    ]
 
 
 COLUMNS: Columns[ShiftRow] = {
@@ -43,9 +46,9 @@ COLUMNS: Columns[ShiftRow] = {
     Label("Break (min)", "休憩（分）"): lambda row: row.shift.break_minutes,
     Label("Driving (min)", "実働（分）"): lambda row: _compute_driving_minutes(row.shift),
     Label("Waiting (min)", "荷待ち（分）"): lambda row: row.shift.waiting_minutes,
-    Label("Duty start", "拘束開始"): lambda row: row.duty and row.duty.start_at,
-    Label("Duty end", "拘束終了"): lambda row: row.duty and row.duty.end_at,
-    Label("Duty span (min)", "拘束時間（分）"): lambda row: row.duty and row.duty.span_minutes,
+    Label("Duty start", "拘束開始"): lambda row: row.duty.start_at if row.duty else None,
+    Label("Duty end", "拘束終了"): lambda row: row.duty.end_at if row.duty else None,
+    Label("Duty span (min)", "拘束時間（分）"): lambda row: row.duty.span_minutes if row.duty else None,
     Label("Stops", "立寄件数"): lambda row: row.shift.stop_count,
     Label("Start odometer (km)", "開始メーター（km）"): lambda row: row.shift.start_odometer_km,
     Label("End odometer (km)", "終了メーター（km）"): lambda row: row.shift.end_odometer_km,
@@ -53,13 +56,13 @@ COLUMNS: Columns[ShiftRow] = {
     Label("Route incomplete", "経路に欠落あり"): lambda row: row.shift.route_incomplete,
     Label("Post-duty roll-call missing", "業務後点呼未実施"): lambda row: row.shift.is_post_roll_call_missing,
     Label("Closed by", "手動終了者"): lambda row: (
-        row.shift.manual_close and row.shift.manual_close.closed_by_name
+        row.manual_close.closed_by_name if row.manual_close else None
     ),
     Label("Reason for closing", "手動終了の理由"): lambda row: (
-        row.shift.manual_close and row.shift.manual_close.reason
+        row.manual_close.reason if row.manual_close else None
     ),
-    Label("Driver ID", "運転者ID"): lambda row: str(row.shift.driver_id),
-    Label("Report ID", "日報ID"): lambda row: str(row.shift.id),
+    Label("Driver ID", "運転者ID"): lambda row: row.shift.driver_id,
+    Label("Report ID", "日報ID"): lambda row: row.shift.id,
 }
 
 DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_rows, COLUMNS)

@@ -35,7 +35,7 @@ COLUMNS: Columns[Stop[ShiftEvent]] = {
     Label("Waited 30 min or more", "荷待ち30分以上"): _is_long_wait,
     Label("Cargo", "品名"): lambda stop: stop.arrival.cargo,
     Label("Weight (kg)", "重量（kg）"): lambda stop: stop.arrival.weight_kg,
-    Label("Report ID", "日報ID"): lambda stop: str(stop.arrival.shift_id),
+    Label("Report ID", "日報ID"): lambda stop: stop.arrival.shift_id,
 }
 
 DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_rows, COLUMNS)

@@ -1,7 +1,5 @@
 from datetime import date
 
-from pydantic import Field
-
 from haulbook.corrections.schemas import CorrectionResponse
 from haulbook.inspections.schemas import InspectionResponse
 from haulbook.paging import PageQuery
@@ -12,7 +10,7 @@ from haulbook.shifts.schemas import ShiftEventResponse, ShiftResponse, TrackPoin
 
 
 class Report(ApiSchema):
-    """A shift with all its records. Each list is in time order, and `events` includes deleted ones."""
+    """A shift with all its records. `events` is in time order and includes deleted ones."""
 
     revision: int
     shift: ShiftResponse
@@ -24,7 +22,7 @@ class Report(ApiSchema):
 
 
 class ReportSummary(ShiftResponse):
-    """One row of the report list. The distance of an unclosed shift is as of its last event."""
+    """One row of the report list. The distance of an unclosed shift is as of its last arrival."""
 
     flagged: bool
     ng_count: int
@@ -35,17 +33,8 @@ class ReportSummaryPage(Page[ReportSummary]):
     pass
 
 
-class ReportPage(Page[Report]):
-    pass
-
-
 class ReportSummaryQuery(RecordFilter, PageQuery):
     pass
-
-
-class ReportQuery(RecordFilter, PageQuery):
-    # A report holds up to several thousand track points.
-    limit: int = Field(default=10, ge=1, le=20)
 
 
 class DayTotals(ApiSchema):

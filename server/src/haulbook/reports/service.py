@@ -4,11 +4,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from haulbook.members.models import Member
 from haulbook.paging import fetch_page
 from haulbook.record_filter import RecordFilter, build_filter_conditions
-from haulbook.reports.details import build_reports
 from haulbook.reports.schemas import (
     DayTotals,
-    ReportPage,
-    ReportQuery,
     ReportSummaryPage,
     ReportSummaryQuery,
     ReportTotals,
@@ -25,19 +22,11 @@ async def list_report_summaries(
     return ReportSummaryPage.model_validate(page)
 
 
-async def list_reports(session: AsyncSession, member: Member, query: ReportQuery) -> ReportPage:
-    statement = select(Shift).where(*build_filter_conditions(Shift, member, query))
-    page = await fetch_page(
-        session, statement, SHIFT_SORT_FIELDS, cursor=query.cursor, limit=query.limit, oldest_first=True
-    )
-    return ReportPage(items=await build_reports(session, page.items), next_cursor=page.next_cursor)
-
-
 async def compute_report_totals(
     session: AsyncSession, member: Member, record_filter: RecordFilter
 ) -> ReportTotals:
     statement = (
-        select(Shift.date, func.count(), func.sum(Shift.distance_km))
+        select(col(Shift.date), func.count(), func.sum(Shift.distance_km))
         .where(*build_filter_conditions(Shift, member, record_filter))
         .group_by(col(Shift.date))
         .order_by(col(Shift.date))

@@ -43,9 +43,10 @@ def link_roll_call(roll_call: RollCall, shift: Shift) -> None:
 
 async def lock_ended_shift(session: AsyncSession, driver: Member, payload: RollCallCreate) -> Shift | None:
     """Return the shift that a post-duty roll-call ends, if it is stored."""
-    if payload.type == RollCallType.POST and payload.shift_id and await session.get(Shift, payload.shift_id):
-        return await lock_own_shift(session, driver, payload.shift_id)
-    return None
+    if payload.type != RollCallType.POST or payload.shift_id is None:
+        return None
+    shift = await session.get(Shift, payload.shift_id)
+    return await lock_own_shift(session, driver, shift.id) if shift else None
 
 
 async def create_roll_call(session: AsyncSession, membership: Membership, payload: RollCallCreate) -> None:

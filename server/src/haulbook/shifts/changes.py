@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, or_, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.domain.continuous_driving import compute_max_continuous_driving_minutes
@@ -16,12 +16,13 @@ from haulbook.live import notifications as live
 from haulbook.live.positions import delete_live_position
 from haulbook.shifts.models import Shift, ShiftEvent, TrackPoint
 
-# Points before the start or after the end of work stay stored, but are neither counted nor shown.
-IS_POINT_OF_SHIFT = and_(
-    TrackPoint.shift_id == Shift.id,
-    TrackPoint.at >= Shift.started_at,
-    or_(col(Shift.work_ended_at).is_(None), col(TrackPoint.at) <= Shift.work_ended_at),
-)
+
+def build_point_conditions(shift: Shift) -> list[ColumnElement[bool]]:
+    """Points before the start or after the end of work stay stored, but are neither counted nor shown."""
+    conditions = [col(TrackPoint.shift_id) == shift.id, col(TrackPoint.at) >= shift.started_at]
+    if shift.work_ended_at:
+        conditions.append(col(TrackPoint.at) <= shift.work_ended_at)
+    return conditions
 
 
 def update_event_totals(shift: Shift, events: Sequence[ShiftEvent]) -> None:
@@ -45,8 +46,7 @@ def update_event_totals(shift: Shift, events: Sequence[ShiftEvent]) -> None:
 async def update_route_totals(session: AsyncSession, shift: Shift) -> None:
     statement = (
         select(TrackPoint.at, TrackPoint.lat, TrackPoint.lon)
-        .join(Shift, IS_POINT_OF_SHIFT)
-        .where(Shift.id == shift.id)
+        .where(*build_point_conditions(shift))
         .order_by(col(TrackPoint.at))
     )
     route = build_route([RoutePoint(*row) for row in await session.exec(statement)])
@@ -63,10 +63,12 @@ def publish_shift_change(session: AsyncSession, shift: Shift) -> None:
 
 async def recompute_shift(session: AsyncSession, shift: Shift, events: Sequence[ShiftEvent]) -> None:
     """Call after a change to the shift's start, end or event times."""
-    was_working = shift.work_ended_at is None
+    was_working, previous_stop_count = shift.work_ended_at is None, shift.stop_count
     update_event_totals(shift, events)
     publish_shift_change(session, shift)
-    await update_route_totals(session, shift)
+    # The route is read whole, so while work goes on its totals follow only the arrivals.
+    if shift.work_ended_at or shift.stop_count != previous_stop_count:
+        await update_route_totals(session, shift)
     # The position is keyed by driver, so a change to an earlier shift must leave it.
     if was_working and shift.work_ended_at:
         await delete_live_position(session, shift.driver_id)

@@ -4,8 +4,11 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from haulbook.auth.access import Membership
+from haulbook.companies.models import Language
 from haulbook.domain.event_deletion import list_events_to_delete
 from haulbook.domain.event_order import find_event_order_error
+from haulbook.domain.shift_event import ShiftEventType
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.members.models import Member
 from haulbook.record_insert import insert_record
@@ -16,6 +19,10 @@ from haulbook.shifts.schemas import EventCreate, EventDelete, EventUpdate
 
 ADDRESS_FIELDS = {"address", "address_state"}
 LOCATION_FIELDS = {"lat", "lon", "accuracy_m"}
+SECOND_END_REASONS = {
+    Language.EN: "Work was already ended on another phone",
+    Language.JA: "別の端末で業務終了済み",
+}
 
 
 def require_valid_event_order(shift: Shift, events: Sequence[ShiftEvent]) -> None:
@@ -41,18 +48,40 @@ async def _lock_shift_of_event(session: AsyncSession, driver: Member, event_id: 
     return await lock_own_shift(session, driver, shift_id)
 
 
-async def create_event(session: AsyncSession, driver: Member, payload: EventCreate) -> None:
-    """A closed shift accepts events too, because a phone can send them after a manager closed it."""
-    shift = await lock_own_shift(session, driver, payload.shift_id)
-    events = await list_events(session, shift)
-    event = ShiftEvent(
-        **payload.model_dump(exclude=ADDRESS_FIELDS),
-        sequence_number=len(events),
-        address_state=AddressState.PENDING,
-    )
+def _build_event(payload: EventCreate, sequence_number: int) -> ShiftEvent:
+    fields = payload.model_dump(exclude=ADDRESS_FIELDS)
+    event = ShiftEvent(**fields, sequence_number=sequence_number, address_state=AddressState.PENDING)
     _apply_address(event, payload)
+    return event
+
+
+def _is_valid_with_break_end(
+    shift: Shift, events: Sequence[ShiftEvent], break_end: EventCreate | None
+) -> bool:
+    """A break that syncs after later events encloses them until its end is stored too."""
+    if break_end is None:
+        return False
+    return find_event_order_error(shift.started_at, [*events, _build_event(break_end, len(events))]) is None
+
+
+async def create_event(
+    session: AsyncSession, membership: Membership, payload: EventCreate, *, next_break_end: EventCreate | None
+) -> None:
+    """A closed shift accepts events too, because a phone can send them late.
+
+    `next_break_end` is the shift's next `breakEnd` event in the same batch.
+    """
+    shift = await lock_own_shift(session, membership.member, payload.shift_id)
+    events = await list_events(session, shift)
+    event = _build_event(payload, len(events))
+    # The first `end` event can no longer be deleted, so rejecting a second would have no remedy.
+    if event.type == ShiftEventType.END and shift.post_roll_call_id and not event.deleted:
+        event.deleted = True
+        event.delete_reason = SECOND_END_REASONS[membership.company.language]
+
     events.append(await insert_record(session, event))
-    require_valid_event_order(shift, events)
+    if not _is_valid_with_break_end(shift, events, next_break_end):
+        require_valid_event_order(shift, events)
     await recompute_shift(session, shift, events)
 
 

@@ -1,4 +1,6 @@
-from sqlalchemy import select
+from uuid import UUID
+
+from sqlalchemy import Select, select
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,7 +12,7 @@ from haulbook.summaries.schemas import DriverMonthSummary, MonthSummaryQuery, Ve
 from haulbook.vehicles.models import Vehicle
 
 # The condition on `company_id` keeps each join from reading the rows of other companies.
-SELECT_DRIVER_TOTALS = (
+SELECT_DRIVER_TOTALS: Select[UUID, str, int, float, int, int] = (
     select(
         col(Member.id).label("driver_id"),
         col(Member.display_name).label("driver_name"),
@@ -24,7 +26,7 @@ SELECT_DRIVER_TOTALS = (
     .group_by(col(Member.id))
     .order_by(col(Member.display_name), col(Member.id))
 )
-SELECT_VEHICLE_TOTALS = (
+SELECT_VEHICLE_TOTALS: Select[UUID, str, str, int, float, float] = (
     select(
         col(Vehicle.id).label("vehicle_id"),
         col(Vehicle.plate).label("vehicle_plate"),

@@ -1,19 +1,23 @@
 """Routes each kind of queue item to its service function."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import assert_never
+from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.auth.access import Membership
 from haulbook.corrections.service import apply_queued_correction
+from haulbook.domain.shift_event import ShiftEventType
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.inspections.service import attach_photo, create_inspection
 from haulbook.roll_calls.service import create_roll_call, lock_ended_shift
 from haulbook.shifts.closing import apply_queued_manual_close, close_shift
 from haulbook.shifts.events import create_event, delete_event, update_event
+from haulbook.shifts.schemas import EventCreate
 from haulbook.shifts.service import start_shift, update_shift
-from haulbook.sync.items import RecordItem
+from haulbook.sync.items import EventCreateItem, InvalidItem, RecordItem, SyncItem
 
 
 def _require_active_at(membership: Membership, at: datetime) -> None:
@@ -25,7 +29,19 @@ def _require_active_at(membership: Membership, at: datetime) -> None:
         raise ApiError(ErrorCode.MEMBER_DEACTIVATED, f"member_id={member.id} was deactivated before {at}")
 
 
-async def apply_record_item(session: AsyncSession, membership: Membership, item: RecordItem) -> None:
+def _find_break_end(items: Sequence[SyncItem | InvalidItem], shift_id: UUID) -> EventCreate | None:
+    for event in (item.payload for item in items if isinstance(item, EventCreateItem)):
+        if event.shift_id == shift_id and event.type == ShiftEventType.BREAK_END:
+            return event
+    return None
+
+
+async def apply_record_item(
+    session: AsyncSession,
+    membership: Membership,
+    item: RecordItem,
+    later_items: Sequence[SyncItem | InvalidItem],
+) -> None:
     driver = membership.member
     match item.kind:
         case "rollCall.create":
@@ -47,7 +63,8 @@ async def apply_record_item(session: AsyncSession, membership: Membership, item:
         case "shift.closeManually":
             await apply_queued_manual_close(session, driver, item.payload)
         case "event.create":
-            await create_event(session, driver, item.payload)
+            break_end = _find_break_end(later_items, item.payload.shift_id)
+            await create_event(session, membership, item.payload, next_break_end=break_end)
         case "event.update":
             await update_event(session, driver, item.payload)
         case "event.delete":
