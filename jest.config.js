@@ -20,6 +20,8 @@ const moduleNameMapper = {
 const nodeProject = {
   moduleNameMapper,
   testMatch: ['**/*.test.ts'],
+  // A global is slow to read in Jest's sandbox, and drizzle reads these for each column of each row.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Reflect', 'String', 'Symbol'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
