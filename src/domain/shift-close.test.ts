@@ -1,6 +1,6 @@
 import { buildEvent, buildShift, buildTime } from '@testing/factories';
 
-import { canResumeWork, findManualCloseError } from './shift-close';
+import { canResumeWork, findManualCloseError, isEndOverdue } from './shift-close';
 
 describe('canResumeWork', () => {
   it.each([
@@ -21,5 +21,18 @@ describe('findManualCloseError', () => {
     const events = [buildEvent('departDelivery', '15:00')];
 
     expect(findManualCloseError(buildShift(), events, buildTime(time), buildTime('20:00'))).toBe(expected);
+  });
+});
+
+describe('isEndOverdue', () => {
+  it.each([
+    ['08:00', '13:59', false],
+    ['08:00', '14:00', true],
+    ['18:00', '18:59', false],
+    ['18:00', '19:00', true],
+  ])('for a start at 06:00 and a last event at %s, at %s is %s', (eventTime, time, expected) => {
+    expect(isEndOverdue(buildShift(), [buildEvent('departDelivery', eventTime)], buildTime(time))).toBe(
+      expected,
+    );
   });
 });

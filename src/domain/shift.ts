@@ -30,7 +30,7 @@ export interface Shift {
   preRollCallId: string;
   postRollCallId: string | null;
   inspectionId: string;
-  /** The phone lacked precise background location at some time during the shift. */
+  /** The phone could not track at some time during the shift. */
   locationRestricted: boolean;
   /** `locationRestricted`, or the route has a gap. */
   routeIncomplete: boolean;

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import type { UserDatabase } from '@/database/local-store';
+import { findLatestDuty } from '@/database/reports';
 import { findUnclosedShift } from '@/database/shifts';
 import type { HourLimits } from '@/domain/company';
 import {
@@ -15,8 +16,6 @@ import type { AppServices } from '@/services/app-services';
 import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
 import { useLocalQuery } from '@/services/use-local-query';
-
-import { findLatestDuty } from './duty-queries';
 
 function readReminderTimes(db: UserDatabase, limits: HourLimits): HourReminderTimes {
   const current = findUnclosedShift(db);

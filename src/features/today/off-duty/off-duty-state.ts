@@ -1,7 +1,7 @@
 import { findSelectedVehicle } from '@/database/company-lists';
 import { listRecentInspections } from '@/database/inspections';
 import type { UserDatabase } from '@/database/local-store';
-import { findLastClosedSummary } from '@/database/reports';
+import { findLastClosedSummary, findLatestDuty } from '@/database/reports';
 import { listRecentRollCalls } from '@/database/roll-calls';
 import { getCalendarDate } from '@/domain/calendar';
 import type { Vehicle } from '@/domain/company';
@@ -10,8 +10,6 @@ import type { ReportSummary } from '@/domain/report';
 import type { RollCallReview } from '@/domain/roll-call';
 import { getStartChecks, type StartChecks } from '@/domain/start-checks';
 import { addMs, getLatest, HOUR_MS, sortByTime, type Timestamp } from '@/domain/time';
-
-import { findLatestDuty } from '../duty-queries';
 
 export interface OffDutyState extends StartChecks {
   vehicle: Vehicle | null;

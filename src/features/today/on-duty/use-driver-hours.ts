@@ -1,3 +1,4 @@
+import { findLatestDuty } from '@/database/reports';
 import type { ShiftWithEvents } from '@/database/shifts';
 import { computeContinuousDriving } from '@/domain/continuous-driving';
 import { getDutySpanLimitMinutes } from '@/domain/driver-hours';
@@ -5,7 +6,6 @@ import { countWholeMinutes } from '@/domain/time';
 import { useMembership } from '@/services/session-hooks';
 import { useLocalQuery } from '@/services/use-local-query';
 
-import { findLatestDuty } from '../duty-queries';
 import { useClockValue } from '../use-clock-value';
 
 interface LimitUsage {

@@ -1,0 +1,162 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildDefect,
+  buildEvent,
+  buildInspection,
+  buildReport,
+  buildRollCall,
+  buildShift,
+  buildTime,
+  VEHICLE_ID,
+} from '@testing/factories';
+import { renderScreen } from '@testing/render-screen';
+import { createTestServices, type TestServicesOptions } from '@testing/services';
+
+import { TodayScreen } from '../TodayScreen';
+
+const COMPLETED_CHECKS = { rollCalls: [buildRollCall()], inspections: [buildInspection()] };
+
+async function renderToday(options: TestServicesOptions = {}) {
+  const { services, platform } = await createTestServices(options);
+  return { platform, ...(await renderScreen(<TodayScreen />, { services })) };
+}
+
+function pressStartWork() {
+  return fireEvent.press(screen.getByRole('button', { name: 'Start work' }));
+}
+
+describe('Start work', () => {
+  it('opens the vehicle picker when no vehicle is chosen', async () => {
+    const { requestedRoutes } = await renderToday({ selectedVehicleId: null });
+
+    await pressStartWork();
+
+    expect(requestedRoutes).toMatchObject([{ name: 'VehiclePicker' }]);
+  });
+
+  it('opens the roll-call when only the inspection is done', async () => {
+    const { requestedRoutes } = await renderToday({ inspections: [buildInspection()] });
+
+    await pressStartWork();
+
+    expect(requestedRoutes).toEqual([
+      { name: 'PreRollCall', params: { vehicleId: VEHICLE_ID, isStartFlow: true } },
+    ]);
+  });
+
+  it('opens the inspection when only the roll-call is done', async () => {
+    const { requestedRoutes } = await renderToday({ rollCalls: [buildRollCall()] });
+
+    await pressStartWork();
+
+    expect(requestedRoutes).toMatchObject([{ name: 'InspectionForm' }]);
+  });
+
+  it('starts the shift when both checks are done', async () => {
+    await renderToday(COMPLETED_CHECKS);
+
+    await pressStartWork();
+
+    expect(await screen.findByText('On duty since 06:00')).toBeOnTheScreen();
+  });
+
+  it('starts with an open defect after it is acknowledged', async () => {
+    await renderToday({ ...COMPLETED_CHECKS, openDefects: [buildDefect()] });
+
+    await pressStartWork();
+    await fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge and start' }));
+
+    expect(await screen.findByText('On duty')).toBeOnTheScreen();
+  });
+
+  it('stays off duty when an open defect is not acknowledged', async () => {
+    await renderToday({ ...COMPLETED_CHECKS, openDefects: [buildDefect()] });
+
+    await pressStartWork();
+    await fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+    expect(await screen.findByText('Off duty')).toBeOnTheScreen();
+  });
+
+  it('explains the use of location before the system asks', async () => {
+    const { platform } = await renderToday(COMPLETED_CHECKS);
+    platform.location.setAccess('undetermined', 'granted');
+
+    await pressStartWork();
+
+    expect(await screen.findByText('Record your route')).toBeOnTheScreen();
+    expect(await platform.location.getAccess()).toBe('undetermined');
+  });
+
+  it('starts without location when the driver declines it', async () => {
+    const { platform } = await renderToday(COMPLETED_CHECKS);
+    platform.location.setAccess('undetermined');
+
+    await pressStartWork();
+    await fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+
+    expect(await screen.findByText('Location is not set up')).toBeOnTheScreen();
+  });
+});
+
+describe('after a positive reading', () => {
+  it('disables Start work', async () => {
+    await renderToday({ rollCalls: [buildRollCall({ alcoholMgL: 0.1 })] });
+
+    expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
+  });
+
+  it('says when the block ends', async () => {
+    await renderToday({ rollCalls: [buildRollCall({ alcoholMgL: 0.1 })] });
+
+    expect(screen.getByText(/Blocked until 23 Jan 00:00/)).toBeOnTheScreen();
+  });
+
+  it('says who allowed a re-test', async () => {
+    const review = {
+      reviewedAt: buildTime('05:55'),
+      reviewedByName: 'Mika Tanaka',
+      note: 'Mouthwash',
+      retestAllowed: true,
+    };
+
+    await renderToday({ rollCalls: [buildRollCall({ alcoholMgL: 0.1, review })] });
+
+    expect(screen.getByText(/Mika Tanaka allowed a new roll-call/)).toBeOnTheScreen();
+  });
+});
+
+it('says at 00:05 why the checks of 23:55 do not count', async () => {
+  await renderToday({
+    now: buildTime('00:05'),
+    rollCalls: [buildRollCall({ date: '2027-01-21', at: buildTime('23:55', '2027-01-21') })],
+  });
+
+  expect(screen.getByText('Your checks are from yesterday')).toBeOnTheScreen();
+});
+
+describe('after End work', () => {
+  const report = buildReport({
+    shift: buildShift({ state: 'closed', endedAt: buildTime('17:00'), postRollCallId: 'post-roll-call-id' }),
+    events: [buildEvent('start', '06:00'), buildEvent('end', '17:00')],
+  });
+
+  it('shows the duty span from the first check', async () => {
+    await renderToday({ now: buildTime('17:05'), reports: [report] });
+
+    expect(screen.getByText('11:10')).toBeOnTheScreen();
+  });
+
+  it('shows the earliest next start', async () => {
+    await renderToday({ now: buildTime('17:05'), reports: [report] });
+
+    expect(screen.getByText('23 Jan 02:00')).toBeOnTheScreen();
+  });
+
+  it('does not block a start before the rest is over', async () => {
+    await renderToday({ now: buildTime('17:05'), reports: [report] });
+
+    expect(screen.getByRole('button', { name: 'Start work' })).toBeEnabled();
+  });
+});
