@@ -27,7 +27,8 @@ class Settings(DatabaseSettings):
     basemap_path: Path | None = None
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     mail_from: str = Field(default="Haulbook <haulbook@localhost>", pattern=r"^.+@.+$")
-    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    # At 12, two cores cannot check 100 simultaneous sign-ins within the app's request timeout.
+    bcrypt_rounds: int = Field(default=11, ge=4, le=31)
     rate_limit_per_ip: int = Field(default=300, ge=1)
 
     @field_validator("secret_key")
