@@ -62,7 +62,7 @@ function RowContent(props: ListRowProps): ReactNode {
       ) : null}
       {trailing}
       {selected && <Icon name="checkmark" size={22} color="accent" />}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="disabled" />}
+      {hasChevron && !props.disabled && <Icon name="chevron-forward" size={18} color="disabled" />}
     </>
   );
 }

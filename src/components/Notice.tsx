@@ -31,7 +31,7 @@ export function Notice({
   onPress,
   className,
 }: NoticeProps): ReactNode {
-  const { foreground } = TONE_COLORS[tone];
+  const foreground = tone === 'neutral' ? 'body' : TONE_COLORS[tone].foreground;
   const content = (
     <TintedView tone={tone} className="min-h-12 flex-row items-center gap-2 rounded-control p-3">
       <View className="flex-1 flex-row gap-2.5">

@@ -22,7 +22,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       control={
         <View className="px-3">
           <Switch
-            aria-label={rowProps.title}
+            // The native Switch does not read `aria-label`.
+            accessibilityLabel={rowProps.title}
             value={value}
             onValueChange={onChange}
             disabled={disabled}

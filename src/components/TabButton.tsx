@@ -36,21 +36,17 @@ export function TabButton({
       onPress={onPress}
       className="h-[62px] flex-1 items-center justify-center gap-0.5"
     >
-      <View>
-        <Icon name={selected ? selectedIcon : icon} size={26} color={color} />
-        {badgeCount > 0 && (
-          <View className="absolute -top-1.5 left-3.5 w-10 items-start">
-            <View className="min-w-5 items-center rounded-full border-2 border-surface bg-danger-fill px-1">
-              <Text variant="micro" weight="bold" color="on-fill" allowFontScaling={false}>
-                {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-              </Text>
-            </View>
-          </View>
-        )}
-      </View>
+      <Icon name={selected ? selectedIcon : icon} size={26} color={color} />
       <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View className="absolute left-1/2 top-1 ml-0.5 min-w-5 items-center rounded-full border-2 border-surface bg-danger-fill px-1">
+          <Text variant="micro" weight="bold" color="on-fill" allowFontScaling={false}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

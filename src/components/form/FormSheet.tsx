@@ -2,11 +2,12 @@ import { type ComponentRef, type ReactNode, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
-import { Sheet } from '../overlay/Sheet';
 import { confirmDiscard } from './confirm-discard';
 import { FormFields } from './FormFields';
 import { FormFooter, type FormFooterOptions } from './FormFooter';
 import { type FormSubmitOptions, useFormSubmit } from './use-form-submit';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
+import { Sheet } from '../overlay/Sheet';
 
 interface FormSheetProps<Input extends FieldValues, Output>
   extends FormSubmitOptions<Input, Output>, FormFooterOptions {
@@ -27,6 +28,7 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: FormSheetProps<Input, Output>): ReactNode {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const submission = useFormSubmit({ form, onSubmit, errorFields });
+  useScrollToFocusedInput(scrollViewRef);
 
   async function requestClose(): Promise<void> {
     // Closing during a save would hide its failure.

@@ -62,10 +62,7 @@ export function OverlayLayer({
   );
 
   return (
-    <View
-      aria-hidden={!isTopmost}
-      className={`absolute inset-0 overflow-hidden ${isOpen ? '' : 'pointer-events-none'}`}
-    >
+    <View aria-hidden={!isTopmost} className="absolute inset-0 overflow-hidden">
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable tabIndex={-1} onPress={() => onDismiss()} className="flex-1 bg-scrim" />
       </Animated.View>
@@ -85,6 +82,8 @@ export function OverlayLayer({
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* Absorbs the second tap of a double tap, which would otherwise press a button under the overlay. */}
+      {!isOpen && <View collapsable={false} className="absolute inset-0" />}
     </View>
   );
 }

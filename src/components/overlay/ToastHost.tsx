@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +16,7 @@ const TOAST_TIMEOUT_MS = 4000;
 const ERROR_TOAST_TIMEOUT_MS = 7000;
 /** Clears both the tab bar and a footer action. */
 const BOTTOM_OFFSET = 84;
+const CONTAINER_STYLE = { position: 'absolute', left: 24, right: 24, pointerEvents: 'none' } as const;
 
 export function ToastHost(): ReactNode {
   const { colors } = useTheme();
@@ -34,7 +36,7 @@ export function ToastHost(): ReactNode {
   }, [content]);
 
   return (
-    <View className="pointer-events-none absolute inset-x-6" style={{ bottom: bottom + BOTTOM_OFFSET }}>
+    <KeyboardStickyView style={[CONTAINER_STYLE, { bottom: bottom + BOTTOM_OFFSET }]}>
       {content && (
         <Animated.View
           accessible
@@ -58,6 +60,6 @@ export function ToastHost(): ReactNode {
           </ThemeScope>
         </Animated.View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }

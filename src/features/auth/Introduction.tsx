@@ -32,7 +32,8 @@ function DayIllustration(): ReactNode {
   );
 }
 
-export function Introduction(): ReactNode {
+/** `isBrief` omits the summary, which makes room for a notice in the form. */
+export function Introduction({ isBrief }: { isBrief: boolean }): ReactNode {
   const { t } = useTranslation('auth');
   const { width, height } = useWindowDimensions();
   const isLarge = width >= MIN_LARGE_WINDOW.width && height >= MIN_LARGE_WINDOW.height;
@@ -50,12 +51,16 @@ export function Introduction(): ReactNode {
           weight="heavy"
           color="on-fill"
           allowFontScaling={false}
+          numberOfLines={2}
+          adjustsFontSizeToFit
         >
           {t('introduction.headline')}
         </Text>
-        <Text size={16} color="on-fill-muted">
-          {t('introduction.summary')}
-        </Text>
+        {!isBrief && (
+          <Text size={16} color="on-fill-muted">
+            {t('introduction.summary')}
+          </Text>
+        )}
       </View>
       {isLarge && <DayIllustration />}
     </Gradient>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSession } from '@/services/session-hooks';
 import { GRADIENTS } from '@/theme/colors';
 
 import { CredentialsForm } from './CredentialsForm';
@@ -16,6 +17,7 @@ const CARET_KEYBOARD_OFFSET = 150;
 export function SignInScreen(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const session = useSession();
   return (
     <View className="flex-1 bg-surface">
       {isFocused && <StatusBar style="light" />}
@@ -26,7 +28,7 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <Introduction />
+        <Introduction isBrief={session.status === 'signedOut' && session.reason === 'expired'} />
         <View className="-mt-4 rounded-t-sheet bg-surface" style={{ paddingBottom: bottom }}>
           <CredentialsForm />
         </View>
