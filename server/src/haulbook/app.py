@@ -17,6 +17,7 @@ from haulbook.routes import ROUTERS
 from haulbook.schemas import ErrorResponse
 from haulbook.services import Services
 from haulbook.settings import Settings
+from haulbook.sync.concurrency_limit import create_batch_semaphore
 
 
 @asynccontextmanager
@@ -60,5 +61,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = session_factory
+    app.state.batch_semaphore = create_batch_semaphore(settings)
     app.state.live_hub = LiveHub(session_factory, services.live_broker)
     return app

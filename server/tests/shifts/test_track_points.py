@@ -92,3 +92,17 @@ async def test_restricted_location_marks_the_route_incomplete(on_duty_phone):
     )
 
     assert (await on_duty_phone.fetch_shift())["routeIncomplete"] is True
+
+
+@pytest.mark.parametrize("at", ["0001-01-01T00:00:00+09:00", "2025-06-10T07:00:00"])
+async def test_point_with_an_unusable_time_is_rejected(on_duty_phone, at):
+    first_point, second_point = build_track("07:00", 1)
+
+    with expect_rejection("validation_error"):
+        await send_points(on_duty_phone, [first_point, second_point | {"at": at}])
+
+
+async def test_points_within_one_millisecond_are_one_point(on_duty_phone):
+    await send_points(on_duty_phone, build_track("07:00:00.0001", 0) + build_track("07:00:00.0002", 0))
+
+    assert len((await on_duty_phone.fetch_report())["trackPoints"]) == 1

@@ -1,6 +1,7 @@
 import asyncio
 
 from tests.phone import TIME_ZONE, build_item, build_track, format_local_time, generate_id
+from tests.responses import get_error
 
 
 async def build_start_items(phone):
@@ -64,3 +65,26 @@ async def test_two_drivers_who_report_one_item_at_once_share_a_defect(
 
     [defect] = (await manager_client.get("/defects")).json()["items"]
     assert len(defect["occurrences"]) == 2
+
+
+async def test_batch_that_waits_too_long_for_other_batches_gets_503(app, client, driver, monkeypatch):
+    monkeypatch.setattr("haulbook.sync.concurrency_limit.ACQUIRE_TIMEOUT_SECONDS", 0)
+    app.state.batch_semaphore = asyncio.Semaphore(0)
+
+    response = await client.post("/sync/batch", json={"items": []}, headers=driver.auth_headers)
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_blocked_batches_leave_a_connection_for_a_read(
+    session, settings, phone, driver, manager_client
+):
+    await session.refresh(driver.member, with_for_update=True)
+    uploads = asyncio.gather(*(phone.send_batch([]) for _ in range(2 * settings.database_pool_size)))
+
+    # By the end of the first read, each batch has asked for its connection.
+    responses = [await manager_client.get("/reports") for _ in range(2)]
+    await session.commit()
+    await uploads
+
+    assert [response.status_code for response in responses] == [200, 200]

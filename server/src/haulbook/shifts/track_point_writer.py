@@ -12,13 +12,14 @@ TrackPointWriter = Callable[[AsyncSession, UUID, Sequence[TrackPointCreate]], Aw
 # One array per column makes this one statement for any number of points. It needs PostgreSQL.
 INSERT_TRACK_POINTS = text("""
     INSERT INTO track_point (shift_id, at, lat, lon, accuracy_m, speed_kmh)
-    SELECT :shift_id, * FROM unnest(
+    SELECT :shift_id, CAST(at AS timestamptz(3)), lat, lon, accuracy_m, speed_kmh
+    FROM unnest(
         CAST(:at AS timestamptz[]),
         CAST(:lat AS float8[]),
         CAST(:lon AS float8[]),
         CAST(:accuracy_m AS float8[]),
         CAST(:speed_kmh AS float8[])
-    )
+    ) AS point (at, lat, lon, accuracy_m, speed_kmh)
     ON CONFLICT DO NOTHING
 """)
 

@@ -15,7 +15,7 @@ from haulbook.shifts.track_point_buffer import TrackPointBuffer
 from haulbook.shifts.track_point_writer import TrackPointWriter
 from haulbook.sync.items import InvalidItem, SyncItem, TrackPointsItem
 from haulbook.sync.operations import apply_record_item
-from haulbook.sync.receipts import find_applied_client_ids, save_receipts
+from haulbook.sync.receipts import delete_receipts, insert_new_receipts
 from haulbook.sync.schemas import SyncResult
 
 logger = logging.getLogger(__name__)
@@ -59,25 +59,25 @@ async def apply_batch(
     write_points: TrackPointWriter,
 ) -> list[SyncResult]:
     member = membership.member
-    # One batch per member runs at a time, so a repeat always sees the receipts of the original.
+    # One batch per member runs at a time, so the rules see all that their other phone sent.
     (await session.exec(SELECT_LOCKED_MEMBER, params={"member_id": member.id})).one()
-    earlier_ids = await find_applied_client_ids(
-        session, member, [item.client_id for item in items if item.client_id]
-    )
+    client_ids = {item.client_id for item in items if item.client_id}
+    unapplied_ids = await insert_new_receipts(session, member, client_ids)
 
-    applied_ids = set(earlier_ids)
     point_buffer = TrackPointBuffer(session, member, write_points)
     results = []
     for index, item in enumerate(items):
         code = None
-        if item.client_id not in applied_ids:
+        if item.client_id is None or item.client_id in unapplied_ids:
             code = await _apply_item(session, membership, point_buffer, item, items[index + 1 :])
         if code is None and item.client_id:
-            applied_ids.add(item.client_id)
+            unapplied_ids.discard(item.client_id)
         results.append(
             SyncResult(client_id=item.client_id, status=code.status if code else HTTPStatus.OK, code=code)
         )
 
     await point_buffer.flush()
-    await save_receipts(session, member, applied_ids - earlier_ids)
+    # A rejected item keeps no receipt, so that a retry applies it.
+    if unapplied_ids:
+        await delete_receipts(session, member, unapplied_ids)
     return results

@@ -1,16 +1,17 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from haulbook.auth.dependencies import ActiveOrDeactivatedMembership, CurrentCompany, CurrentMember
 from haulbook.database import DatabaseSession
 from haulbook.services import AppServices
 from haulbook.sync.batch import apply_batch
+from haulbook.sync.concurrency_limit import limit_concurrent_batches
 from haulbook.sync.schemas import SyncBatchRequest, SyncBatchResponse, SyncState
 from haulbook.sync.state import build_sync_state
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-@router.post("/batch")
+@router.post("/batch", dependencies=[Depends(limit_concurrent_batches, scope="function")])
 async def sync_batch(
     body: SyncBatchRequest,
     membership: ActiveOrDeactivatedMembership,
