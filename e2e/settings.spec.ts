@@ -52,7 +52,7 @@ test('a record made offline is listed until it is sent', async ({ driverPhone: p
 
   await phone.setOnline(true);
 
-  await expect(phone.page.getByText('Your company has all your records')).toBeVisible();
+  await expect(phone.page.getByText('Nothing is waiting on this phone')).toBeVisible();
 });
 
 test("a rejected shift is sent on Retry once the other phone's shift has ended", async ({
@@ -68,5 +68,5 @@ test("a rejected shift is sent on Retry once the other phone's shift has ended",
 
   await getButton(phone, 'Retry').click();
 
-  await expect(phone.page.getByText('Your company has all your records')).toBeVisible();
+  await expect(phone.page.getByText('Nothing is waiting on this phone')).toBeVisible();
 });

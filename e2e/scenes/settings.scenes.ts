@@ -1,5 +1,5 @@
 import { captureScene } from '../support/capture-scene';
-import { getButton, startWork } from '../support/driver-steps';
+import { getButton, markItemNg, openInspection, saveInspection, startWork } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 import { selectTab } from '../support/manager-steps';
 import { startRejectedShift } from '../support/rejected-shift';
@@ -43,13 +43,41 @@ test('account screens', async ({ driverPhone: phone }) => {
 test('waiting items', async ({ driverPhone: phone }) => {
   await phone.setOnline(false);
   await startWork(phone);
-  await phone.driveRoute(generateRoundTrip(3));
+  await phone.driveRoute(generateRoundTrip(1));
   await selectTab(phone, 'Settings');
   await expect(phone.page.getByRole('status')).toBeHidden();
   await captureScene(phone, 'unsent-offline');
 
   await getButton(phone, 'Show all').click();
   await captureScene(phone, 'unsent-list');
+});
+
+test('rejected photo', async ({ driverPhone: phone }) => {
+  await phone.page.route('**/media', (route) =>
+    route.fulfill({ status: 422, json: { code: 'invalid_photo', detail: 'file is not an image' } }),
+  );
+  await openInspection(phone);
+  await markItemNg(phone, 'Tyre pressure', 'Rear left is low');
+  await getButton(phone, 'Add photo of Tyre pressure').click();
+  await getButton(phone, 'Take photo').click();
+  await saveInspection(phone);
+  await selectTab(phone, 'Settings');
+  await expect(getButton(phone, 'Remove photo')).toBeVisible();
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await captureScene(phone, 'unsent-photo');
+});
+
+test('recovery from a rendering error', async ({ driverPhone: phone }) => {
+  await phone.page.evaluate(() => {
+    Object.defineProperty(window.preview.services.device, 'appVersion', {
+      get: () => {
+        throw new Error('appVersion is unreadable');
+      },
+    });
+  });
+  await selectTab(phone, 'Settings');
+  await expect(getButton(phone, 'Reopen Haulbook')).toBeVisible();
+  await captureScene(phone, 'recovery');
 });
 
 test('rejected shift', async ({ company, driverPhone: phone, openPhone }) => {

@@ -19,7 +19,6 @@ const VARIANTS = {
   outline: { faceClassName: 'border border-border bg-surface px-4', color: 'body' },
   tonal: { faceClassName: 'bg-primary-tonal px-4', color: 'accent' },
   danger: { faceClassName: 'bg-danger-fill px-4', color: 'on-fill' },
-  dangerOutline: { faceClassName: 'border border-danger bg-surface px-4', color: 'danger' },
   text: { faceClassName: '', color: 'accent' },
 } satisfies Record<string, ButtonAppearance>;
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
@@ -33,7 +34,7 @@ it('mounts the app again from the recovery screen', async () => {
   const { getTitle } = await renderFailingScreen();
   getTitle.mockReturnValue('Today');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Reopen Haulbook' }));
+  await pressButton('Reopen Haulbook');
 
   expect(screen.getByText('Today')).toBeOnTheScreen();
 });

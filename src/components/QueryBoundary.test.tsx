@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { AppError } from '@/errors';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 
 import { QueryBoundary } from './QueryBoundary';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ it('shows the offline state when the server is unreachable', async () => {
 it('refetches on Retry', async () => {
   const refetch = await renderQuery({ error: new AppError('internal_error') });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(refetch).toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/company';
 
 /** Each language is named in itself, so that a user who cannot read the current one finds theirs. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ja: '日本語' };
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ja: '日本語' };
 
 export const LANGUAGE_OPTIONS = (['en', 'ja'] as const).map((value) => ({
   value,

@@ -64,7 +64,6 @@ export const GRADIENTS = {
   break: ['#6B3A0B', '#9A5410'],
   action: ['#335AC7', '#1E42A6'],
   signIn: ['#1D2B44', '#1E42A6'],
-  logo: ['#535AFF', '#397AFF', '#10ACFF'],
 } as const;
 
 export type GradientName = keyof typeof GRADIENTS;

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
 
@@ -21,6 +23,10 @@ async function renderField(props: Partial<DateTimeFieldProps>) {
   return onChange;
 }
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 it('shows the value in the given time zone', async () => {
   await renderField({ value: '2027-01-22T00:00:00.000Z', timeZone: 'America/New_York' });
 
@@ -28,12 +34,23 @@ it('shows the value in the given time zone', async () => {
   expect(screen.getByRole('button', { name: 'End, time: 19:00' })).toBeOnTheScreen();
 });
 
-it('takes defaultValue when an empty field is opened', async () => {
+it('takes defaultValue when an empty field is opened on iOS', async () => {
   const onChange = await renderField({ value: null });
+  jest.replaceProperty(Platform, 'OS', 'ios');
 
   await fireEvent.press(screen.getByText('Set time'));
 
   expect(onChange).toHaveBeenCalledWith(DEFAULT_VALUE);
+});
+
+it("stays empty when Android's dialog is cancelled", async () => {
+  const onChange = await renderField({ value: null });
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await fireEvent.press(screen.getByText('Set time'));
+
+  await fireEvent(screen.getByTestId('date-time-picker'), 'close');
+
+  expect(onChange).not.toHaveBeenCalled();
 });
 
 it('reports the picked time', async () => {
@@ -48,7 +65,7 @@ it('reports the picked time', async () => {
 it('clears the value', async () => {
   const onChange = await renderField({ value: DEFAULT_VALUE, isClearable: true });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Clear End' }));
+  await pressButton('Clear End');
 
   expect(onChange).toHaveBeenCalledWith(null);
 });

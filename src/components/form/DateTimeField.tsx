@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { getCalendarDate } from '@/domain/calendar';
 import type { Timestamp } from '@/domain/time';
@@ -18,9 +18,8 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange: (value: Timestamp | null) => void;
   /** The zone in which the value is shown and edited, whatever the phone's zone is. */
   timeZone: string;
-  /** The value that an empty field takes when it is opened. */
+  /** The picker's initial value while the field is empty. */
   defaultValue: Timestamp;
-  mode?: 'datetime' | 'time';
   isClearable?: boolean;
 }
 
@@ -29,7 +28,6 @@ export function DateTimeField({
   onChange,
   timeZone,
   defaultValue,
-  mode = 'datetime',
   isClearable,
   ...fieldProps
 }: DateTimeFieldProps): ReactNode {
@@ -39,8 +37,9 @@ export function DateTimeField({
   const { label, error } = fieldProps;
 
   function togglePicker(pickerMode: PickerMode): void {
-    // The iOS picker reports only adjustments, so its initial value could not be chosen otherwise.
-    if (value === null) onChange(defaultValue);
+    // An inline picker reports only adjustments, so its initial value could not be chosen otherwise.
+    // Android's dialog has an OK button, and cancelling it must leave the field empty.
+    if (value === null && Platform.OS !== 'android') onChange(defaultValue);
     setOpenMode(openMode === pickerMode ? null : pickerMode);
   }
 
@@ -52,7 +51,7 @@ export function DateTimeField({
   return (
     <FieldFrame {...fieldProps}>
       <View className="flex-row items-center gap-2">
-        {mode === 'datetime' && value !== null && (
+        {value !== null && (
           <PickerButton
             label={t('field.date', { label })}
             text={formatDay(getCalendarDate(value, timeZone))}

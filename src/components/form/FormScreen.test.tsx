@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 
 import { FormScreen } from './FormScreen';
 import { FormTextField } from './FormTextField';
@@ -27,7 +28,7 @@ async function renderEditedForm() {
 it('asks before going back with unsaved input', async () => {
   const { hasGoneBack } = await renderEditedForm();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   expect(hasGoneBack()).toBe(false);
@@ -35,9 +36,9 @@ it('asks before going back with unsaved input', async () => {
 
 it('goes back when the user discards the input', async () => {
   const { hasGoneBack } = await renderEditedForm();
-  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
 
   expect(hasGoneBack()).toBe(true);
 });
@@ -45,7 +46,7 @@ it('goes back when the user discards the input', async () => {
 it('lets onSubmit go back without asking', async () => {
   const { hasGoneBack } = await renderEditedForm();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(hasGoneBack()).toBe(true);
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { AppError } from '@/errors';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 
 import { requiredText } from './field-rules';
@@ -33,12 +34,12 @@ async function renderFormSheet(onSubmit = jest.fn()) {
 
 async function savePlate(plate: string) {
   await fireEvent.changeText(screen.getByLabelText('Plate'), plate);
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 async function closeAfterTyping() {
   await fireEvent.changeText(screen.getByLabelText('Plate'), '12-34');
-  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 }
 
 it('submits the parsed values', async () => {
@@ -62,7 +63,7 @@ it('submits once when Save is pressed twice', async () => {
   const { onSubmit } = await renderFormSheet(jest.fn(() => new Promise(() => {})));
 
   await savePlate('12-34');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(onSubmit).toHaveBeenCalledTimes(1);
 });
@@ -98,7 +99,7 @@ it('reports an unexpected error', async () => {
 it('closes without asking when nothing changed', async () => {
   const { onClose } = await renderFormSheet();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(onClose).toHaveBeenCalled();
 });
@@ -107,7 +108,7 @@ it('keeps the input when the user declines to discard it', async () => {
   const { onClose } = await renderFormSheet();
   await closeAfterTyping();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+  await pressButton('Keep editing');
 
   expect(onClose).not.toHaveBeenCalled();
   expect(screen.getByLabelText('Plate')).toHaveDisplayValue('12-34');
@@ -117,7 +118,7 @@ it('closes when the user discards the input', async () => {
   const { onClose } = await renderFormSheet();
   await closeAfterTyping();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
 
   expect(onClose).toHaveBeenCalled();
 });

@@ -26,17 +26,13 @@ export function optionalText(maxLength: number): z.ZodType<string | null, string
 interface DecimalLimits {
   min?: number;
   max: number;
-  isInteger?: boolean;
 }
 
-export function requiredDecimal({ min = 0, max, isInteger }: DecimalLimits): z.ZodType<number, string> {
+export function requiredDecimal({ min = 0, max }: DecimalLimits): z.ZodType<number, string> {
   const numberRule = z
     .number({ error: () => i18n.t('errors:field.notNumber') })
     .refine((value) => value >= min && value <= max, {
       error: () => i18n.t('errors:field.outOfRange', { min, max }),
-    })
-    .refine((value) => !isInteger || Number.isInteger(value), {
-      error: () => i18n.t('errors:field.notInteger'),
     });
   return z
     .string()

@@ -1,13 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 
 import { Text } from '../Text';
 import { requestConfirmation } from './confirmation';
 import { MenuSheet } from './MenuSheet';
 import { Sheet } from './Sheet';
+import { showToast } from './toast';
 
 function ScreenWithMenu() {
   const [isMenuOpen, setIsMenuOpen] = useState(true);
@@ -44,15 +46,24 @@ it('hides the screen from screen readers while a sheet is open', async () => {
 it('replaces a menu with the sheet that its item opens', async () => {
   await renderScreen(<ScreenWithMenu />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  await pressButton('Edit');
 
   expect(screen.getByRole('heading')).toHaveTextContent('Editor');
+});
+
+it('hides the toast when a sheet opens', async () => {
+  await renderScreen(<ScreenWithMenu />);
+  await act(() => showToast({ title: 'Arrive loading' }));
+
+  await pressButton('Edit');
+
+  expect(screen.queryByRole('status')).not.toBeOnTheScreen();
 });
 
 it('unmounts a closed sheet after its exit animation', async () => {
   await renderScreen(<ScreenWithMenu />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   await waitFor(() =>
     expect(screen.queryByText('Menu', { includeHiddenElements: true })).not.toBeOnTheScreen(),

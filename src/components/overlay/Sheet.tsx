@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
+import { hideToast } from './toast';
 
 interface SheetProps {
   title: string;
@@ -21,6 +22,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  // The previous action's toast would cover the sheet's last row.
+  useEffect(() => hideToast(), []);
+
   return (
     <Overlay label={title} placement="bottom" onDismiss={onClose}>
       <View

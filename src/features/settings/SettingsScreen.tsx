@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
+import { showErrorToast } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionBand } from '@/components/SectionBand';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
+import type { Preferences } from '@/database/device-state';
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { useServices } from '@/services/ServicesProvider';
 import { usePreferences } from '@/services/session-hooks';
@@ -23,6 +25,15 @@ function DisplayRows(): ReactNode {
   const { preferences } = useServices();
   const { language, appearance } = usePreferences();
   const systemOption = { value: 'system', label: t('system'), description: t('systemDescription') } as const;
+
+  function savePreferences(fields: Partial<Preferences>): void {
+    try {
+      preferences.update(fields);
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
   return (
     <>
       <PreferenceRow
@@ -30,7 +41,7 @@ function DisplayRows(): ReactNode {
         icon="language-outline"
         options={[systemOption, ...LANGUAGE_OPTIONS]}
         value={language}
-        onChange={(value) => preferences.update({ language: value })}
+        onChange={(value) => savePreferences({ language: value })}
       />
       <PreferenceRow
         title={t('appearance.title')}
@@ -41,7 +52,7 @@ function DisplayRows(): ReactNode {
           { value: 'dark', label: t('appearance.dark') },
         ]}
         value={appearance}
-        onChange={(value) => preferences.update({ appearance: value })}
+        onChange={(value) => savePreferences({ appearance: value })}
       />
     </>
   );

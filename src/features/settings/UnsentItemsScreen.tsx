@@ -6,14 +6,17 @@ import { EmptyState } from '@/components/EmptyState';
 import { FooterAction } from '@/components/FooterAction';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
+import { useLocalQuery } from '@/services/use-local-query';
 
 import { SyncErrorNotice } from './SyncErrorNotice';
+import { listUnsentRows } from './unsent-rows';
 import { UnsentRowView } from './UnsentRowView';
-import { useUnsentRows } from './use-unsent-rows';
+import { useSendAction } from './use-send-action';
 
 export function UnsentItemsScreen(): ReactNode {
   const { t } = useTranslation('settings');
-  const { rows, sendAction } = useUnsentRows();
+  const rows = useLocalQuery(listUnsentRows);
+  const sendAction = useSendAction(t('unsent.sendNow'));
   return (
     <Screen>
       <StackHeader title={t('unsent.title')} />

@@ -6,17 +6,20 @@ import { Button } from '@/components/Button';
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useLocalQuery } from '@/services/use-local-query';
 
 import { SyncErrorNotice } from './SyncErrorNotice';
+import { listUnsentRows } from './unsent-rows';
 import { UnsentRowView } from './UnsentRowView';
-import { useUnsentRows } from './use-unsent-rows';
+import { useSendAction } from './use-send-action';
 
 const MAX_ROW_COUNT = 4;
 
 export function UnsentItemsSection(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const { rows, sendAction } = useUnsentRows();
+  const rows = useLocalQuery(listUnsentRows);
+  const sendAction = useSendAction(t('unsent.sendNow'));
 
   if (rows.length === 0) {
     return (

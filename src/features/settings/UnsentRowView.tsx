@@ -18,6 +18,7 @@ import { useServices } from '@/services/ServicesProvider';
 
 import { describeOperation } from './describe-operation';
 import type { ItemRow, UnsentRow } from './unsent-rows';
+import { useSendAction } from './use-send-action';
 
 interface StatusRowProps {
   title: string;
@@ -97,17 +98,13 @@ function PhotoRow({ photo }: { photo: LabelledPhoto }): ReactNode {
 function FailureNotice({ group: { shift, errorCode } }: { group: FailedGroup }): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { formatDay } = useFormatter();
-  const { sync } = useServices();
+  const retryAction = useSendAction(t('common:retry'));
   return (
     <Notice
       tone="danger"
       title={shift ? t('unsent.shiftRejected', { day: formatDay(shift.date) }) : t('unsent.recordRejected')}
       message={describeErrorCode(errorCode)}
-      action={{
-        label: t('common:retry'),
-        icon: 'refresh',
-        onPress: () => sync.retryFailedItems().catch(showErrorToast),
-      }}
+      action={{ ...retryAction, icon: 'refresh' }}
       className="mx-4 my-2"
     />
   );

@@ -1,5 +1,6 @@
+import type { UserDatabase } from '@/database/local-store';
 import type { LabelledPhoto } from '@/database/photos';
-import type { FailedGroup, UnsentItem, UnsentItems } from '@/database/unsent-items';
+import { type FailedGroup, getUnsentItems, type UnsentItem } from '@/database/unsent-items';
 
 export interface ItemRow {
   type: 'item';
@@ -33,7 +34,8 @@ function buildPhotoRow(photo: LabelledPhoto): UnsentRow {
 }
 
 /** Failures come first, because only they need the user. Each failed group starts with its cause. */
-export function buildUnsentRows({ failedGroups, waiting, photos }: UnsentItems): UnsentRow[] {
+export function listUnsentRows(db: UserDatabase): UnsentRow[] {
+  const { failedGroups, waiting, photos } = getUnsentItems(db);
   return [
     ...failedGroups.flatMap((group, groupIndex): UnsentRow[] => [
       { type: 'failure', key: `failure-${groupIndex}`, group },
