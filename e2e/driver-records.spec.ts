@@ -14,7 +14,7 @@ import {
   tapEvent,
 } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
-import { fetchFirstReport } from './support/server-reports';
+import { fetchLatestReport } from './support/server-reports';
 
 const LONG_PRESS_MS = 700;
 
@@ -29,7 +29,7 @@ test('a long press deletes a wrong event with a reason', async ({ driverPhone: p
 
   await expect(phone.page.getByText('Deleted: Tapped the wrong button')).toBeVisible();
   await phone.synchronize();
-  const { events } = await fetchFirstReport(company.manager);
+  const { events } = await fetchLatestReport(company.manager);
   expect(events.at(-1)).toMatchObject({ deleted: true, deleteReason: 'Tapped the wrong button' });
 });
 
@@ -49,7 +49,7 @@ test('a forgotten break is added to a closed shift', async ({ driverPhone: phone
 
   await expect(getEventRow(phone, 'Start break')).toContainText('Corrected');
   await phone.synchronize();
-  const { shift, corrections } = await fetchFirstReport(company.manager);
+  const { shift, corrections } = await fetchLatestReport(company.manager);
   expect(shift.breakMinutes).toBe(45);
   expect(corrections[0]).toMatchObject({ reason: 'Forgot to tap', correctedByName: 'Ken Sato' });
 });
@@ -76,7 +76,7 @@ test('a forgotten End work is closed offline on the next day', async ({ driverPh
   await phone.setOnline(false);
   await phone.advanceTime(DAY_MS);
 
-  await getButton(phone, 'I forgot to end work').click();
+  await getButton(phone, /^Forgot to end work/).click();
   await pickTime(phone, 'Work ended', '17:30');
   await getButton(phone, 'Forgot to tap').click();
   await getButton(phone, 'Close shift').click();
@@ -85,7 +85,7 @@ test('a forgotten End work is closed offline on the next day', async ({ driverPh
   await expect(phone.page.getByText('– 17:30')).toBeVisible();
   await phone.setOnline(true);
   await phone.synchronize();
-  const { shift } = await fetchFirstReport(company.manager);
+  const { shift } = await fetchLatestReport(company.manager);
   expect(shift).toMatchObject({
     state: 'closed',
     postRollCallId: null,

@@ -9,7 +9,7 @@ import {
 } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 import { generateRoundTrip } from '../support/route';
-import { fetchFirstReport } from '../support/server-reports';
+import { fetchLatestReport } from '../support/server-reports';
 
 test.beforeEach(({ driverPhone }) => startWork(driverPhone));
 
@@ -17,12 +17,12 @@ test('6. End needs post roll-call', async ({ driverPhone: phone, company }) => {
   await getButton(phone, 'End work').click();
   await expect(getHeading(phone, 'Post-duty roll-call')).toBeVisible();
   await phone.synchronize();
-  expect((await fetchFirstReport(company.manager)).shift.state).toBe('open');
+  expect((await fetchLatestReport(company.manager)).shift.state).toBe('open');
 
   await saveRollCall(phone);
   await expect(phone.page.getByText('Off duty')).toBeVisible();
   await phone.synchronize();
-  expect((await fetchFirstReport(company.manager)).shift.state).toBe('closed');
+  expect((await fetchLatestReport(company.manager)).shift.state).toBe('closed');
 });
 
 test('8. Distance', async ({ driverPhone: phone, company }) => {
@@ -32,7 +32,7 @@ test('8. Distance', async ({ driverPhone: phone, company }) => {
 
   await expect(phone.page.getByText('12.3 km').first()).toBeVisible();
   await phone.synchronize();
-  expect((await fetchFirstReport(company.manager)).shift.distanceKm).toBeCloseTo(12.3, 1);
+  expect((await fetchLatestReport(company.manager)).shift.distanceKm).toBeCloseTo(12.3, 1);
 });
 
 test('11. PDF', async ({ driverPhone: phone }) => {

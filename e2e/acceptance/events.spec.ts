@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { getButton, getEventRow, startWork, tapEvent } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 import { DEPOT } from '../support/route';
-import { fetchFirstReport } from '../support/server-reports';
+import { fetchLatestReport } from '../support/server-reports';
 
 test.beforeEach(({ driverPhone }) => startWork(driverPhone));
 
@@ -22,7 +22,7 @@ test('4. Offline event', async ({ driverPhone: phone, company }) => {
   await phone.setOnline(true);
   await expect(getEventRow(phone, 'Arrive delivery')).toContainText(DEPOT.address);
   await expect(phone.page.getByText('All sent')).toBeVisible();
-  const { events } = await fetchFirstReport(company.manager);
+  const { events } = await fetchLatestReport(company.manager);
   expect(events.at(-1)).toMatchObject({ type: 'arriveDelivery', address: DEPOT.address });
 });
 
@@ -36,6 +36,6 @@ test('5. Break', async ({ driverPhone: phone, company }) => {
   await tapEvent(phone, 'End break');
 
   await phone.synchronize();
-  const { shift } = await fetchFirstReport(company.manager);
+  const { shift } = await fetchLatestReport(company.manager);
   expect(shift.breakMinutes).toBe(5);
 });

@@ -76,7 +76,7 @@ test('forgotten End work', async ({ driverPhone: phone }) => {
   await startWork(phone);
   await phone.advanceTime(22 * HOUR_MS);
   await captureScene(phone, 'today-forgotten-end');
-  await captureSheet(phone, 'I forgot to end work', 'shift-close');
+  await captureSheet(phone, /^Forgot to end work/, 'shift-close');
 });
 
 test('entry and correction sheets', async ({ driverPhone: phone }) => {

@@ -1,13 +1,12 @@
 import assert from 'node:assert';
 
-import { listReportDetails } from '@/api/generated';
+import { getReport, listReports } from '@/api/generated';
 
 import type { Account } from './accounts';
 
-/** Returns the server's copy of the oldest report that `account` can read. */
-export async function fetchFirstReport({ api }: Account) {
-  const { data } = await listReportDetails({ client: api, query: { limit: 1 } });
-  const [report] = data.items;
-  assert(report, 'The server has no report');
-  return report;
+/** Returns the server's copy of the newest report that the account can read. */
+export async function fetchLatestReport({ api }: Account) {
+  const [summary] = (await listReports({ client: api })).data.items;
+  assert(summary, 'The server has no report');
+  return (await getReport({ client: api, path: { shift_id: summary.id } })).data;
 }

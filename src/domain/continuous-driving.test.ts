@@ -26,4 +26,23 @@ describe('computeContinuousDriving', () => {
 
     expect(currentMinutes).toBe(expected);
   });
+
+  it.each([
+    ['07:15', '08:05', 10],
+    ['07:25', '08:05', 5],
+    ['07:25', '08:10', 0],
+  ])(
+    'after a break from 07:00 to %s, at %s a break from 08:00 needs %d more minutes',
+    (endTime, time, expected) => {
+      const events = [
+        buildEvent('breakStart', '07:00'),
+        buildEvent('breakEnd', endTime),
+        buildEvent('breakStart', '08:00'),
+      ];
+
+      expect(computeContinuousDriving(buildShift(), events, buildTime(time)).minutesUntilReset).toBe(
+        expected,
+      );
+    },
+  );
 });

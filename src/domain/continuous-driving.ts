@@ -17,6 +17,8 @@ export interface ContinuousDriving {
   /** Travel time since interruptions last totalled 30 minutes. */
   currentMinutes: number;
   maxMinutes: number;
+  /** How much longer the current interruption, or the next one, must last to reset `currentMinutes`. */
+  minutesUntilReset: number;
 }
 
 type WorkBounds = Pick<Shift, 'startedAt' | 'manualClose'>;
@@ -52,17 +54,25 @@ export function computeContinuousDriving(
   let drivingMs = 0;
   let maxDrivingMs = 0;
   let totalInterruptionMs = 0;
+  let untilResetMs = 0;
 
   for (const [index, interval] of intervals.entries()) {
     drivingMs += getDurationMs(interval);
     maxDrivingMs = Math.max(maxDrivingMs, drivingMs);
 
     const interruptionMs = getElapsedMs(interval.endAt, intervals[index + 1]?.startAt ?? until);
-    if (interruptionMs >= MIN_INTERRUPTION_MS) totalInterruptionMs += interruptionMs;
-    if (totalInterruptionMs >= RESET_INTERRUPTION_MS) {
+    const requiredMs = Math.max(MIN_INTERRUPTION_MS, RESET_INTERRUPTION_MS - totalInterruptionMs);
+    untilResetMs = Math.max(0, requiredMs - interruptionMs);
+    if (untilResetMs === 0) {
       drivingMs = 0;
       totalInterruptionMs = 0;
+    } else if (interruptionMs >= MIN_INTERRUPTION_MS) {
+      totalInterruptionMs += interruptionMs;
     }
   }
-  return { currentMinutes: roundToMinutes(drivingMs), maxMinutes: roundToMinutes(maxDrivingMs) };
+  return {
+    currentMinutes: roundToMinutes(drivingMs),
+    maxMinutes: roundToMinutes(maxDrivingMs),
+    minutesUntilReset: Math.ceil(untilResetMs / MINUTE_MS),
+  };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { savePostRollCall } from '@/commands/save-roll-call';
 import { FormScreen } from '@/components/form/FormScreen';
-import { showToast } from '@/components/overlay/toast';
 import { findVehicle } from '@/database/company-lists';
 import type { UserDatabase } from '@/database/local-store';
 import { findUnclosedShift } from '@/database/shifts';
@@ -22,7 +21,7 @@ function findLastOdometerKm(db: UserDatabase): number | null {
 }
 
 export function PostRollCallScreen(): ReactNode {
-  const { t } = useTranslation(['rollCall', 'records', 'corrections']);
+  const { t } = useTranslation(['records', 'corrections']);
   const navigation = useNavigation();
   const services = useServices();
   const lastOdometerKm = useLocalQuery(findLastOdometerKm);
@@ -31,7 +30,6 @@ export function PostRollCallScreen(): ReactNode {
   function saveRollCall({ endOdometerKm, ...answers }: RollCallValues): void {
     savePostRollCall(services, { answers, endOdometerKm });
     services.haptics.playFeedback('success');
-    showToast({ title: t('shiftClosed'), message: t('reportReady') });
     navigation.goBack();
   }
 

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { StatCard } from '@/components/StatCard';
 import type { UserDatabase } from '@/database/local-store';
@@ -22,9 +24,10 @@ function readDutyTotals(db: UserDatabase, duty: Duty): Pick<Shift, 'distanceKm' 
   };
 }
 
-export function DaySummary({ duty }: { duty: Duty }): ReactNode {
+export function DaySummary({ duty, shiftId }: { duty: Duty; shiftId: string }): ReactNode {
   const { t } = useTranslation('today', { keyPrefix: 'daySummary' });
   const { formatClockDuration, formatDateTime, formatNumber } = useFormatter();
+  const navigation = useNavigation();
   const { distanceKm, breakMinutes } = useLocalQuery(readDutyTotals, duty);
   const { earliestAt, recommendedAt } = getNextStartTimes(duty.endAt, useMembership().company.hourLimits);
 
@@ -39,6 +42,12 @@ export function DaySummary({ duty }: { duty: Duty }): ReactNode {
         {earliestAt && <DetailRow label={t('earliestStart')} value={formatDateTime(earliestAt)} />}
         {recommendedAt && <DetailRow label={t('recommendedStart')} value={formatDateTime(recommendedAt)} />}
       </View>
+      <Button
+        variant="outline"
+        icon="document-text-outline"
+        label={t('openReport')}
+        onPress={() => navigation.navigate('ReportDetail', { shiftId })}
+      />
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function OffDutyView(): ReactNode {
           <Greeting state={state} now={now} />
           <StartNotice state={state} />
           {lastShift && <RejectionNotice shiftId={lastShift.id} />}
-          {finishedDuty && <DaySummary duty={finishedDuty} />}
+          {finishedDuty && lastShift && <DaySummary duty={finishedDuty} shiftId={lastShift.id} />}
           <SetupGuide />
           <LocationNotice isOnDuty={false} />
           <VehicleCard vehicle={vehicle} />

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { ShiftWithEvents } from '@/database/shifts';
+import { computeContinuousDriving } from '@/domain/continuous-driving';
 import { useFormatter } from '@/i18n/use-formatter';
 
+import { useClockValue } from '../use-clock-value';
 import { useDriverHours } from './use-driver-hours';
 
 function HoursItem({
@@ -30,10 +32,21 @@ function HoursItem({
 }
 
 /** The bottom line of the duty card. */
-export function HoursLine(props: ShiftWithEvents): ReactNode {
+export function HoursLine({ shift, events }: ShiftWithEvents): ReactNode {
   const { t } = useTranslation('today', { keyPrefix: 'hours' });
   const { formatClockDuration } = useFormatter();
-  const { driving, dutySpan } = useDriverHours(props);
+  const { driving, dutySpan } = useDriverHours({ shift, events });
+  const minutesUntilReset = useClockValue(
+    (now) => computeContinuousDriving(shift, events, now).minutesUntilReset,
+  );
+
+  function describeBreakStatus(drivingMinutesLeft: number): string {
+    if (shift.state === 'onBreak')
+      return minutesUntilReset > 0 ? t('restLonger', { minutes: minutesUntilReset }) : t('rested');
+    return drivingMinutesLeft > 0
+      ? t('breakDueIn', { duration: formatClockDuration(drivingMinutesLeft) })
+      : t('breakDueNow');
+  }
 
   if (!driving && !dutySpan) return null;
   return (
@@ -44,11 +57,7 @@ export function HoursLine(props: ShiftWithEvents): ReactNode {
           <HoursItem
             icon="cafe-outline"
             isAtLimit={driving.remainingMinutes <= 0}
-            label={
-              driving.remainingMinutes > 0
-                ? t('breakDueIn', { duration: formatClockDuration(driving.remainingMinutes) })
-                : t('breakDueNow')
-            }
+            label={describeBreakStatus(driving.remainingMinutes)}
           />
         )}
         {dutySpan && (

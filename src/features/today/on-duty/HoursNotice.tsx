@@ -25,7 +25,7 @@ export function HoursNotice({ shift, events }: ShiftWithEvents): ReactNode {
         icon="time"
         title={t('title')}
         message={t('message', { start: formatDateTime(shift.startedAt) })}
-        action={{ label: t('action'), onPress: () => setIsSheetOpen(true) }}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <CloseShiftSheet shift={shift} events={events} onClose={() => setIsSheetOpen(false)} />}
     </>
