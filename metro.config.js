@@ -4,6 +4,6 @@ const { withNativeWind } = require('nativewind/metro');
 const nativeWindOptions = require('./nativewind.config');
 
 module.exports = withNativeWind(
-  getSentryExpoConfig(__dirname, { includeWebReplay: false }),
+  getSentryExpoConfig(__dirname, { includeWebFeedback: false, includeWebReplay: false }),
   nativeWindOptions,
 );
