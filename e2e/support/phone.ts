@@ -10,8 +10,8 @@ import type { Account } from './accounts';
 export class Phone {
   constructor(readonly page: Page) {}
 
-  async launchApp() {
-    await this.page.goto(`/?panel=off&apiUrl=${process.env.API_URL}`);
+  async launchApp({ panel }: { panel: 'on' | 'off' } = { panel: 'off' }) {
+    await this.page.goto(`/?panel=${panel}&apiUrl=${process.env.API_URL}`);
     await this.page.waitForFunction(() => window.preview !== undefined);
   }
 

@@ -23,9 +23,9 @@ export function NotificationBanner({ scheduler }: { scheduler: FakeNotificationS
 
   if (dueNotification === undefined) return null;
   return (
-    <div className="preview-notification preview-controls" role="status" aria-label="Notification">
+    <aside className="preview-notification preview-controls" aria-label="Notification">
       <strong>{dueNotification.title}</strong>
       <p>{dueNotification.body}</p>
-    </div>
+    </aside>
   );
 }
