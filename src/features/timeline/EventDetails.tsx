@@ -16,18 +16,16 @@ export function EventDetails({ event }: { event: ShiftEvent }): ReactNode {
     describeCargo(event),
     formatQuantity(event.fuelLitres, 'L'),
     event.note,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
 
   return (
     <>
       <Text variant="caption">{describeEventLocation(event, language)}</Text>
-      {typedDetails !== '' && (
-        <Text variant="caption" color="body" weight="medium">
-          {typedDetails}
+      {typedDetails.filter(Boolean).map((detail, index) => (
+        <Text key={index} variant="caption" color="body" weight="medium">
+          {detail}
         </Text>
-      )}
+      ))}
     </>
   );
 }
