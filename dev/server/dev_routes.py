@@ -11,12 +11,14 @@ def create_dev_router(mail_sender: FakeMailSender) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
 
     @router.get("/route")
-    def get_route_to_next_site(lat: float = DEPOT_LAT, lon: float = DEPOT_LON) -> list[dict[str, float]]:
+    async def get_route_to_next_site(
+        lat: float = DEPOT_LAT, lon: float = DEPOT_LON
+    ) -> list[dict[str, float]]:
         waypoints = find_route_to_next_site(lat, lon)
         return [{"lat": lat, "lon": lon}, *({"lat": point.lat, "lon": point.lon} for point in waypoints)]
 
     @router.get("/mail")
-    def list_sent_mail(to: str) -> list[dict[str, str]]:
+    async def list_sent_mail(to: str) -> list[dict[str, str]]:
         messages = [message for message in mail_sender.messages if message["To"] == to]
         return [{"subject": message["Subject"], "body": message.get_content()} for message in messages]
 

@@ -1,6 +1,7 @@
 """Renders the demo town as vector tiles in the Protomaps basemap schema, on demand."""
 
 import gzip
+import threading
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache, lru_cache
@@ -24,6 +25,9 @@ BUILDING_MIN_ZOOM = 14
 MINOR_DISTRICTS = {"Katsushima", "Heiwajima", "Shibaura", "Takaido", "Nakahara", "Tsurumi"}
 ROAD_MIN_ZOOMS = {"motorway": 5, "primary": 7, "secondary": 9}
 
+# Tiles are requested from several threads, and concurrent use of a prepared geometry crashes GEOS.
+_render_lock = threading.Lock()
+
 
 @dataclass(frozen=True)
 class TileFeature:
@@ -38,7 +42,8 @@ class DemoTownTileSource:
     metadata = TileMetadata(attribution="Haulbook demo town", max_zoom=BUILDING_MIN_ZOOM)
 
     def get_tile(self, z: int, x: int, y: int) -> bytes | None:
-        return _render_tile(z, x, y)
+        with _render_lock:
+            return _render_tile(z, x, y)
 
 
 @lru_cache(maxsize=2048)
