@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'src/api/generated',
+  // A running Metro cannot resolve a directory that was deleted and created again.
+  output: { path: 'src/api/generated', clean: false },
   plugins: [
     '@hey-api/typescript',
     { name: '@hey-api/client-axios', baseUrl: false, throwOnError: true },
