@@ -8,6 +8,7 @@ import uvicorn
 from dev.server.app import DevSettings, create_dev_app, has_any_company
 from dev.server.demo.live_trucks import SIMULATED_DRIVERS, simulate_truck
 from dev.server.demo.seed import seed_demo_company
+from haulbook.database import DatabaseUnavailableError
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
 
@@ -20,7 +21,10 @@ SHUTDOWN_TIMEOUT_SECONDS = 2
 )
 def start_dev_server(host: str, port: int, demo_company: bool) -> None:
     """Serve the API on the PostgreSQL database at DATABASE_URL, or in memory without it."""
-    asyncio.run(serve_api(host, port, demo_company))
+    try:
+        asyncio.run(serve_api(host, port, demo_company))
+    except DatabaseUnavailableError as error:
+        raise click.ClickException(str(error)) from error
 
 
 async def serve_api(host: str, port: int, demo_company: bool) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 import time_machine
 from fastapi import FastAPI
+from sqlmodel import delete
 
 from dev.server.demo.api_client import DemoClient, JsonObject
 from dev.server.demo.bulk_insert import insert_routine_shifts
@@ -28,6 +29,7 @@ from dev.server.demo.shift_recorder import ShiftRecorder
 from dev.server.demo.shift_script import ShiftScript, get_start_of_day
 from dev.server.demo.tyre_photo import draw_tyre_photo
 from haulbook.clock import get_current_time
+from haulbook.mail.models import OutboxMessage
 
 STALE_POSITION_AGE = timedelta(minutes=14)
 
@@ -60,6 +62,10 @@ async def seed_demo_company(app: FastAPI) -> None:
         odometer_km = scripts_by_driver[driver][-1].recorder.odometer_km
         await send_progress(plan_live_shift(sessions[driver], started_at, odometer_km), until=sent_until)
     await _upload_positive_roll_call(sessions[SHUN], max(now - timedelta(minutes=20), get_start_of_day(now)))
+
+    # The alerts about seeded records would scroll the demo logins off the console.
+    async with app.state.session_factory.begin() as session:
+        await session.exec(delete(OutboxMessage))
 
 
 async def _store_history(app: FastAPI, manager: DemoClient, scripts: list[ShiftScript]) -> None:
