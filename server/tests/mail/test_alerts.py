@@ -37,8 +37,8 @@ async def test_alert_goes_only_to_the_active_managers(session, company, manager,
     [
         (Language.EN, True, "Alcohol detected before duty: Ken Sato"),
         (Language.EN, False, "Alcohol detected after duty: Ken Sato"),
-        (Language.JA, True, "【Haulbook】乗務前点呼でアルコール検知：Ken Sato"),
-        (Language.JA, False, "【Haulbook】乗務後点呼でアルコール検知：Ken Sato"),
+        (Language.JA, True, "【Haulbook】業務前点呼でアルコール検知：Ken Sato"),
+        (Language.JA, False, "【Haulbook】業務後点呼でアルコール検知：Ken Sato"),
     ],
 )
 async def test_alcohol_alert_names_the_roll_call_in_the_company_language(

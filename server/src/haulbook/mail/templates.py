@@ -38,10 +38,10 @@ PRE_DUTY_ALCOHOL_TEMPLATES = {
         "Starting work is blocked. Review the roll-call in Haulbook, where you can allow a re-test.\n",
     ),
     Language.JA: MailText(
-        "【Haulbook】乗務前点呼でアルコール検知：{driver_name}",
-        "{driver_name}さんの乗務前点呼で {reading} mg/L が記録されました。\n\n"
+        "【Haulbook】業務前点呼でアルコール検知：{driver_name}",
+        "{driver_name}さんの業務前点呼で {reading} mg/L が記録されました。\n\n"
         "日時：{time}\n車両：{vehicle_plate}\n\n"
-        "業務は開始できません。Haulbookで点呼記録を確認してください。再検査の許可もできます。\n",
+        "業務は開始できません。Haulbookで点呼記録を確認してください。再測定の許可もできます。\n",
     ),
 }
 
@@ -52,8 +52,8 @@ POST_DUTY_ALCOHOL_TEMPLATES = {
         "Time: {time}\nVehicle: {vehicle_plate}\n\nReview the roll-call in Haulbook.\n",
     ),
     Language.JA: MailText(
-        "【Haulbook】乗務後点呼でアルコール検知：{driver_name}",
-        "{driver_name}さんの乗務後点呼で {reading} mg/L が記録されました。\n\n"
+        "【Haulbook】業務後点呼でアルコール検知：{driver_name}",
+        "{driver_name}さんの業務後点呼で {reading} mg/L が記録されました。\n\n"
         "日時：{time}\n車両：{vehicle_plate}\n\nHaulbookで点呼記録を確認してください。\n",
     ),
 }
