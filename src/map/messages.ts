@@ -28,9 +28,10 @@ export interface MapMarker extends Coordinates {
   tone: MarkerTone;
   /** The characters inside the circle. */
   symbol: string;
-  accessibilityLabel: string;
-  /** A marker with a caption is a button, and joins a cluster where it overlaps another. */
-  caption: { title: string; subtitle: string } | null;
+  /** A marker with a caption is a button. One without is a small pin. */
+  caption?: { title: string; subtitle: string };
+  /** What screen readers read for `symbol`, which they otherwise skip. */
+  symbolDescription?: string;
 }
 
 export type MapPath = [lat: number, lon: number][];

@@ -13,8 +13,7 @@ export function buildRouteMarkers(events: ShiftEvent[], t: TFunction<['map', 're
     ...waypoint,
     id: event.id,
     tone: ENDPOINT_TONES[event.type] ?? 'primary',
-    accessibilityLabel: `${waypoint.symbol}: ${t(`records:eventType.${event.type}`)}`,
-    caption: null,
+    symbolDescription: `${waypoint.symbol}: ${t(`records:eventType.${event.type}`)}`,
   }));
 }
 

@@ -44,7 +44,8 @@ function TimeZoneSearch({ value, onSelect }: TimeZoneSearchProps): ReactNode {
   });
 
   function renderResults(timeZones: string[]): ReactNode {
-    const results = searchTimeZones([...new Set([value, device.getTimeZone(), ...timeZones])], searchText)
+    const suggestions = [...new Set([value, device.getTimeZone()])];
+    const results = (searchText.trim() ? searchTimeZones(timeZones, searchText) : suggestions)
       .map((timeZone) => ({ timeZone, localTime: DateTime.fromISO(clock.now(), { zone: timeZone }) }))
       // The phone's time zone database can be older than the server's.
       .filter(({ localTime }) => localTime.isValid);

@@ -24,15 +24,14 @@ function createMarkerBuilder(t: TFunction<'liveMap'>, { formatTime }: Formatter)
     if (cached?.isFresh === isFresh) return cached.marker;
 
     const freshTone = status === 'onBreak' ? 'warning' : 'success';
-    const labelParts = { name: displayName, status: t(`status.${status}`), time: formatTime(position.at) };
+    const labelParts = { status: t(`status.${status}`), time: formatTime(position.at) };
     const marker: MapMarker = {
       id: driverId,
       lat: position.lat,
       lon: position.lon,
       tone: isFresh ? freshTone : 'neutral',
       symbol: getInitials(displayName),
-      accessibilityLabel: t(isFresh ? 'marker.fresh' : 'marker.stale', labelParts),
-      caption: { title: displayName, subtitle: `${labelParts.status} · ${labelParts.time}` },
+      caption: { title: displayName, subtitle: t(isFresh ? 'marker.fresh' : 'marker.stale', labelParts) },
     };
     cache.set(driver, { isFresh, marker });
     return marker;

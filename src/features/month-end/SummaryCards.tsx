@@ -17,13 +17,16 @@ interface Figure {
   unit?: string;
 }
 
+// Minimum widths align the columns of adjacent cards, and still let large text wrap.
+const COLUMN_CLASS_NAMES = ['min-w-[20%]', 'min-w-[29%]', 'min-w-[21%]', ''];
+
 function SummaryCard({ figures, children }: { figures: Figure[]; children: ReactNode }): ReactNode {
   return (
     <View className="mx-4 mt-3 gap-3 rounded-card bg-surface p-4">
       {children}
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-muted pt-3">
-        {figures.map(({ label, value, unit }) => (
-          <View key={label} accessible>
+      <View className="flex-row flex-wrap justify-between gap-2 border-t border-muted pt-3">
+        {figures.map(({ label, value, unit }, columnIndex) => (
+          <View key={label} accessible className={COLUMN_CLASS_NAMES[columnIndex]}>
             <Text variant="caption">{label}</Text>
             <Text variant="subheading" weight="bold" tabular>
               {value ?? '–'}

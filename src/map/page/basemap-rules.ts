@@ -70,24 +70,25 @@ export function buildPaintRules(colors: BasemapColors): PaintRule[] {
 
 /** Earlier rules win where labels collide. */
 export function buildLabelRules(colors: BasemapColors, language: string): LabelRule[] {
+  const { fontFamily } = getComputedStyle(document.body);
   const text = {
     labelProps: [`name:${language}`, 'name'],
     fill: colors.label,
     stroke: colors.land,
     width: 2,
   };
-  const roadLabel = new LineLabelSymbolizer({ ...text, font: '400 11px sans-serif' });
+  const roadLabel = new LineLabelSymbolizer({ ...text, font: `400 11px ${fontFamily}` });
   return [
     {
       dataLayer: 'places',
-      symbolizer: new CenteredTextSymbolizer({ ...text, font: '600 13px sans-serif' }),
+      symbolizer: new CenteredTextSymbolizer({ ...text, font: `500 12px ${fontFamily}` }),
       filter: filterByKind('country', 'locality'),
       sort: (first, second) => Number(first.min_zoom) - Number(second.min_zoom),
     },
     {
       dataLayer: 'places',
       minzoom: 13,
-      symbolizer: new CenteredTextSymbolizer({ ...text, font: '500 12px sans-serif' }),
+      symbolizer: new CenteredTextSymbolizer({ ...text, font: `500 11px ${fontFamily}` }),
       filter: filterByKind('macrohood', 'neighbourhood'),
     },
     { dataLayer: 'roads', minzoom: 14, symbolizer: roadLabel, filter: filterByKind('highway', 'major_road') },

@@ -7,11 +7,11 @@ body,
 #map {
   height: 100%;
   margin: 0;
+  font-family: -apple-system, Roboto, sans-serif;
 }
 
 #map {
   background: transparent;
-  font-family: system-ui, sans-serif;
   font-variant-numeric: tabular-nums;
   outline: none;
   user-select: none;
@@ -20,7 +20,7 @@ body,
 #map .leaflet-control-scale-line {
   border-color: var(--secondary);
   border-width: 0 1px 1px;
-  background: none;
+  background: var(--surface);
   color: var(--title);
   font-size: 10px;
   text-shadow: none;
@@ -34,18 +34,31 @@ body,
   stroke: var(--route);
 }
 
-.marker {
-  box-sizing: border-box;
-  height: 100%;
+.pin {
+  width: 26px;
+  height: 26px;
   font-size: 12px;
 }
 
-.marker[role='button'] {
+/* The start and the end are squares, so that S is not read as stop 5. */
+.pin:not(.tone-primary) .marker-symbol {
+  border-radius: 7px;
+}
+
+.pin-grid {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
+
+.captioned-marker {
+  box-sizing: border-box;
+  height: 100%;
   padding: 4px;
   font-size: 14px;
 }
 
-.marker[role='button']:active,
+.captioned-marker:active,
 .cluster:active {
   opacity: 0.7;
 }
@@ -70,24 +83,23 @@ body,
   font-size: 16px;
 }
 
-.cluster,
-.marker-primary {
+.tone-primary {
   --fill: var(--primary);
 }
 
-.marker-success {
+.tone-success {
   --fill: var(--success);
 }
 
-.marker-warning {
+.tone-warning {
   --fill: var(--warning);
 }
 
-.marker-neutral {
+.tone-neutral {
   --fill: var(--neutral);
 }
 
-.marker-dark {
+.tone-dark {
   --fill: var(--dark);
 }
 

@@ -8,7 +8,7 @@ import { CAPTION_PADDING, createMarkerLayer } from './marker-layer';
 
 const MAX_FIT_ZOOM = 15;
 const FOCUS_ZOOM = 16;
-const ROUTE_PADDING: L.FitBoundsOptions = { padding: [32, 32] };
+const ROUTE_PADDING: L.FitBoundsOptions = { padding: [44, 36] };
 
 const map = L.map('map', {
   attributionControl: false,
@@ -20,6 +20,8 @@ const map = L.map('map', {
 L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
 
 let clusterLabel = '';
+// False once the user has chosen a view, which a resize then keeps.
+let isViewFitted = false;
 const basemap = createBasemap(map);
 const markerLayer = createMarkerLayer(map, () => clusterLabel);
 // Leaflet simplifies a line for each zoom level, to a tolerance of `smoothFactor` pixels.
@@ -36,13 +38,11 @@ function applySettings(settings: MapSettings): void {
 }
 
 function fitContent(): void {
-  // A WebView can load before it has a size.
-  if (map.getContainer().clientHeight === 0) {
-    window.addEventListener('resize', fitContent, { once: true });
-    return;
-  }
+  isViewFitted = true;
   const bounds = L.latLngBounds(markerLayer.listPositions()).extend(routeLine.getBounds());
-  if (!bounds.isValid()) return;
+  // A WebView can load before it has a size.
+  if (!bounds.isValid() || map.getContainer().clientHeight === 0) return;
+  map.invalidateSize();
   const padding = routeLine.isEmpty() ? CAPTION_PADDING : ROUTE_PADDING;
   map.fitBounds(bounds, { ...padding, maxZoom: MAX_FIT_ZOOM, animate: false });
 }
@@ -64,10 +64,17 @@ function executeCommand(command: MapCommand): void {
       fitContent();
       break;
     case 'focusPosition':
+      isViewFitted = false;
       map.setView([command.position.lat, command.position.lon], FOCUS_ZOOM);
       break;
   }
 }
 
+for (const eventName of ['pointerdown', 'wheel', 'keydown']) {
+  window.addEventListener(eventName, () => (isViewFitted = false), { capture: true });
+}
+window.addEventListener('resize', () => {
+  if (isViewFitted) fitContent();
+});
 subscribeToAppMessages(executeCommand);
 postPageMessage<MapPageEvent>({ type: 'ready' });
