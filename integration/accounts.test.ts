@@ -5,7 +5,7 @@ import { countUnsentItems } from '@/database/unsent-items';
 import { DISRUPTIONS } from './simulation/disruptions';
 import { expectSyncedReport, listEventTypes } from './support/assertions';
 import { driveMinutes, finishWork, startWork, tapEvent } from './support/driver-actions';
-import { createDriver, createScenario, createSignedInPhone } from './support/test-company';
+import { buildPastTime, createDriver, createScenario, createSignedInPhone } from './support/test-company';
 
 it('goes on recording after a 401 mid-shift, and syncs everything after sign-in', async () => {
   const scenario = await createScenario();
@@ -100,4 +100,21 @@ it('accepts the whole shift of a driver who was deactivated while offline', asyn
   });
   expect(countUnsentItems(phone.db)).toBe(0);
   expect(phone.sessionState.status).toBe('deactivated');
+});
+
+it("keeps the old phone's End work as deleted when the new phone closed the shift first", async () => {
+  const scenario = await createScenario();
+  const oldPhone = scenario.phone;
+  const shiftId = await startWork(oldPhone);
+  await oldPhone.setOnline(false);
+  await finishWork(await createSignedInPhone(scenario.credentials, buildPastTime('15:00')));
+  oldPhone.platform.clock.setTime(buildPastTime('15:30'));
+  await finishWork(oldPhone);
+
+  await oldPhone.setOnline(true);
+  await oldPhone.reopenApp();
+
+  const { shift, events } = await expectSyncedReport(scenario, shiftId);
+  expect(shift.endedAt).toBe(buildPastTime('15:00'));
+  expect(events.at(-1)).toMatchObject({ type: 'end', at: buildPastTime('15:30'), deleted: true });
 });

@@ -62,3 +62,16 @@ it.each([
     expect((await expectSyncedReport(scenario, shiftId)).shift.routeIncomplete).toBe(routeIncomplete);
   },
 );
+
+it('reports the route incomplete when tracking was killed and never resumed before End work', async () => {
+  const scenario = await createScenario();
+  const { phone } = scenario;
+  const shiftId = await startWork(phone);
+  await driveMinutes(phone, 1);
+
+  await phone.platform.location.stopTracking();
+  await driveMinutes(phone, 11);
+  await finishWork(phone);
+
+  expect((await expectSyncedReport(scenario, shiftId)).shift.routeIncomplete).toBe(true);
+});

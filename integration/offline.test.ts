@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { closeReport, correctReport, getPhoto, updateVehicle } from '@/api/generated';
 import { getUnsentItems } from '@/database/unsent-items';
-import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { DAY_MS } from '@/domain/time';
 import { SAMPLE_PHOTO_URI } from '@testing/fake-components';
 
 import { expectSyncedReport, listEventTypes } from './support/assertions';
@@ -93,7 +93,7 @@ describe("a manager's correction while the phone is offline", () => {
   }
 
   async function finishWorkOnline(phone) {
-    phone.platform.clock.advanceTime(HOUR_MS);
+    phone.platform.clock.setTime(buildPastTime('09:00'));
     await finishWork(phone);
     await phone.setOnline(true);
     await phone.reopenApp();
@@ -108,6 +108,17 @@ describe("a manager's correction while the phone is offline", () => {
 
     const report = await expectSyncedReport(scenario, shiftId);
     expect(listEventTypes(report)).toEqual(['start', 'breakStart', 'breakEnd', 'arriveLoad', 'end']);
+  });
+
+  it("accepts a queued break that precedes the manager's", async () => {
+    const { scenario, phone, shiftId } = await addBreakAsManager();
+    await tapEvent(phone, 'breakStart');
+    phone.platform.clock.setTime(buildPastTime('06:15'));
+
+    await tapEvent(phone, 'breakEnd');
+    await finishWorkOnline(phone);
+
+    expect((await expectSyncedReport(scenario, shiftId)).shift.breakMinutes).toBe(45);
   });
 
   it('rejects a conflicting tap until the manager moves the break', async () => {

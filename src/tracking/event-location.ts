@@ -1,11 +1,15 @@
 import { listPendingEventRows, updatePendingEvent } from '@/database/events';
 import type { UserDatabase } from '@/database/local-store';
+import { findShift } from '@/database/shifts';
 import type { EventUpdate } from '@/database/sync-operation';
-import { listTrackPoints } from '@/database/track-points';
+import { findLastTrackPoint, listTrackPoints } from '@/database/track-points';
 import { hasValidCoordinates } from '@/domain/geo';
+import { buildRoute } from '@/domain/route';
 import type { LocationFix } from '@/domain/sampling';
 import { addMs, getElapsedMs, SECOND_MS, type Timestamp } from '@/domain/time';
 import type { LocationService } from '@/platform/location';
+
+import { markLocationRestricted } from './tracked-shift';
 
 const MAX_FIX_OFFSET_MS = 60 * SECOND_MS;
 const FIX_TIMEOUT_MS = 20 * SECOND_MS;
@@ -32,6 +36,13 @@ function toEventUpdate(fix: LocationFix | undefined): EventUpdate {
   return fix ? { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM } : { addressState: 'failed' };
 }
 
+// If the system killed tracking and End work came before the next fix, no later point reveals the gap.
+function checkFinalGap(db: UserDatabase, shiftId: string, endFix: LocationFix): void {
+  const shift = findShift(db, shiftId);
+  const lastPoint = findLastTrackPoint(db, shiftId);
+  if (shift && lastPoint && buildRoute([lastPoint, endFix]).hasGap) markLocationRestricted({ db, shift });
+}
+
 /** Gives each event that was tapped on this phone a fix from within 60 s of the tap, or else "no location". */
 export async function locatePendingEvents(
   db: UserDatabase,
@@ -50,5 +61,6 @@ export async function locatePendingEvents(
       fix = findNearestFix([await location.getCurrentFix(FIX_TIMEOUT_MS), findLatestFix(shiftId)], tappedAt);
     }
     db.write(() => updatePendingEvent(db, id, toEventUpdate(fix)));
+    if (fix && record.type === 'end') checkFinalGap(db, shiftId, fix);
   }
 }
