@@ -10,9 +10,13 @@ from haulbook.fields import Timestamp
 
 # A wrong clock must not cost a driver their records, so only an impossible time is refused.
 MAX_CLOCK_LEAD = timedelta(days=365)
+# A clock that was reset starts at 1970 in its own time zone.
+MIN_YEAR = 1969
 
 
 def validate_record_time(at: datetime) -> datetime:
+    if at.year < MIN_YEAR:
+        raise ValueError(f"year={at.year} is before {MIN_YEAR}")
     if at > get_current_time() + MAX_CLOCK_LEAD:
         raise PydanticCustomError(ErrorCode.TIME_IN_FUTURE, "time is over a year ahead")
     return at

@@ -13,12 +13,6 @@ async def close_as_manager(manager_client, phone, clock_time):
     return await manager_client.post(f"/reports/{phone.shift_id}/close", json=body)
 
 
-async def send_live_position(phone):
-    times = dict.fromkeys(["at", "sentAt"], format_local_time("07:00"))
-    body = {"shiftId": phone.shift_id, "lat": 35.58, "lon": 139.74, "status": "onDuty"} | times
-    (await phone.client.put("/live-position", json=body, headers=phone.actor.auth_headers)).raise_for_status()
-
-
 async def count_live_positions(session):
     return await session.scalar(select(func.count()).select_from(LivePosition))
 
@@ -156,7 +150,7 @@ async def test_deactivation_closes_the_shift_at_its_last_record(on_duty_phone, d
 
 
 async def test_end_of_work_deletes_the_live_position(session, on_duty_phone):
-    await send_live_position(on_duty_phone)
+    await on_duty_phone.send_live_position()
 
     await on_duty_phone.record_event("end", "15:00")
 
@@ -164,7 +158,7 @@ async def test_end_of_work_deletes_the_live_position(session, on_duty_phone):
 
 
 async def test_manual_close_deletes_the_live_position(session, on_duty_phone, manager_client):
-    await send_live_position(on_duty_phone)
+    await on_duty_phone.send_live_position()
 
     await close_as_manager(manager_client, on_duty_phone, "15:00")
 
@@ -174,7 +168,7 @@ async def test_manual_close_deletes_the_live_position(session, on_duty_phone, ma
 async def test_correcting_an_earlier_shift_keeps_the_live_position(session, phone, manager_client):
     earlier_shift_id = await phone.work_shift("01:00", "05:00")
     await phone.start_shift("06:00")
-    await send_live_position(phone)
+    await phone.send_live_position()
     body = {"reason": "Forgot", "changes": [build_added_event("refuel", "02:00")]}
 
     (await manager_client.post(f"/reports/{earlier_shift_id}/corrections", json=body)).raise_for_status()

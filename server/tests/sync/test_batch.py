@@ -117,11 +117,12 @@ async def test_time_under_a_year_ahead_is_accepted(phone):
         {"checkerName": "a\0b"},
         {"checkerName": "\ud800"},
         {"at": "0001-01-01T00:00:00+09:00"},
+        {"at": "1900-01-01T00:00:00+09:00"},
         {"at": "2025-06-10T06:00:00"},
     ],
     ids=ascii,
 )
-async def test_value_that_the_database_cannot_store_is_rejected(client, driver, phone, fields):
+async def test_value_that_cannot_be_stored_and_read_back_is_rejected(client, driver, phone, fields):
     item = phone.build_roll_call_item()
     item["payload"] |= fields
     headers = driver.auth_headers | {"Content-Type": "application/json"}

@@ -88,3 +88,18 @@ async def test_blocked_batches_leave_a_connection_for_a_read(
     await uploads
 
     assert [response.status_code for response in responses] == [200, 200]
+
+
+async def test_confirmation_and_a_batch_that_changes_two_shifts_do_not_deadlock(phone, manager_client):
+    earlier_shift_id = await phone.work_shift("01:00", "05:00")
+    await phone.start_shift("06:00")
+    roll_call_ids = [item["id"] for item in (await manager_client.get("/roll-calls")).json()["items"]]
+    items = [phone.build_event_item("refuel", "07:00") for _ in range(10)]
+    items.append(phone.build_event_item("refuel", "02:00", shiftId=earlier_shift_id))
+
+    results, response = await asyncio.gather(
+        phone.send_batch(items),
+        manager_client.post("/roll-calls/confirm", json={"rollCallIds": roll_call_ids}),
+    )
+
+    assert {response.status_code, *(result["status"] for result in results)} == {200}

@@ -7,6 +7,7 @@ from haulbook.domain.duty_span import Duty
 from haulbook.domain.time import TimeInterval, round_to_minutes
 from haulbook.exports.csv_format import Label
 from haulbook.exports.dataset import Columns, Dataset
+from haulbook.shifts.current_distance import load_current_distances
 from haulbook.shifts.duties import group_duties_by_driver
 from haulbook.shifts.models import ManualClose, Shift
 from haulbook.shifts.queries import SHIFT_SORT_FIELDS
@@ -26,6 +27,7 @@ def _compute_driving_minutes(shift: Shift) -> int | None:
 
 
 async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tuple[Shift, ShiftRow]]:
+    await load_current_distances(session, shifts)
     duties_by_driver_id = await group_duties_by_driver(
         session, {shift.driver_id for shift in shifts}, start_date=shifts[0].date, end_date=shifts[-1].date
     )

@@ -22,7 +22,7 @@ class Report(ApiSchema):
 
 
 class ReportSummary(ShiftResponse):
-    """One row of the report list. The distance of an unclosed shift is as of its last arrival."""
+    """One row of the report list."""
 
     flagged: bool
     ng_count: int

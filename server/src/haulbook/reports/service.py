@@ -10,6 +10,7 @@ from haulbook.reports.schemas import (
     ReportSummaryQuery,
     ReportTotals,
 )
+from haulbook.shifts.current_distance import CURRENT_DISTANCE_KM, load_current_distances
 from haulbook.shifts.models import Shift
 from haulbook.shifts.queries import SHIFT_SORT_FIELDS
 
@@ -19,6 +20,7 @@ async def list_report_summaries(
 ) -> ReportSummaryPage:
     statement = select(Shift).where(*build_filter_conditions(Shift, member, query))
     page = await fetch_page(session, statement, SHIFT_SORT_FIELDS, cursor=query.cursor, limit=query.limit)
+    await load_current_distances(session, page.items)
     return ReportSummaryPage.model_validate(page)
 
 
@@ -26,7 +28,7 @@ async def compute_report_totals(
     session: AsyncSession, member: Member, record_filter: RecordFilter
 ) -> ReportTotals:
     statement = (
-        select(col(Shift.date), func.count(), func.sum(Shift.distance_km))
+        select(col(Shift.date), func.count(), func.sum(CURRENT_DISTANCE_KM))
         .where(*build_filter_conditions(Shift, member, record_filter))
         .group_by(col(Shift.date))
         .order_by(col(Shift.date))

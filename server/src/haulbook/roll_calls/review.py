@@ -17,6 +17,7 @@ from haulbook.roll_calls.models import NEEDS_REVIEW, RollCall, RollCallConfirmat
 from haulbook.roll_calls.schemas import ReviewRequest
 from haulbook.shifts.changes import increment_revisions
 from haulbook.shifts.models import Shift
+from haulbook.shifts.queries import lock_drivers
 
 
 async def count_unreviewed_roll_calls(session: AsyncSession, company_id: UUID) -> int:
@@ -27,7 +28,7 @@ async def count_unreviewed_roll_calls(session: AsyncSession, company_id: UUID) -
 async def _lock_for_change(
     session: AsyncSession, manager: Member, roll_call_ids: Sequence[UUID]
 ) -> Sequence[RollCall]:
-    """Lock the roll-calls, and increment the revisions of the reports that show them."""
+    """Lock the roll-calls' drivers, and increment the revisions of the reports that show them."""
     statement = select(RollCall).where(col(RollCall.id).in_(roll_call_ids)).order_by(col(RollCall.at))
     roll_calls = (await session.exec(statement)).all()
     for roll_call in roll_calls:
@@ -35,13 +36,13 @@ async def _lock_for_change(
     if missing_ids := set(roll_call_ids) - {roll_call.id for roll_call in roll_calls}:
         raise ApiError(ErrorCode.NOT_FOUND, f"roll_call_id={min(missing_ids)} does not exist")
 
-    # Shifts are locked before roll-calls, as in a sync batch, so that the two cannot deadlock.
+    await lock_drivers(session, [roll_call.driver_id for roll_call in roll_calls])
     shift_ids = [roll_call.shift_id for roll_call in roll_calls if roll_call.shift_id]
     await increment_revisions(
         session, or_(col(Shift.id).in_(shift_ids), col(Shift.pre_roll_call_id).in_(roll_call_ids))
     )
-    locking_statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
-    return (await session.exec(locking_statement)).all()
+    # Another manager can have changed them while this transaction waited for the locks.
+    return (await session.exec(statement.execution_options(populate_existing=True))).all()
 
 
 async def _require_retest_permission(session: AsyncSession, manager: Member, roll_call: RollCall) -> None:

@@ -15,6 +15,7 @@ from haulbook.domain.time import TimeInterval
 from haulbook.live import notifications as live
 from haulbook.live.positions import delete_live_position
 from haulbook.shifts.models import Shift, ShiftEvent, TrackPoint
+from haulbook.shifts.queries import lock_drivers
 
 
 def build_point_conditions(shift: Shift) -> list[ColumnElement[bool]]:
@@ -76,4 +77,5 @@ async def recompute_shift(session: AsyncSession, shift: Shift, events: Sequence[
 
 async def increment_revisions(session: AsyncSession, shift_condition: ColumnElement[bool]) -> None:
     """Make phones download the reports of the shifts that match `shift_condition`."""
+    await lock_drivers(session, await session.exec(select(Shift.driver_id).where(shift_condition)))
     await session.exec(update(Shift).where(shift_condition).values(revision=Shift.revision + 1))

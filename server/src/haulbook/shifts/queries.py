@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -32,13 +32,21 @@ async def get_readable_shift(session: AsyncSession, member: Member, shift_id: UU
     return _require_access(member, shift_id, await session.get(Shift, shift_id))
 
 
+async def lock_drivers(session: AsyncSession, driver_ids: Iterable[UUID]) -> None:
+    """A sync batch locks its driver first. Every other change does the same, so the two cannot deadlock."""
+    statement = select(Member.id).where(col(Member.id).in_(set(driver_ids))).order_by(col(Member.id))
+    await session.exec(statement.with_for_update(key_share=True))
+
+
 async def lock_editable_shift(session: AsyncSession, member: Member, shift_id: UUID) -> Shift:
-    result = await session.exec(SELECT_LOCKED_SHIFT_BY_ID, params={"shift_id": shift_id})
-    return _require_access(member, shift_id, result.one_or_none())
+    shift = await get_readable_shift(session, member, shift_id)
+    await lock_drivers(session, [shift.driver_id])
+    return (await session.exec(SELECT_LOCKED_SHIFT_BY_ID, params={"shift_id": shift_id})).one()
 
 
 async def lock_own_shift(session: AsyncSession, driver: Member, shift_id: UUID) -> Shift:
-    shift = await lock_editable_shift(session, driver, shift_id)
+    result = await session.exec(SELECT_LOCKED_SHIFT_BY_ID, params={"shift_id": shift_id})
+    shift = _require_access(driver, shift_id, result.one_or_none())
     if shift.driver_id != driver.id:
         raise ApiError(ErrorCode.FORBIDDEN, f"shift_id={shift_id} belongs to another driver")
     return shift

@@ -19,7 +19,6 @@ from haulbook.fields import (
     Timestamp,
     TimeZoneName,
     WeightKg,
-    validate_year,
 )
 from haulbook.record_time import RecordTime, validate_record_time
 from haulbook.schemas import ApiSchema
@@ -169,7 +168,7 @@ class TrackPointsAppend(ApiSchema):
     def validate_time_range(self) -> Self:
         # One check for the list, because a `RecordTime` per point would triple the cost of validation.
         if times := sorted(point.at for point in self.points):
-            validate_year(times[0])
+            validate_record_time(times[0])
             validate_record_time(times[-1])
         return self
 

@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.members.models import Member
 from haulbook.record_filter import build_filter_conditions
+from haulbook.shifts.current_distance import CURRENT_DISTANCE_KM
 from haulbook.shifts.duties import group_duties_by_driver
 from haulbook.shifts.models import Shift
 from haulbook.summaries.schemas import DriverMonthSummary, MonthSummaryQuery, VehicleMonthSummary
@@ -17,7 +18,7 @@ SELECT_DRIVER_TOTALS: Select[UUID, str, int, float, int, int] = (
         col(Member.id).label("driver_id"),
         col(Member.display_name).label("driver_name"),
         func.count().label("shift_count"),
-        func.sum(Shift.distance_km).label("distance_km"),
+        func.sum(CURRENT_DISTANCE_KM).label("distance_km"),
         func.sum(Shift.break_minutes).label("break_minutes"),
         func.sum(Shift.waiting_minutes).label("waiting_minutes"),
     )
@@ -32,7 +33,7 @@ SELECT_VEHICLE_TOTALS: Select[UUID, str, str, int, float, float] = (
         col(Vehicle.plate).label("vehicle_plate"),
         col(Vehicle.name).label("vehicle_name"),
         func.count(col(Shift.date).distinct()).label("used_day_count"),
-        func.sum(Shift.distance_km).label("distance_km"),
+        func.sum(CURRENT_DISTANCE_KM).label("distance_km"),
         func.sum(Shift.fuel_litres).label("fuel_litres"),
     )
     .join_from(Shift, Vehicle)
