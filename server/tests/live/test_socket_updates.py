@@ -89,6 +89,15 @@ async def test_idle_socket_receives_a_heartbeat(server_url, manager, monkeypatch
         assert await receive_message(socket) == {"type": "heartbeat"}
 
 
+async def test_snapshot_is_repeated(server_url, manager, monkeypatch):
+    monkeypatch.setattr(connection, "SNAPSHOT_INTERVAL_SECONDS", 0.1)
+
+    async with open_socket(server_url, manager.token) as socket:
+        await receive_message(socket, "snapshot")
+
+        assert (await receive_message(socket))["type"] == "snapshot"
+
+
 async def test_backlog_is_replaced_with_a_snapshot(app, socket, company):
     for _ in range(MAX_QUEUED_MESSAGE_COUNT + 1):
         app.state.live_hub.broadcast_item(company.id, connection.HEARTBEAT)

@@ -19,6 +19,8 @@ CREDENTIALS_TIMEOUT_SECONDS = 10
 # JavaScript cannot see protocol pings, so the app detects a dead connection by missing heartbeats.
 HEARTBEAT_INTERVAL_SECONDS = 25
 HEARTBEAT = HeartbeatMessage().model_dump_json()
+# Some statuses change with no write: at midnight, and when an alcohol block expires.
+SNAPSHOT_INTERVAL_SECONDS = 15 * 60
 # A refusal closes the socket with this number plus the HTTP status.
 CLOSE_CODE_OFFSET = 4000
 
@@ -42,6 +44,12 @@ async def wait_for_item(queue: SocketQueue, token_expires_at: datetime) -> Socke
             return await queue.get()
     except TimeoutError:
         return HEARTBEAT
+
+
+async def request_periodic_snapshots(queue: SocketQueue) -> None:
+    while True:
+        await asyncio.sleep(SNAPSHOT_INTERVAL_SECONDS)
+        queue.put_nowait(SocketCommand.SEND_SNAPSHOT)
 
 
 @dataclass(frozen=True, repr=False)
@@ -86,11 +94,13 @@ class LiveConnection:
         # Subscribing before the snapshot is read leaves no change between the two.
         with self.hub.subscribe(require_membership(caller).company.id) as queue:
             receiver = asyncio.create_task(self.wait_for_disconnect(queue))
+            snapshot_timer = asyncio.create_task(request_periodic_snapshots(queue))
             try:
                 await self.send_snapshot()
                 await self.send_updates(queue, caller.token_expires_at)
             finally:
                 receiver.cancel()
+                snapshot_timer.cancel()
 
 
 async def serve_socket(websocket: WebSocket, hub: LiveHub, secret_key: SecretStr) -> None:

@@ -44,7 +44,7 @@ class PostgresLiveBroker:
         while True:
             try:
                 await self.listen_until_disconnected(on_notification, on_connect)
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            except Exception as error:
                 logger.warning("live update listener has no database connection: %r", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
