@@ -11,13 +11,13 @@ import { ExportProgressSheet } from './ExportProgressSheet';
 import { shareCsv } from './share-csv';
 import { useExportJob } from './use-export-job';
 
-export function CsvExportFooter({
-  dataset,
-  filter,
-}: {
+interface CsvExportFooterProps {
   dataset: CsvDataset;
   filter: ReportFilter;
-}): ReactNode {
+  disabled: boolean;
+}
+
+export function CsvExportFooter({ dataset, filter, disabled }: CsvExportFooterProps): ReactNode {
   const { t } = useTranslation('exports');
   const services = useServices();
   const { progress, runTask, cancelTask } = useExportJob();
@@ -28,6 +28,7 @@ export function CsvExportFooter({
         primary={{
           label: t('exportCsv'),
           icon: 'share-outline',
+          disabled,
           onPress: () => runTask((controls) => shareCsv(services, dataset, filter, controls)),
         }}
       >

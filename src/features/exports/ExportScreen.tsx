@@ -14,7 +14,7 @@ import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
 
 import { CsvExportFooter } from './CsvExportFooter';
-import { CSV_DATASETS, type ExportFormat, isCsvDataset, PDF_FORMATS } from './export-formats';
+import { CSV_DATASETS, type ExportFormat, isCsvDataset, PDF_FORMATS, requiresShifts } from './export-formats';
 import { ExportTotals } from './ExportTotals';
 import { FormatChoices } from './FormatChoices';
 import { PdfExportFooter } from './PdfExportFooter';
@@ -31,6 +31,8 @@ export function ExportScreen({
     queryKey: ['reports', 'totals', filter],
     queryFn: async () => (await getReportTotals({ client: api, query: filter })).data,
   });
+  const totals = totalsQuery.data;
+  const canExport = totals !== undefined && (totals.shiftCount > 0 || !requiresShifts(format));
 
   return (
     <Screen>
@@ -53,9 +55,9 @@ export function ExportScreen({
         />
       </ScreenScrollView>
       {isCsvDataset(format) ? (
-        <CsvExportFooter dataset={format} filter={filter} />
+        <CsvExportFooter dataset={format} filter={filter} disabled={!canExport} />
       ) : (
-        <PdfExportFooter format={format} filter={filter} days={totalsQuery.data?.days} />
+        <PdfExportFooter format={format} filter={filter} days={totals?.days ?? []} disabled={!canExport} />
       )}
     </Screen>
   );

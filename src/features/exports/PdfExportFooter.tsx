@@ -19,19 +19,21 @@ import { useExportJob } from './use-export-job';
 interface PdfExportFooterProps {
   format: PdfFormat;
   filter: ReportFilter;
-  /** `undefined` until the filter's totals have loaded. */
-  days: ExportVolume['days'] | undefined;
+  days: ExportVolume['days'];
+  disabled: boolean;
 }
 
-export function PdfExportFooter({ format, filter, days }: PdfExportFooterProps): ReactNode {
+export function PdfExportFooter({ format, filter, days, disabled }: PdfExportFooterProps): ReactNode {
   const { t } = useTranslation(['exports', 'reports', 'common']);
   const services = useServices();
   const vehicles = useCompanyLists().data?.vehicles ?? [];
   const { progress, runTask, cancelTask } = useExportJob();
   const [selection, setSelection] = useState<PartSelection | null>(null);
-  const parts = days
-    ? planExportParts(format, { range: filter, days, vehicleCount: filter.vehicleId ? 1 : vehicles.length })
-    : [];
+  const parts = planExportParts(format, {
+    range: filter,
+    days,
+    vehicleCount: filter.vehicleId ? 1 : vehicles.length,
+  });
 
   function exportPart(part: ExportPart, destination: DocumentDestination): Promise<boolean> {
     return runTask(async (controls) => {
@@ -69,13 +71,13 @@ export function PdfExportFooter({ format, filter, days }: PdfExportFooterProps):
         primary={{
           label: t('reports:exportPdf'),
           icon: 'share-outline',
-          disabled: !days,
+          disabled,
           onPress: () => startExport('shareSheet'),
         }}
         secondary={{
           label: t('common:print'),
           icon: 'print-outline',
-          disabled: !days,
+          disabled,
           onPress: () => startExport('printer'),
         }}
       >

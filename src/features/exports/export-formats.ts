@@ -16,3 +16,8 @@ export const CSV_DATASETS: CsvDataset[] = ['shifts', 'events', 'stops', 'roll-ca
 export function isCsvDataset(format: ExportFormat): format is CsvDataset {
   return CSV_DATASETS.some((dataset) => dataset === format);
 }
+
+/** Roll-calls and inspections also exist without a shift, as after a blocked start. */
+export function requiresShifts(format: ExportFormat): boolean {
+  return format === 'dailyReports' || format === 'shifts' || format === 'events' || format === 'stops';
+}

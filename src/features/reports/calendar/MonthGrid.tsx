@@ -42,14 +42,16 @@ function getDayColor(date: CalendarDate, today: CalendarDate): ColorToken {
 
 function DayCell({ date, today, totals, onSelect }: DayCellProps): ReactNode {
   const { t } = useTranslation('reports');
-  const { formatDay, formatDistance, formatNumber } = useFormatter();
+  const { formatWeekday, formatNumber } = useFormatter();
+  const day = new Date(date).getUTCDate();
+  const dayLabel = t('calendar.day', { weekday: formatWeekday(date), day });
   const figures = totals
-    ? [t('list.shiftCount', { count: totals.shiftCount }), formatDistance(totals.distanceKm)]
+    ? [`${formatNumber(totals.distanceKm)} km`, t('list.shiftCount', { count: totals.shiftCount })]
     : [];
 
   return (
     <Touchable
-      aria-label={[formatDay(date), ...figures].join(', ')}
+      aria-label={[dayLabel, ...figures].join(', ')}
       disabled={!totals}
       feedback="highlight"
       onPress={() => onSelect(date)}
@@ -59,7 +61,7 @@ function DayCell({ date, today, totals, onSelect }: DayCellProps): ReactNode {
         className={`min-h-8 min-w-8 items-center justify-center rounded-full ${date === today ? 'bg-primary' : ''}`}
       >
         <Text weight={date === today ? 'bold' : 'medium'} color={getDayColor(date, today)} tabular>
-          {new Date(date).getUTCDate()}
+          {day}
         </Text>
       </View>
       {totals && (

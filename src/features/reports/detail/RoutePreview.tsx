@@ -39,7 +39,10 @@ export function RoutePreview({
         onPress={() => navigate('ReportRoute', { shiftId: shift.id })}
         className="absolute inset-0 items-end p-3"
       >
-        <View className="rounded-full bg-surface p-2" style={FLOATING_SHADOW}>
+        <View
+          className="h-10 w-10 items-center justify-center rounded-full bg-surface"
+          style={FLOATING_SHADOW}
+        >
           <Icon name="expand-outline" color="title" />
         </View>
       </Touchable>

@@ -21,42 +21,37 @@ interface StopCardProps {
   timeZone: string;
 }
 
-function StopDuration({
-  label,
-  minutes,
-  isMarked,
-}: {
-  label: string;
-  minutes: number | null;
-  isMarked?: boolean;
-}): ReactNode {
+function HandlingTags({ stop: { waitingMinutes, handlingMinutes } }: { stop: Stop }): ReactNode {
+  const { t } = useTranslation('records');
   const { formatDuration } = useFormatter();
-  if (minutes === null) return null;
+  if (waitingMinutes === null || handlingMinutes === null) return null;
+
+  const waitingLabel = `${t('stopField.waiting')} ${formatDuration(waitingMinutes)}`;
   return (
-    <View accessible className="flex-1">
-      <Text variant="caption">{label}</Text>
-      <Text weight="bold" color={isMarked ? 'warning' : 'title'} tabular>
-        {formatDuration(minutes)}
-      </Text>
+    <View className="ml-9 flex-row flex-wrap gap-1">
+      {isLongWait(waitingMinutes) ? (
+        <Tag tone="warning" icon="hourglass-outline" label={waitingLabel} />
+      ) : (
+        <Tag label={waitingLabel} />
+      )}
+      <Tag label={`${t('stopField.handling')} ${formatDuration(handlingMinutes)}`} />
     </View>
   );
 }
 
 function StopCard({ stop, stopNumber, timeZone }: StopCardProps): ReactNode {
   const { t } = useTranslation(['reports', 'records']);
-  const { formatTime, formatTimeRange } = useFormatter(timeZone);
+  const { formatDuration, formatTime, formatTimeRange } = useFormatter(timeZone);
   const language = useLanguage();
-  const { arrival, stopMinutes, waitingMinutes, handlingMinutes } = stop;
+  const { arrival, stopMinutes, waitingMinutes } = stop;
   const timeText =
     stopMinutes === null
       ? formatTime(arrival.at)
       : formatTimeRange(arrival.at, stop.isCurrent ? null : stop.endAt);
-  const appointmentText =
-    arrival.appointedAt && t('stops.appointed', { time: formatTime(arrival.appointedAt) });
   const cargoText = describeCargo(arrival);
 
   return (
-    <Card className="gap-3">
+    <Card className="gap-2">
       <View className="flex-row items-start gap-3">
         <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary">
           <Text variant="micro" color="on-fill">
@@ -66,29 +61,27 @@ function StopCard({ stop, stopNumber, timeZone }: StopCardProps): ReactNode {
         <View className="flex-1 gap-0.5">
           <Text variant="subheading">{arrival.customer ?? describeEventLocation(arrival, language)}</Text>
           <Text variant="caption" tabular>
-            {[t(`records:stopKind.${stop.kind}`), timeText, appointmentText].filter(Boolean).join(' · ')}
+            {`${t(`records:stopKind.${stop.kind}`)} · ${timeText}`}
           </Text>
-          {cargoText ? <Text variant="caption">{cargoText}</Text> : null}
-          {isLongWait(waitingMinutes) && (
-            <Tag
-              tone="warning"
-              icon="hourglass-outline"
-              label={t('stops.longWait', { minutes: LONG_WAIT_MINUTES })}
-              className="mt-1 self-start"
-            />
+          {arrival.appointedAt && (
+            <Text variant="caption">{t('stops.appointed', { time: formatTime(arrival.appointedAt) })}</Text>
           )}
+          {cargoText ? <Text variant="caption">{cargoText}</Text> : null}
         </View>
+        {stopMinutes !== null && (
+          <View accessible className="items-end gap-0.5">
+            <Text weight="bold" color="title" tabular>
+              {formatDuration(stopMinutes)}
+            </Text>
+            <Text variant="caption">{t('records:stopField.stopTime')}</Text>
+          </View>
+        )}
       </View>
-      {stopMinutes !== null && (
-        <View className="flex-row gap-2 border-t border-muted pt-3">
-          <StopDuration label={t('records:stopField.stopTime')} minutes={stopMinutes} />
-          <StopDuration
-            label={t('records:stopField.waiting')}
-            minutes={waitingMinutes}
-            isMarked={isLongWait(waitingMinutes)}
-          />
-          <StopDuration label={t('records:stopField.handling')} minutes={handlingMinutes} />
-        </View>
+      <HandlingTags stop={stop} />
+      {isLongWait(waitingMinutes) && (
+        <Text variant="caption" color="warning" className="ml-9">
+          {t('stops.longWait', { minutes: LONG_WAIT_MINUTES })}
+        </Text>
       )}
     </Card>
   );

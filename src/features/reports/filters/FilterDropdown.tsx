@@ -78,6 +78,7 @@ export function FilterDropdown({
       searchPlaceholder={t('filter.search')}
       searchPlaceholderTextColor={colors.secondary}
       autoScroll={false}
+      backgroundColor={colors.scrim}
       activeColor={colors['primary-soft']}
       // The chip replaces the library's own text and arrow.
       renderLeftIcon={(isOpen) => (

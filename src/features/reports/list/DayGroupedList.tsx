@@ -85,6 +85,7 @@ export function DayGroupedList<Item extends { id: string; date: CalendarDate }>(
       ListFooterComponent={items.length > 0 ? <PagingFooter query={query} /> : null}
       // New items arrive at the top, and must not be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      // FlashList reports the end once, so the request must replace a running refresh instead of being dropped.
       onEndReached={() =>
         query.hasNextPage && query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
       }

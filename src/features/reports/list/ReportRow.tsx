@@ -18,6 +18,8 @@ interface ReportRowProps {
 
 function ReportTags({ report: { state, flagged, ngCount, isSynced } }: { report: ListedReport }): ReactNode {
   const { t } = useTranslation(['reports', 'records']);
+  if (state === 'closed' && isSynced && !flagged && ngCount === 0) return null;
+
   return (
     <View className="flex-row flex-wrap gap-1">
       {!isSynced && <Tag tone="warning" label={t('records:notSynced')} />}
@@ -50,9 +52,7 @@ export function ReportRow({ report, onPress }: ReportRowProps): ReactNode {
           <Text variant="caption" tabular>
             {`${formatTimeRange(report.startedAt, report.endedAt)} · ${report.vehicleName}`}
           </Text>
-          {(report.state !== 'closed' || report.flagged || report.ngCount > 0 || !report.isSynced) && (
-            <ReportTags report={report} />
-          )}
+          <ReportTags report={report} />
         </View>
       </View>
     </Touchable>

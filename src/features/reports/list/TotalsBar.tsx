@@ -16,14 +16,14 @@ interface TotalsBarProps extends ReportFilterProps {
 
 export function TotalsBar({ filter, onFilterChange, totals }: TotalsBarProps): ReactNode {
   const { t } = useTranslation('reports');
-  const { formatDateRange, formatDistance } = useFormatter();
+  const { formatDistance } = useFormatter();
   const today = useToday();
   const caption = totals ? t('list.shiftCount', { count: totals.shiftCount }) : t('distance');
   const isWholeMonth = isSameRange(filter, getMonthRangeOfDate(filter.startDate));
 
   return (
     <MonthSummaryBar
-      caption={isWholeMonth ? caption : `${caption} · ${formatDateRange(filter)}`}
+      caption={isWholeMonth ? caption : `${caption} · ${t('list.customRange')}`}
       value={totals ? formatDistance(totals.distanceKm) : '–'}
       month={getCalendarMonth(filter.startDate)}
       maxMonth={getCalendarMonth(today)}

@@ -1,0 +1,53 @@
+import { planExportParts, takeSlice } from './export-parts';
+
+const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
+
+function buildVolume(shiftCountsByDate: Record<string, number>, range = JANUARY) {
+  return {
+    range,
+    vehicleCount: 30,
+    days: Object.entries(shiftCountsByDate).map(([date, shiftCount]) => ({ date, shiftCount })),
+  };
+}
+
+it('keeps 50 daily reports in one part', () => {
+  expect(planExportParts('dailyReports', buildVolume({ '2027-01-04': 25, '2027-01-05': 25 }))).toMatchObject([
+    { range: JANUARY },
+  ]);
+});
+
+it('divides 51 daily reports between days, and leaves no date out', () => {
+  const parts = planExportParts('dailyReports', buildVolume({ '2027-01-04': 25, '2027-01-12': 26 }));
+
+  expect(parts.map(({ range }) => range)).toEqual([
+    { startDate: '2027-01-01', endDate: '2027-01-11' },
+    { startDate: '2027-01-12', endDate: '2027-01-31' },
+  ]);
+});
+
+it('slices a day that exceeds the limit, so that each report is in one part', () => {
+  const reportIndexes = Array.from({ length: 101 }, (_, index) => index);
+
+  const slices = planExportParts('dailyReports', buildVolume({ '2027-01-04': 101 })).map((part) =>
+    takeSlice(reportIndexes, part),
+  );
+
+  expect(slices).toHaveLength(3);
+  expect(slices.flat()).toEqual(reportIndexes);
+});
+
+it('plans a register for a range without shifts, which can still have blocked starts', () => {
+  expect(planExportParts('rollCallRegister', buildVolume({}))).toMatchObject([{ range: JANUARY }]);
+});
+
+it('gives monthly inspection sheets one part for each whole month', () => {
+  const volume = buildVolume(
+    { '2026-12-28': 5, '2027-01-04': 5 },
+    { startDate: '2026-12-20', endDate: '2027-01-10' },
+  );
+
+  expect(planExportParts('monthlyInspection', volume).map(({ range }) => range)).toEqual([
+    { startDate: '2026-12-01', endDate: '2026-12-31' },
+    JANUARY,
+  ]);
+});
