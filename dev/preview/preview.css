@@ -51,6 +51,11 @@
     sans-serif;
 }
 
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+.preview-phone div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: var(--color-on-fill) !important;
+}
+
 /* Shared by the panel and the system dialogs */
 
 .preview-controls {
