@@ -25,10 +25,14 @@ schema = schemathesis.openapi.from_dict(create_api().openapi())
 
 
 @pytest.fixture(scope="module")
-async def server(migrated_database_url, tmp_path_factory):
-    async with ServerProcess(
-        build_settings(migrated_database_url, tmp_path_factory.mktemp("media"))
-    ) as server:
+def settings(migrated_database_url, tmp_path_factory):
+    """One media directory for the module, so that the server process finds the seeded photo."""
+    return build_settings(migrated_database_url, tmp_path_factory.mktemp("media"))
+
+
+@pytest.fixture(scope="module")
+async def server(settings):
+    async with ServerProcess(settings) as server:
         yield server
 
 
@@ -41,8 +45,13 @@ async def auth_headers(session, driver, records):
 
 @pytest.fixture
 def seeded_values(records):
-    values = records.ids | {to_camel(name): value for name, value in records.ids.items()}
-    return values | {"driverId": records.ids["member_id"], "preRollCallId": records.ids["roll_call_id"]}
+    ids = records.ids
+    aliases = {
+        "driverId": ids["member_id"],
+        "preRollCallId": ids["roll_call_id"],
+        "rollCallIds": [ids["roll_call_id"]],
+    }
+    return ids | {to_camel(name): value for name, value in ids.items()} | aliases
 
 
 def replace_values(data, replacements):
