@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("invite_code", sa.String(), nullable=False),
         sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("previous_time_zones", sa.JSON(none_as_null=True), server_default="[]", nullable=False),
         sa.Column(
             "language", sa.Enum("en", "ja", name="language", native_enum=False, length=32), nullable=False
         ),
@@ -35,6 +36,7 @@ def upgrade() -> None:
                 "census_town",
                 "house",
                 "street",
+                "numbered_road",
                 "hamlet",
                 "village",
                 "town",
