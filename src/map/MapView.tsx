@@ -23,7 +23,7 @@ interface MapViewProps {
   markers: MapMarker[];
   /** Compared by identity. */
   path?: MapPath;
-  /** A map that is not interactive ignores touches, and always fits its content. */
+  /** A map that is not interactive ignores touches. */
   interactive: boolean;
   onMarkerPress?: (markerId: string) => void;
   onClusterPress?: (markerIds: string[]) => void;
@@ -53,7 +53,7 @@ export function MapView({
   }
 
   function updatePage(shownContent: MapContent | null): void {
-    const content = { settings, markers, path, interactive };
+    const content = { settings, markers, path };
     listPageCommands(shownContent, content).forEach(postCommand);
     shownContentRef.current = content;
   }

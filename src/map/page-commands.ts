@@ -4,7 +4,6 @@ export interface MapContent {
   settings: MapSettings;
   markers: MapMarker[];
   path: MapPath;
-  interactive: boolean;
 }
 
 interface MarkerDiff {
@@ -25,13 +24,9 @@ function diffMarkers(previousMarkers: MapMarker[], markers: MapMarker[]): Marker
   };
 }
 
-function isEmpty({ markers, path }: MapContent): boolean {
-  return markers.length === 0 && path.length === 0;
-}
-
 /** Returns the commands that take a page from `shownContent` to `content`. A new page shows `null`. */
 export function listPageCommands(shownContent: MapContent | null, content: MapContent): MapCommand[] {
-  const { settings, markers, path, interactive } = content;
+  const { settings, markers, path } = content;
   const markerDiff = diffMarkers(shownContent?.markers ?? [], markers);
   const commands: MapCommand[] = [];
   if (settings !== shownContent?.settings) commands.push({ type: 'configure', settings });
@@ -39,9 +34,6 @@ export function listPageCommands(shownContent: MapContent | null, content: MapCo
   if (markerDiff.changedMarkers.length + markerDiff.removedIds.length > 0) {
     commands.push({ type: 'updateMarkers', ...markerDiff });
   }
-
-  // Once an interactive map has content, its pan and zoom belong to the user.
-  const keepsView = interactive && shownContent !== null && !isEmpty(shownContent);
-  if (commands.length > 0 && !keepsView) commands.push({ type: 'fitContent' });
+  if (!shownContent) commands.push({ type: 'fitContent' });
   return commands;
 }

@@ -38,6 +38,8 @@ function SummaryList({ summaries, onRefresh }: SummaryListProps): ReactNode {
   return (
     <View className="flex-1 bg-muted">
       <FlashList
+        // The cards hold no control, so a keyboard can scroll them only through the list itself.
+        tabIndex={0}
         data={summaries}
         keyExtractor={(item) => ('driverId' in item ? item.driverId : item.vehicleId)}
         renderItem={({ item }) =>

@@ -81,14 +81,14 @@ export function buildLabelRules(colors: BasemapColors, language: string): LabelR
   return [
     {
       dataLayer: 'places',
-      symbolizer: new CenteredTextSymbolizer({ ...text, font: `500 12px ${fontFamily}` }),
+      symbolizer: new CenteredTextSymbolizer({ ...text, font: `500 13px ${fontFamily}` }),
       filter: filterByKind('country', 'locality'),
       sort: (first, second) => Number(first.min_zoom) - Number(second.min_zoom),
     },
     {
       dataLayer: 'places',
       minzoom: 13,
-      symbolizer: new CenteredTextSymbolizer({ ...text, font: `500 11px ${fontFamily}` }),
+      symbolizer: new CenteredTextSymbolizer({ ...text, font: `500 12px ${fontFamily}` }),
       filter: filterByKind('macrohood', 'neighbourhood'),
     },
     { dataLayer: 'roads', minzoom: 14, symbolizer: roadLabel, filter: filterByKind('highway', 'major_road') },

@@ -11,14 +11,16 @@ import type { MapMarker, MapPageEvent } from '../messages';
 import { createCountIcon, createMarkerIcon, createPinGridIcon, PIN_SIZE_PX } from './marker-icons';
 
 export interface MarkerLayer {
-  upsertMarker: (marker: MapMarker) => void;
-  removeMarker: (markerId: string) => void;
+  updateMarkers: (changedMarkers: MapMarker[], removedIds: string[]) => void;
   listPositions: () => L.LatLng[];
 }
 
-export const CAPTION_PADDING: L.FitBoundsOptions = { paddingTopLeft: [72, 48], paddingBottomRight: [88, 96] };
+export const CAPTION_PADDING: L.FitBoundsOptions = { paddingTopLeft: [64, 32], paddingBottomRight: [80, 80] };
 
-const CLUSTER_RADIUS_PX = 64;
+// A small fleet shows every caption, and clusters only markers that would hide each other.
+const MAX_SMALL_FLEET_SIZE = 30;
+const SMALL_FLEET_CLUSTER_RADIUS_PX = 16;
+const LARGE_FLEET_CLUSTER_RADIUS_PX = 72;
 const MIN_SEPARABLE_DISTANCE_M = 60;
 
 function addClusterGroup(map: L.Map, options: MarkerClusterGroupOptions): L.FeatureGroup {
@@ -30,6 +32,7 @@ function addClusterGroup(map: L.Map, options: MarkerClusterGroupOptions): L.Feat
 
 export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): MarkerLayer {
   const entriesById = new Map<string, { marker: MapMarker; layer: L.Marker; group: L.FeatureGroup }>();
+  let isLargeFleet = false;
   const pinGroup = addClusterGroup(map, {
     maxClusterRadius: PIN_SIZE_PX,
     iconCreateFunction: (cluster: MarkerCluster) => createPinGridIcon(listClusterMarkers(cluster)),
@@ -39,7 +42,7 @@ export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): Ma
         .join(', '),
   });
   const captionedGroup = addClusterGroup(map, {
-    maxClusterRadius: CLUSTER_RADIUS_PX,
+    maxClusterRadius: () => (isLargeFleet ? LARGE_FLEET_CLUSTER_RADIUS_PX : SMALL_FLEET_CLUSTER_RADIUS_PX),
     iconCreateFunction: (cluster: MarkerCluster) => createCountIcon(cluster.getChildCount()),
     clusterLabel: (cluster: MarkerCluster) => `${getClusterLabel()}: ${cluster.getChildCount()}`,
     zoomToBoundsOnClick: false,
@@ -67,6 +70,17 @@ export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): Ma
     group.addLayer(layer);
   }
 
+  function updateMarkers(changedMarkers: MapMarker[], removedIds: string[]): void {
+    removedIds.forEach(removeMarker);
+    changedMarkers.forEach(upsertMarker);
+    if (isLargeFleet || entriesById.size <= MAX_SMALL_FLEET_SIZE) return;
+
+    isLargeFleet = true;
+    // The plugin reads the radius again only when it is cleared.
+    const layers = captionedGroup.getLayers();
+    captionedGroup.clearLayers().addLayer(L.layerGroup(layers));
+  }
+
   function openCluster(cluster: MarkerCluster): void {
     const bounds = cluster.getBounds();
     const diagonalM = bounds.getNorthWest().distanceTo(bounds.getSouthEast());
@@ -81,8 +95,7 @@ export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): Ma
   captionedGroup.on('clusterclick', (event) => openCluster(event.propagatedFrom));
 
   return {
-    upsertMarker,
-    removeMarker,
+    updateMarkers,
     listPositions: () => Array.from(entriesById.values(), ({ layer }) => layer.getLatLng()),
   };
 }
