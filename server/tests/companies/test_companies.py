@@ -115,6 +115,13 @@ async def test_update_changes_only_the_given_fields(client, manager):
     assert await get_company(client, manager) == previous_company | {"language": "ja"}
 
 
+async def test_time_zone_change_records_the_previous_zone(client, session, company, manager):
+    await client.patch("/company", json={"timeZone": "Europe/Vaduz"}, headers=manager.auth_headers)
+
+    await session.refresh(company)
+    assert (company.time_zone, company.previous_time_zones) == ("Europe/Vaduz", ["Asia/Tokyo"])
+
+
 async def test_update_turns_an_hour_limit_off(client, manager):
     hour_limits = JAPANESE_STANDARD_LIMITS | {"continuousDrivingMinutes": None}
 

@@ -20,6 +20,10 @@ class Company(SQLModel, table=True):
     name: str
     invite_code: str = Field(default_factory=generate_invite_code, unique=True)
     time_zone: str
+    # A phone that was offline during a change still sends shifts in an earlier zone.
+    previous_time_zones: list[str] = Field(
+        default_factory=list, sa_type=PydanticJson(list[str]), sa_column_kwargs={"server_default": "[]"}
+    )
     language: Language = Field(sa_type=create_enum_type(Language))
     hour_limits: HourLimits = Field(
         default_factory=JAPANESE_STANDARD_LIMITS.model_copy, sa_type=PydanticJson(HourLimits)

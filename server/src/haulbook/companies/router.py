@@ -39,7 +39,7 @@ async def get_company(member: CurrentMember, company: CurrentCompany) -> Company
 async def update_company(
     body: CompanyUpdate, manager: CurrentManager, company: CurrentCompany
 ) -> CompanyResponse:
-    company.sqlmodel_update(body.get_changes())
+    service.update_company(company, body)
     return service.build_company_response(company, manager)
 
 

@@ -8,7 +8,7 @@ from haulbook.auth.access import Membership
 from haulbook.clock import get_current_time
 from haulbook.companies.invite_codes import generate_invite_code
 from haulbook.companies.models import Company
-from haulbook.companies.schemas import CompanyCreate, CompanyJoin, CompanyResponse
+from haulbook.companies.schemas import CompanyCreate, CompanyJoin, CompanyResponse, CompanyUpdate
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.inspection_items.defaults import build_default_items
 from haulbook.live import notifications as live
@@ -65,6 +65,12 @@ async def join_company(session: AsyncSession, user_id: UUID, body: CompanyJoin) 
     if company is None or not company.active:
         raise ApiError(ErrorCode.INVITE_CODE_NOT_FOUND, "invite_code matches no active company")
     return await add_member(session, company, user_id, body.display_name, Role.DRIVER)
+
+
+def update_company(company: Company, body: CompanyUpdate) -> None:
+    if body.time_zone not in (None, company.time_zone):
+        company.previous_time_zones = sorted({*company.previous_time_zones, company.time_zone})
+    company.sqlmodel_update(body.get_changes())
 
 
 async def deactivate_company(session: AsyncSession, company_id: UUID) -> Company:
