@@ -18,6 +18,7 @@ from haulbook.schemas import ErrorResponse
 
 logger = logging.getLogger(__name__)
 
+DEADLOCK_SQLSTATE = "40P01"
 MAX_DESCRIBED_ERROR_COUNT = 5
 FRAMEWORK_ERROR_CODES = {
     401: ErrorCode.UNAUTHENTICATED,
@@ -60,7 +61,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return render_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"))
 
     @app.exception_handler(DBAPIError)
-    async def handle_lost_connection(request: Request, error: DBAPIError) -> Response:
+    async def handle_transient_database_error(request: Request, error: DBAPIError) -> Response:
+        if getattr(error.orig, "sqlstate", None) == DEADLOCK_SQLSTATE:
+            logger.warning("Transaction was rolled back after a deadlock")
+            return render_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "deadlock; retry the request"))
         if not error.connection_invalidated:
             raise error
         return await handle_unavailable_database(request, DatabaseUnavailableError("connection was lost"))

@@ -2,7 +2,9 @@ from urllib.parse import urlsplit
 
 import pytest
 from alembic import command
+from sqlalchemy import text
 
+from haulbook.database import DatabaseSession
 from haulbook.migrate import build_alembic_config
 from tests.databases import execute_as_admin
 from tests.responses import get_error
@@ -49,3 +51,11 @@ async def test_server_recovers_when_the_database_returns(manager_client, set_dat
     await set_database_available(True)
 
     assert (await manager_client.get("/vehicles")).status_code == 200
+
+
+async def test_deadlock_is_answered_with_503(app, client):
+    @app.get("/deadlock")
+    async def raise_deadlock(session: DatabaseSession):
+        await session.exec(text("DO $$ BEGIN RAISE deadlock_detected; END $$"))
+
+    assert get_error(await client.get("/deadlock")) == (503, "service_unavailable")
