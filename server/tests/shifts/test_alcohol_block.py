@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from haulbook.clock import get_current_time
+from tests.factories import update_record
 from tests.phone import expect_rejection, get_local_time
 
 
@@ -80,3 +81,11 @@ async def test_decision_after_the_start_accepts_the_earlier_reading(phone, manag
     await phone.start_shift("06:00", preRollCallId=earlier_roll_call_id)
 
     assert (await phone.fetch_shift())["state"] == "open"
+
+
+async def test_block_lasts_to_midnight_in_the_current_zone_of_the_company(session, company, phone):
+    await update_record(session, company, previous_time_zones=["UTC"])
+    await phone.save_roll_call("05:00", alcoholMgL=0.1)
+
+    with expect_rejection("alcohol_blocked"):
+        await phone.start_shift("18:00", timeZone="UTC")

@@ -122,7 +122,8 @@ async def test_flagged_roll_call_without_alcohol_does_not_block(phone):
     assert (await phone.fetch_shift())["state"] == "open"
 
 
-async def test_break_across_a_daylight_saving_change_counts_elapsed_time(phone):
+async def test_break_across_a_daylight_saving_change_counts_elapsed_time(session, company, phone):
+    await update_record(session, company, time_zone="Europe/Berlin")
     await phone.start_shift(datetime.fromisoformat("2025-03-30T00:30+01:00"), timeZone="Europe/Berlin")
 
     await phone.record_break(
@@ -130,3 +131,25 @@ async def test_break_across_a_daylight_saving_change_counts_elapsed_time(phone):
     )
 
     assert (await phone.fetch_shift())["breakMinutes"] == 30
+
+
+async def test_zone_that_the_company_never_had_does_not_make_an_old_check_current(phone):
+    roll_call_id = await phone.save_roll_call(get_local_time("23:55", day=9))
+
+    with expect_rejection("roll_call_required"):
+        await phone.start_shift("00:05", preRollCallId=roll_call_id, timeZone="UTC")
+
+
+async def test_zone_that_the_company_never_had_is_replaced(phone):
+    await phone.start_shift("06:00", timeZone="UTC")
+
+    shift = await phone.fetch_shift()
+    assert (shift["timeZone"], shift["date"]) == ("Asia/Tokyo", "2025-06-10")
+
+
+async def test_shift_begun_offline_keeps_the_earlier_zone_of_the_company(phone, manager_client):
+    await manager_client.patch("/company", json={"timeZone": "UTC"})
+
+    await phone.start_shift("09:05", preRollCallId=await phone.save_roll_call("08:55"), timeZone="Asia/Tokyo")
+
+    assert (await phone.fetch_shift())["timeZone"] == "Asia/Tokyo"

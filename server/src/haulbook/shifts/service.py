@@ -1,5 +1,6 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from haulbook.auth.access import Membership
 from haulbook.domain.time import get_calendar_date
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.members.models import Member
@@ -13,11 +14,16 @@ from haulbook.shifts.start_checks import require_inspection, require_pre_roll_ca
 from haulbook.vehicles.service import get_vehicle
 
 
-async def start_shift(session: AsyncSession, driver: Member, payload: ShiftStart) -> None:
+async def start_shift(session: AsyncSession, membership: Membership, payload: ShiftStart) -> None:
+    driver, company = membership.member, membership.company
+    # An offline phone can still use an earlier zone of the company. No other zone may define "today".
+    if payload.time_zone not in company.previous_time_zones:
+        payload = payload.model_copy(update={"time_zone": company.time_zone})
+
     vehicle = await get_vehicle(session, driver, payload.vehicle_id)
     if unclosed_shift := await lock_unclosed_shift(session, driver):
         raise ApiError(ErrorCode.SHIFT_ALREADY_OPEN, f"shift_id={unclosed_shift.id} is not closed")
-    roll_call = await require_pre_roll_call(session, driver, payload)
+    roll_call = await require_pre_roll_call(session, membership, payload)
     inspection = await require_inspection(session, driver, payload)
 
     shift = await insert_record(

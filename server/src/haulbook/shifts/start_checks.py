@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from haulbook.auth.access import Membership
 from haulbook.domain.alcohol_block import RollCallType, blocks_start
 from haulbook.domain.time import get_calendar_date
 from haulbook.errors import ApiError, ErrorCode
@@ -60,9 +61,10 @@ async def _has_served_a_shift(session: AsyncSession, roll_call: RollCall, starte
     return False
 
 
-async def require_pre_roll_call(session: AsyncSession, driver: Member, start: ShiftStart) -> RollCall:
+async def require_pre_roll_call(session: AsyncSession, membership: Membership, start: ShiftStart) -> RollCall:
+    driver, company = membership.member, membership.company
     positive_readings = await _list_positive_readings(session, driver, start.started_at)
-    if any(blocks_start(reading, start.started_at, start.time_zone) for reading in positive_readings):
+    if any(blocks_start(reading, start.started_at, company.time_zone) for reading in positive_readings):
         raise ApiError(ErrorCode.ALCOHOL_BLOCKED, f"shift_id={start.id} may not start")
 
     roll_call = await session.get(RollCall, start.pre_roll_call_id)

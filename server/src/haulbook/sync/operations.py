@@ -55,7 +55,7 @@ async def apply_record_item(
             await attach_photo(session, driver, item.payload)
         case "shift.start":
             _require_active_at(membership, item.payload.started_at)
-            await start_shift(session, driver, item.payload)
+            await start_shift(session, membership, item.payload)
         case "shift.update":
             await update_shift(session, driver, item.payload)
         case "shift.close":
