@@ -32,7 +32,8 @@ def _distort(coordinates: Coordinates) -> Coordinates:
     x, y = coordinates.T
     x_offset = 1.5 * np.sin(y / 8 + x / 19) + 0.35 * np.sin(y / 2.3 - x / 3.7 + 1)
     y_offset = 1.4 * np.sin(x / 7 - y / 17 + 2) + 0.35 * np.sin(x / 2.1 + y / 4.1)
-    return np.column_stack([x + x_offset, y + y_offset]).dot(ROTATION_MATRIX)
+    bent_coordinates: Coordinates = np.column_stack([x + x_offset, y + y_offset])
+    return bent_coordinates @ ROTATION_MATRIX
 
 
 _DEPOT_KM = _distort(shapely.get_coordinates(DEPOT.position))
