@@ -1,4 +1,5 @@
 import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { Agent } from 'node:http';
 
 import { settleResponse } from '@testing/fake-http';
 import { flushPromises } from '@testing/sync-stubs';
@@ -17,6 +18,9 @@ export const NETWORK_FAULTS = [
 ] as const;
 
 export type NetworkFault = (typeof NETWORK_FAULTS)[number] | 'none';
+
+// Node's default agent reuses connections, and fails a request on one that the server is just closing.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 const sendToServer = axios.getAdapter('http');
 
