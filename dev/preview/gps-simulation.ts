@@ -1,6 +1,8 @@
+import chunk from 'lodash/chunk';
+
 import { findLastTrackPoint } from '@/database/track-points';
 import { computeHaversineM, type Coordinates } from '@/domain/geo';
-import { SECOND_MS } from '@/domain/time';
+import { addMs, SECOND_MS } from '@/domain/time';
 import type { SessionStore } from '@/session/session-store';
 import { findTrackedShift } from '@/tracking/tracked-shift';
 
@@ -9,6 +11,8 @@ import type { StandIns } from '../stand-ins/stand-ins';
 // One fix per 50 m and 4 s is 45 km/h.
 const FIX_SPACING_M = 50;
 const FIX_INTERVAL_MS = 4 * SECOND_MS;
+// Each step of the clock renders the screen, so a drive advances a minute at a time.
+const FIXES_PER_BATCH = 15;
 const PARKING_DURATION_MS = 30 * SECOND_MS;
 
 /** Returns the vertices, with positions inserted so that none is over `FIX_SPACING_M` from the previous one. */
@@ -29,9 +33,15 @@ export function interpolateRoute(vertices: Coordinates[]): Coordinates[] {
 
 /** Advances the clock while it delivers fixes along the route, then parks until the last one is sampled. */
 export async function driveRoute({ clock, location }: StandIns, vertices: Coordinates[]): Promise<void> {
-  for (const position of interpolateRoute(vertices)) {
-    clock.advanceTime(FIX_INTERVAL_MS);
-    await location.setPosition(position);
+  for (const positions of chunk(interpolateRoute(vertices), FIXES_PER_BATCH)) {
+    const startAt = clock.now();
+    clock.advanceTime(positions.length * FIX_INTERVAL_MS);
+    await location.passWaypoints(
+      positions.map((position, index) => ({
+        ...position,
+        at: addMs(startAt, (index + 1) * FIX_INTERVAL_MS),
+      })),
+    );
   }
   clock.advanceTime(PARKING_DURATION_MS);
   await location.deliverCurrentFix();

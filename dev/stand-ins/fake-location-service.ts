@@ -16,6 +16,8 @@ import type { FakeAppLifecycle } from './fake-app-lifecycle';
 const PRECISE_ACCURACY_M = 8;
 const APPROXIMATE_ACCURACY_M = 2000;
 
+type Waypoint = Pick<LocationFix, 'lat' | 'lon' | 'at'>;
+
 interface LocationState {
   access: LocationAccess;
   /** The access that results when the user has answered both permission prompts. */
@@ -62,10 +64,8 @@ export class FakeLocationService implements LocationService {
   };
 
   getCurrentFix = async (): Promise<LocationFix | null> => {
-    const { access, position } = this.store.getState();
-    if (position === null || !canReadLocation(access)) return null;
-    const accuracyM = access === 'approximate' ? APPROXIMATE_ACCURACY_M : PRECISE_ACCURACY_M;
-    return { lat: position.lat, lon: position.lon, at: this.clock.now(), accuracyM, speedKmh: null };
+    const { position } = this.store.getState();
+    return position && this.buildFix({ ...position, at: this.clock.now() });
   };
 
   setFixHandler = (handler: FixHandler): void => {
@@ -96,8 +96,22 @@ export class FakeLocationService implements LocationService {
     if (fix !== null && this.isTracking()) await this.deliverFixes([fix]);
   };
 
+  /** Moves to the last of `waypoints`, and delivers a fix for each in one batch if tracking runs. */
+  passWaypoints = async (waypoints: Waypoint[]): Promise<void> => {
+    this.store.setState({ position: waypoints.at(-1) ?? null });
+    const fixes = waypoints.flatMap((waypoint) => this.buildFix(waypoint) ?? []);
+    if (this.isTracking()) await this.deliverFixes(fixes);
+  };
+
   /** Calls the handler as the background task does, even if tracking was stopped. */
   deliverFixes = async (fixes: LocationFix[]): Promise<void> => {
     await this.fixHandler?.(fixes);
   };
+
+  private buildFix({ lat, lon, at }: Waypoint): LocationFix | null {
+    const { access } = this.store.getState();
+    if (!canReadLocation(access)) return null;
+    const accuracyM = access === 'approximate' ? APPROXIMATE_ACCURACY_M : PRECISE_ACCURACY_M;
+    return { lat, lon, at, accuracyM, speedKmh: null };
+  }
 }
