@@ -11,6 +11,11 @@ interface Variant {
   viewport: { width: number; height: number };
 }
 
+interface SceneOptions {
+  /** axe rules that a third-party component violates in a browser only. */
+  ignoredRuleIds?: string[];
+}
+
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
 const LARGE_VIEWPORT = { width: 390, height: 844 };
@@ -46,8 +51,11 @@ async function saveStableScreenshot(page: Page, path: string) {
   }
 }
 
-async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+async function listSeriousViolations(page: Page, ignoredRuleIds: string[]) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .disableRules(ignoredRuleIds)
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
@@ -57,7 +65,11 @@ async function listSeriousViolations(page: Page) {
  * Saves the current screen as `<variant>/<name>.png` in each language, colour scheme and size, and fails the
  * test on a serious axe violation. Wait for the screen's content first.
  */
-export async function captureScene({ page }: Phone, name: string) {
+export async function captureScene(
+  { page }: Phone,
+  name: string,
+  { ignoredRuleIds = [] }: SceneOptions = {},
+) {
   await page.evaluate(() => document.fonts.ready);
   for (const variant of VARIANTS) {
     const sceneName = `${formatVariant(variant)}/${name}`;
@@ -65,7 +77,9 @@ export async function captureScene({ page }: Phone, name: string) {
     await saveStableScreenshot(page, `${OUTPUT_DIRECTORY}/${sceneName}.png`);
     // Only the colour scheme changes what axe checks.
     if (variant.language === 'en' && variant.viewport === LARGE_VIEWPORT) {
-      expect.soft(await listSeriousViolations(page), `axe violations in ${sceneName}`).toEqual([]);
+      expect
+        .soft(await listSeriousViolations(page, ignoredRuleIds), `axe violations in ${sceneName}`)
+        .toEqual([]);
     }
   }
   await applyVariant(page, INITIAL_VARIANT);

@@ -10,7 +10,7 @@ import { runExpoCli } from '../../scripts/expo-cli';
 const PREVIEW_DIRECTORY = 'dev/preview';
 
 async function servePreviewExport() {
-  runExpoCli(['export', '--platform', 'web'], PREVIEW_DIRECTORY);
+  runExpoCli(['export', '--platform', 'web', '--no-minify'], PREVIEW_DIRECTORY);
   const server = createServer(sirv(`${PREVIEW_DIRECTORY}/dist`))
     .listen(0, '127.0.0.1')
     .unref();
