@@ -13,7 +13,6 @@ import { useBackButton } from './use-back-button';
 const SHEET_TOP_MARGIN = 24;
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, pointerEvents: 'box-none' },
   bottom: { flexShrink: 1, marginTop: 'auto' },
   center: { flexShrink: 1, margin: 'auto', maxWidth: '90%' },
   fill: { flex: 1 },
@@ -63,15 +62,16 @@ export function OverlayLayer({
 
   return (
     <View aria-hidden={!isTopmost} className="absolute inset-0 overflow-hidden">
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable tabIndex={-1} onPress={() => onDismiss()} className="flex-1 bg-scrim" />
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <View className="flex-1 bg-scrim" />
       </Animated.View>
       {/* The keyboard covers the bottom inset that a sheet's footer already adds. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, placement === 'bottom' && { paddingTop: insets.top + SHEET_TOP_MARGIN }]}
+        style={[styles.fill, placement === 'bottom' && { paddingTop: insets.top + SHEET_TOP_MARGIN }]}
       >
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} className="absolute inset-0" />
         <Animated.View
           role={placement === 'center' ? 'alertdialog' : 'dialog'}
           aria-modal={isTopmost}
