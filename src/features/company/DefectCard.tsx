@@ -33,7 +33,12 @@ function DefectEntry({ kind, at, authorName, note, children }: DefectEntryProps)
       <Icon {...ENTRY_ICONS[kind]} />
       <View accessible className="flex-1">
         <Text color="title">{note}</Text>
-        <Text variant="caption">{`${formatFullDateTime(at)} · ${authorName}`}</Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption">{formatFullDateTime(at)}</Text>
+          <Text variant="caption" weight="medium">
+            {authorName}
+          </Text>
+        </View>
       </View>
       {children}
     </View>

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconCircle } from '@/components/IconCircle';
 import type { IconName } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';

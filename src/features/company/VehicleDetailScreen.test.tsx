@@ -47,7 +47,8 @@ async function closeDefect(note: string) {
 it('shows who reported a defect, and when', async () => {
   await renderVehicleWithDefect();
 
-  expect(screen.getByText('21 Jan 2027 05:55 · Aya Mori')).toBeOnTheScreen();
+  expect(screen.getByText('Aya Mori')).toBeOnTheScreen();
+  expect(screen.getByText('21 Jan 2027 05:55')).toBeOnTheScreen();
 });
 
 it('moves a closed defect to the history', async () => {

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
 import { FloatingAddButton } from '@/components/FloatingAddButton';
+import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 import { Plate } from '@/components/Plate';
 import { Tag } from '@/components/Tag';
@@ -61,10 +61,11 @@ export function VehiclesTab({ header }: CompanyTabProps): ReactNode {
         isActive={({ archived }) => !archived}
         inactiveTitle={t('archive.heading')}
         emptyState={
-          <EmptyState
-            icon="bus-outline"
+          <ListRow
+            leading={<IconCircle icon="bus-outline" tone="neutral" />}
             title={t('vehicles.emptyTitle')}
-            message={t('vehicles.emptyMessage')}
+            subtitle={t('vehicles.emptyMessage')}
+            hasDivider={false}
           />
         }
         renderRow={(vehicle) => (

@@ -15,14 +15,14 @@ import type { BasemapColors } from '@/theme/basemap-colors';
 // Layer names and `kind` values are those of the Protomaps basemap schema.
 const PARK_KINDS = ['park', 'national_park', 'nature_reserve', 'forest', 'wood', 'grass', 'golf_course'];
 const ROAD_CLASSES = [
-  { kind: 'minor_road', color: 'road', minZoom: 12, maxWidthPx: 14 },
-  { kind: 'major_road', color: 'road', minZoom: 8, maxWidthPx: 22 },
-  { kind: 'highway', color: 'highway', minZoom: 5, maxWidthPx: 24 },
+  { kind: 'minor_road', color: 'road', minZoom: 13, maxWidthPx: 12 },
+  { kind: 'major_road', color: 'road', minZoom: 8, maxWidthPx: 16 },
+  { kind: 'highway', color: 'highway', minZoom: 5, maxWidthPx: 22 },
 ] as const;
-const MIN_ROAD_WIDTH_PX = 0.8;
+const MIN_ROAD_WIDTH_PX = 1;
 const MAX_ROAD_WIDTH_ZOOM = 18;
-const ROAD_WIDTH_BASE = 1.4;
-const CASING_WIDTH_PX = 1.2;
+const ROAD_WIDTH_BASE = 1.6;
+const CASING_WIDTH_PX = 1.5;
 
 function filterByKind(...kinds: string[]): Filter {
   return (_zoom, feature) => kinds.includes(String(feature.props.kind));
@@ -76,6 +76,7 @@ export function buildLabelRules(colors: BasemapColors, language: string): LabelR
     fill: colors.label,
     stroke: colors.land,
     width: 2,
+    lineHeight: 1.4,
   };
   const roadLabel = new LineLabelSymbolizer({ ...text, font: `400 11px ${fontFamily}` });
   return [
