@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/domain/time';
 
-import { getButton, pickTime, startWork } from './support/driver-steps';
 import { getDemoAccount } from './support/accounts';
+import { getButton, pickTime, startWork } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
 import { getReportRows, openReportsTab, selectDriver } from './support/report-steps';
 

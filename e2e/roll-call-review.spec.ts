@@ -1,3 +1,5 @@
+import { extractText } from '@testing/documents';
+
 import {
   chooseOption,
   endWork,
@@ -11,7 +13,6 @@ import {
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import { openReportsTab } from './support/report-steps';
-import { extractText } from '@testing/documents';
 
 async function exportRegisterText(phone: Phone) {
   await getButton(phone, 'Export register').click();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Correction } from '@/domain/correction';
 import type { ReportSummary } from '@/domain/report';
 import type { RollCallReview } from '@/domain/roll-call';
-import type { Correction } from '@/domain/correction';
 import type { ShiftEvent } from '@/domain/shift-event';
 
 import { buildShift, buildTime, TEST_DATE } from './factories';

@@ -29,11 +29,11 @@ const HOUR_WIDTH = 18;
 const HOURS_PER_CHART = 24;
 const PLOT_WIDTH = HOUR_WIDTH * HOURS_PER_CHART;
 const CHART_WIDTH = LABEL_WIDTH + PLOT_WIDTH + 30;
-const ROW_HEIGHT = 10.5;
+const ROW_HEIGHT = 9.5;
 const CHART_HEIGHT = ROW_HEIGHT * (ACTIVITY_KINDS.length + 1);
-const TEXT_BASELINE = 7.7;
+const TEXT_BASELINE = 7.2;
 const TEXT_INSET = 3;
-const BAR_INSET = 2.5;
+const BAR_INSET = 2;
 
 /** A chart starts at midnight. When work passes midnight, it starts at the hour in which work started. */
 function listChartStartTimes(work: TimeInterval, midnightAt: Timestamp): Timestamp[] {

@@ -3,11 +3,16 @@ import sumBy from 'lodash/sumBy';
 import type { Shift } from '@/domain/shift';
 import { createFormatter } from '@/i18n/formatter';
 
-import { type DailyReportContent, renderDailyReportSheet } from './daily-report';
 import { buildDocument, describeScope, type DocumentScope, type PdfDocument, renderSheet } from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
 import type { Html } from './html';
 import { renderFields, renderTable } from './tables';
+
+export interface RenderedReport {
+  shift: Shift;
+  /** From `renderDailyReportSheet`. */
+  sheet: Html;
+}
 
 function describeWorkTime({ startedAt, endedAt, timeZone }: Shift, { company }: DocumentContext): string {
   return createFormatter(company.language, timeZone).formatTimeRange(startedAt, endedAt);
@@ -64,20 +69,17 @@ function renderIndexSheet(shifts: Shift[], scope: DocumentScope, context: Docume
 
 /** An index with the totals, then each report on its own sheet. */
 export function buildDailyReportBatch(
-  contents: DailyReportContent[],
+  reports: RenderedReport[],
   scope: DocumentScope,
   options: DocumentOptions,
 ): PdfDocument {
   const context = createDocumentContext(options);
-  const shifts = contents.map(({ report }) => report.shift);
+  const shifts = reports.map(({ shift }) => shift);
   return buildDocument(
     {
       nameParts: [context.t('index.title'), scope.startDate, scope.endDate],
       orientation: 'portrait',
-      sheets: [
-        renderIndexSheet(shifts, scope, context),
-        ...contents.map((content) => renderDailyReportSheet(content, options)),
-      ],
+      sheets: [renderIndexSheet(shifts, scope, context), ...reports.map(({ sheet }) => sheet)],
     },
     context,
   );

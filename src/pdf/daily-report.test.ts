@@ -13,7 +13,7 @@ import {
 } from '@testing/factories';
 import { buildManuallyClosedShift, buildTimeCorrection, CONFIRMATION } from '@testing/report-factories';
 
-import { buildDailyReport } from './daily-report';
+import { buildDailyReport, renderDailyReportSheet } from './daily-report';
 import { buildDailyReportBatch } from './daily-report-batch';
 
 function buildContent(overrides: Partial<Report> = {}) {
@@ -159,9 +159,10 @@ it('names the file after the date and the driver', () => {
 
 it('totals the unrounded distances in the index of a batch', () => {
   const content = buildContent({ shift: buildShift({ distanceKm: 10.04, breakMinutes: 30 }) });
+  const report = { shift: content.report.shift, sheet: renderDailyReportSheet(content, DOCUMENT_OPTIONS) };
   const scope = { startDate: TEST_DATE, endDate: TEST_DATE, filterLabels: [] };
 
-  expect(extractText(buildDailyReportBatch([content, content], scope, DOCUMENT_OPTIONS).html)).toContain(
+  expect(extractText(buildDailyReportBatch([report, report], scope, DOCUMENT_OPTIONS).html)).toContain(
     '2 20.1 km 60 min',
   );
 });

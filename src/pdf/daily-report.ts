@@ -1,4 +1,3 @@
-import type { DateRange } from '@/domain/calendar';
 import type { Report } from '@/domain/report';
 import { computeOdometerDistanceKm, findShiftRollCall, sumFuelLitres } from '@/domain/report-figures';
 import type { RollCallType } from '@/domain/roll-call';

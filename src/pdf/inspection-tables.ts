@@ -16,7 +16,7 @@ import { renderAlert, renderBlock, renderLegend, renderLines, renderTable } from
 export type InspectionPhotos = Partial<Record<string, string>>;
 
 const OUTCOME_SYMBOLS: Record<InspectionOutcome, string> = { ok: '✓', ng: '✕', na: '–' };
-const GRID_COLUMN_COUNT = 3;
+const GRID_COLUMN_COUNT = 4;
 const NG_ROWS_PER_BLOCK = 6;
 
 export function renderOutcomeSymbol(outcome: InspectionOutcome): HtmlNode {
@@ -74,7 +74,7 @@ function renderGridRow(results: InspectionResult[]): Html {
   const cells = range(GRID_COLUMN_COUNT).map((columnIndex) => {
     const item = results[columnIndex];
     return html`<td>${item?.label}</td>
-      <td class="center" style="width: 4%">${item && renderOutcomeSymbol(item.result)}</td>`;
+      <td class="center" style="width: 2.4%">${item && renderOutcomeSymbol(item.result)}</td>`;
   });
   return html`<tr>
     ${cells}
@@ -91,7 +91,7 @@ export function renderInspectionSummary(
   const title = t('inspection.titleWithTime', { time: formatter.formatTime(inspection.at) });
   const ngTable = renderNgTable(title, inspection, photos, context);
   const otherResults = inspection.results.filter(({ result }) => result !== 'ng');
-  const grid = html`<table>
+  const grid = html`<table class="checklist">
       ${chunk(otherResults, GRID_COLUMN_COUNT).map(renderGridRow)}
     </table>
     ${renderLegend(t('inspection.legend'))}`;

@@ -2,8 +2,8 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import { isPostRollCallMissing, type ReportSummary } from '@/domain/report';
-import { listRetestIds } from '@/domain/roll-call-review';
 import type { RollCall, RollCallType } from '@/domain/roll-call';
+import { listRetestIds } from '@/domain/roll-call-review';
 
 import { buildDocument, describeScope, type DocumentScope, type PdfDocument, renderSheet } from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';

@@ -10,7 +10,7 @@ const EMPTY_ROUTE = { points: [], distanceKm: 0, hasGap: false };
 it('simplifies a straight northward track to its two ends, with north up', () => {
   const points = range(6000).map((index) => buildTrackPoint({ lat: 35 + index / 10_000 }));
 
-  expect(renderRouteDiagram({ ...EMPTY_ROUTE, points }, [])?.source).toContain('points="88,102 88,16"');
+  expect(renderRouteDiagram({ ...EMPTY_ROUTE, points }, [])?.source).toContain('points="88,94 88,16"');
 });
 
 it('separates markers that share a location', () => {

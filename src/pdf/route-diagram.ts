@@ -21,7 +21,7 @@ interface Projection {
 
 // SVG user units, which are close to points on an A4 page.
 const WIDTH = 176;
-const HEIGHT = 118;
+const HEIGHT = 110;
 const PADDING = 16;
 const INSET = 6;
 const MARKER_RADIUS = 4.6;

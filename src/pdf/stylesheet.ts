@@ -15,7 +15,7 @@ export const STYLESHEET = html`<style>
   body {
     color: #111;
     font:
-      7.5pt/1.25 'Helvetica Neue',
+      7.5pt/1.2 'Helvetica Neue',
       Roboto,
       'Hiragino Sans',
       'Noto Sans CJK JP',
@@ -81,7 +81,7 @@ export const STYLESHEET = html`<style>
   }
   th,
   td {
-    padding: 1pt 3pt;
+    padding: 0.75pt 3pt;
     border: 0.75pt solid #aaa;
   }
   th {
@@ -100,7 +100,7 @@ export const STYLESHEET = html`<style>
     padding-top: 5pt;
   }
   .fields td {
-    height: 16pt;
+    height: 14.5pt;
     font-size: 9.5pt;
     font-weight: 700;
     text-align: center;
@@ -122,6 +122,10 @@ export const STYLESHEET = html`<style>
   }
   .approvals td {
     height: 34pt;
+  }
+  .checklist td {
+    padding: 0.4pt 2pt;
+    font-size: 6.5pt;
   }
   .grid td,
   .grid thead th {
@@ -250,7 +254,6 @@ export const STYLESHEET = html`<style>
     border-radius: 1.5pt;
     font-size: 6.8pt;
     font-weight: 700;
-    line-height: 1.25;
   }
   .alert {
     background: #111;

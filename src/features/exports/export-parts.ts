@@ -34,7 +34,7 @@ interface SizedRange extends DateRange {
 /** A phone lays out the whole document in one WebView, whose memory is limited. */
 export const MAX_PDF_PAGE_COUNT = 100;
 
-// Most daily reports and monthly sheets take one page, and one with many events or defects takes two.
+// A daily report or a monthly sheet takes one page, or two when it has many events or defects.
 const PAGES_PER_SHEET = 2;
 
 /** Two short days share a page. */

@@ -7,8 +7,8 @@ import type { Shift } from '@/domain/shift';
 import { getDocumentOptions } from '@/features/reports/deliver-document';
 import { loadInspectionPhotos } from '@/features/reports/inspection-photos';
 import type { ReportFilter } from '@/features/reports/report-filter';
-import type { DailyReportContent } from '@/pdf/daily-report';
-import { buildDailyReportBatch } from '@/pdf/daily-report-batch';
+import { renderDailyReportSheet } from '@/pdf/daily-report';
+import { buildDailyReportBatch, type RenderedReport } from '@/pdf/daily-report-batch';
 import type { DocumentScope, PdfDocument } from '@/pdf/document';
 import { buildMonthlyInspectionSheets } from '@/pdf/monthly-inspection-sheet';
 import { buildRollCallRegister } from '@/pdf/roll-call-register';
@@ -64,24 +64,25 @@ function buildScope(
   return { ...part.range, filterLabels };
 }
 
-// One request for each report keeps every response small enough for a slow connection.
+// Loading and rendering one report at a time keeps responses small, one track in memory, and Cancel responsive.
 async function loadDailyReports(request: PdfRequest): Promise<PdfDocument | null> {
   const { services, filter, part, signal, onProgress } = request;
   const shifts = takeSlice((await fetchAllPages(listReports, filter, request)).reverse(), part);
   const [firstShift] = shifts;
   if (!firstShift) return null;
 
-  const contents: DailyReportContent[] = [];
+  const options = getDocumentOptions(services);
+  const reports: RenderedReport[] = [];
   for (const { id } of shifts) {
-    onProgress({ step: 'loadingReports', loadedCount: contents.length, totalCount: shifts.length });
+    onProgress({ step: 'loadingReports', loadedCount: reports.length, totalCount: shifts.length });
     const { data: report } = await getReport({ client: services.api, path: { shift_id: id }, signal });
-    contents.push({
-      report,
-      photos: await loadInspectionPhotos(services, report.inspection),
-      isSynced: true,
+    const photos = await loadInspectionPhotos(services, report.inspection);
+    reports.push({
+      shift: report.shift,
+      sheet: renderDailyReportSheet({ report, photos, isSynced: true }, options),
     });
   }
-  return buildDailyReportBatch(contents, buildScope(request, firstShift), getDocumentOptions(services));
+  return buildDailyReportBatch(reports, buildScope(request, firstShift), options);
 }
 
 // Slices divide the drivers, so that a duty's roll-calls and its re-test stay in one file.

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { recordEvent } from '@/commands/record-event';
 import type { Role } from '@/domain/company';
 import type { Report, ReportSummary } from '@/domain/report';
-import { recordEvent } from '@/commands/record-event';
 import { buildReport, buildTime } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { buildPage, buildReportSummary, buildTotals } from '@testing/report-factories';

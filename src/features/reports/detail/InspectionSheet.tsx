@@ -38,19 +38,22 @@ export function InspectionSheet({
         <Plate plate={inspection.vehiclePlate} />
         <Text variant="caption" tabular>{`${inspection.driverName} · ${formatDateTime(inspection.at)}`}</Text>
       </View>
-      {inspection.results.map(({ itemId, label, result, note }) => (
-        <View
-          key={itemId}
-          accessible
-          className="flex-row items-center gap-3 border-b border-muted px-4 py-2.5"
-        >
-          <View className="flex-1">
-            <Text color="title">{label}</Text>
-            {note ? <Text variant="caption">{note}</Text> : null}
+      {/* The list has no control, so it takes focus itself for keyboard scrolling. */}
+      <View tabIndex={0}>
+        {inspection.results.map(({ itemId, label, result, note }) => (
+          <View
+            key={itemId}
+            accessible
+            className="flex-row items-center gap-3 border-b border-muted px-4 py-2.5"
+          >
+            <View className="flex-1">
+              <Text color="title">{label}</Text>
+              {note ? <Text variant="caption">{note}</Text> : null}
+            </View>
+            <Tag tone={OUTCOME_TONES[result]} label={t(`records:inspectionOutcome.${result}`)} />
           </View>
-          <Tag tone={OUTCOME_TONES[result]} label={t(`records:inspectionOutcome.${result}`)} />
-        </View>
-      ))}
+        ))}
+      </View>
     </Sheet>
   );
 }
