@@ -16,16 +16,24 @@ export interface DateRange {
 const DATE_FORMAT = 'yyyy-MM-dd';
 const MONTH_FORMAT = 'yyyy-MM';
 
+// Hermes on iOS rejects the current name of this zone. Every engine accepts its former name.
+const TIME_ZONE_ALIASES: Record<string, string> = { 'Asia/Kolkata': 'Asia/Calcutta' };
+
+/** The fixed locale keeps Latin digits and the Gregorian calendar, whatever the phone's settings are. */
+export function parseInZone(value: Timestamp | CalendarDate, timeZone: string): DateTime {
+  return DateTime.fromISO(value, { zone: TIME_ZONE_ALIASES[timeZone] ?? timeZone, locale: 'en-US' });
+}
+
 function parseCalendarValue(value: CalendarDate | CalendarMonth): DateTime {
-  return DateTime.fromISO(value, { zone: 'utc' });
+  return parseInZone(value, 'utc');
 }
 
 export function getCalendarDate(at: Timestamp, timeZone: string): CalendarDate {
-  return DateTime.fromISO(at, { zone: timeZone }).toFormat(DATE_FORMAT);
+  return parseInZone(at, timeZone).toFormat(DATE_FORMAT);
 }
 
 export function getStartOfDate(date: CalendarDate, timeZone: string): Timestamp {
-  return toTimestamp(DateTime.fromISO(date, { zone: timeZone }).toMillis());
+  return toTimestamp(parseInZone(date, timeZone).toMillis());
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

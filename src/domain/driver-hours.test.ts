@@ -35,6 +35,12 @@ describe('getHourReminderTimes', () => {
     expect(getReminderTimes([buildEvent(type, '07:00')]).continuousDriving).toBeNull();
   });
 
+  it('reminds of a break when the departure was not tapped', () => {
+    const events = [buildEvent('arriveLoad', '07:00'), buildEvent('loadDone', '07:40')];
+
+    expect(getReminderTimes(events).continuousDriving).toBe(buildTime('11:10'));
+  });
+
   it('reminds at the duty-span limit, counted from the first check', () => {
     expect(getReminderTimes([]).dutySpan).toBe(buildTime('18:50'));
   });

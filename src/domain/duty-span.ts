@@ -38,6 +38,14 @@ export interface Duty extends DutyInterval {
 
 // A shorter interval between two shifts of one date is part of the working day, not a rest period.
 const MIN_DUTY_SEPARATION_MS = 9 * HOUR_MS;
+// A later roll-call was saved after the driver went home, and its time cannot be corrected.
+const MAX_POST_ROLL_CALL_DELAY_MS = 3 * HOUR_MS;
+
+function getDutyEnd({ endedAt, postRollCallAt }: DutyTimes): Timestamp {
+  if (postRollCallAt === null || getElapsedMs(endedAt, postRollCallAt) > MAX_POST_ROLL_CALL_DELAY_MS)
+    return endedAt;
+  return getLatest(endedAt, postRollCallAt);
+}
 
 function getDutyInterval(times: DutyTimes, previousEndAt: Timestamp | null): DutyInterval {
   // An inspection serves all day, so one made for an earlier duty does not start this one.
@@ -47,7 +55,7 @@ function getDutyInterval(times: DutyTimes, previousEndAt: Timestamp | null): Dut
   return {
     date: times.date,
     startAt: checkTimes.reduce(getEarliest, times.startedAt),
-    endAt: getLatest(times.endedAt, times.postRollCallAt ?? times.endedAt),
+    endAt: getDutyEnd(times),
   };
 }
 

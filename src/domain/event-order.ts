@@ -1,5 +1,5 @@
 import { listActiveEvents, type ShiftEvent, type ShiftEventType } from './shift-event';
-import { addMs, getLatest, type Timestamp } from './time';
+import { addMs, getLatest, MINUTE_MS, type Timestamp, toTimestamp } from './time';
 
 export type EventOrderError =
   'event_outside_shift' | 'overlapping_breaks' | 'break_not_started' | 'event_during_break';
@@ -38,4 +38,13 @@ export function findEventOrderError(startedAt: Timestamp, events: ShiftEvent[]):
 /** Dates a tap after every existing event, even when the phone's clock was set back. */
 export function getNextEventTime(events: ShiftEvent[], now: Timestamp): Timestamp {
   return events.reduce((at, event) => getLatest(at, addMs(event.at, 1)), now);
+}
+
+/** A picker gives whole minutes while taps have seconds, so `pickedAt` moves after the taps of its minute. */
+export function orderAfterSameMinute(pickedAt: Timestamp, precedingEvents: ShiftEvent[]): Timestamp {
+  const nextMinuteAt = toTimestamp((Math.floor(Date.parse(pickedAt) / MINUTE_MS) + 1) * MINUTE_MS);
+  return getNextEventTime(
+    precedingEvents.filter(({ at }) => at < nextMinuteAt),
+    pickedAt,
+  );
 }

@@ -18,7 +18,7 @@ export interface Stop extends TimeInterval {
   handlingStart: ShiftEvent | null;
   handlingEnd: ShiftEvent | null;
   departure: ShiftEvent | null;
-  /** The driver is still at this stop. */
+  /** The driver is still waiting or handling cargo here. */
   isCurrent: boolean;
   /** From arrival to `endAt`, breaks included. `null` when the arrival is the stop's only event. */
   stopMinutes: number | null;
@@ -80,7 +80,8 @@ function buildStop(arrival: ShiftEvent, activeEvents: ShiftEvent[], now: Timesta
   const handlingEnd = stopEvents.find((event) => isStep(event, 'handlingEnd')) ?? null;
   const departure = stopEvents.find((event) => isStep(event, 'departure')) ?? null;
 
-  const isCurrent = now !== null && departure === null && !laterEvents.some(isArrival);
+  const isCurrent =
+    now !== null && handlingEnd === null && departure === null && !laterEvents.some(isArrival);
   const lastEvent = departure ?? handlingEnd ?? handlingStart ?? arrival;
   const interval = { startAt: arrival.at, endAt: isCurrent ? getLatest(now, lastEvent.at) : lastEvent.at };
   const handling = handlingStart && { startAt: handlingStart.at, endAt: handlingEnd?.at ?? interval.endAt };
@@ -100,8 +101,8 @@ function buildStop(arrival: ShiftEvent, activeEvents: ShiftEvent[], now: Timesta
 }
 
 /**
- * Pass `now` while work goes on, and `null` after it ended.
- * A past stop without a departure ends at its last event, because no later time is on record.
+ * Pass `now` while work goes on, and `null` after it ended. The current stop lasts until `now`.
+ * Any other stop without a departure ends at its last event, so a missed tap cannot hide driving time.
  */
 export function listStops(events: ShiftEvent[], now: Timestamp | null): Stop[] {
   const activeEvents = listActiveEvents(events);

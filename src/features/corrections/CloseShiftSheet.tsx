@@ -8,6 +8,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { useZodForm } from '@/components/form/use-zod-form';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/overlay/toast';
+import { orderAfterSameMinute } from '@/domain/event-order';
 import { getEarliestEndTime } from '@/domain/shift-close';
 import { findEndEvent } from '@/domain/shift-event';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -27,8 +28,8 @@ export function CloseShiftSheet({ shift, events, onClose }: ShiftSheetProps): Re
   const lastEventAt = getEarliestEndTime(shift, events);
   const form = useZodForm(closeSchema, { endedAt: endEvent?.at ?? null, reason: '' });
 
-  async function submitClose(request: z.output<typeof closeSchema>): Promise<void> {
-    await closeShift(request);
+  async function submitClose({ endedAt, reason }: z.output<typeof closeSchema>): Promise<void> {
+    await closeShift({ endedAt: orderAfterSameMinute(endedAt, events), reason });
     showToast({ title: t('saved') });
     onClose();
   }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { FormDateTimeField } from '@/components/form/FormDateTimeField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { useZodForm } from '@/components/form/use-zod-form';
+import { orderAfterSameMinute } from '@/domain/event-order';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useServices } from '@/services/ServicesProvider';
 
@@ -15,15 +16,19 @@ import { useShiftEditor } from './use-shift-editor';
 
 const timeSchema = z.object({ at: timeRule, reason: reasonRule });
 
-export function CorrectTimeSheet({ shift, event, onClose }: EventSheetProps): ReactNode {
+export function CorrectTimeSheet({ shift, events, event, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation('corrections');
   const { formatTime } = useFormatter(shift.timeZone);
   const { generateId } = useServices();
   const { correctEvents } = useShiftEditor(shift.id);
   const form = useZodForm(timeSchema, { at: event.at, reason: '' });
 
-  async function saveTime({ at, reason }: z.output<typeof timeSchema>): Promise<void> {
-    if (at === event.at) return form.setError('at', { message: t('correctTime.unchanged') });
+  async function saveTime({ at: pickedAt, reason }: z.output<typeof timeSchema>): Promise<void> {
+    if (pickedAt === event.at) return form.setError('at', { message: t('correctTime.unchanged') });
+    const at = orderAfterSameMinute(
+      pickedAt,
+      events.filter((other) => other.at < event.at),
+    );
     await correctEvents({ reason, changes: [{ id: generateId(), eventId: event.id, kind: 'time', at }] });
     onClose();
   }

@@ -39,7 +39,14 @@ export function EventSheets({ shift, events, event, onClose }: EventSheetsProps)
   const [openAction, setOpenAction] = useState<(EventAction & { event: ShiftEvent }) | null>(null);
 
   if (openAction) {
-    return <openAction.Sheet shift={shift} event={openAction.event} onClose={() => setOpenAction(null)} />;
+    return (
+      <openAction.Sheet
+        shift={shift}
+        events={events}
+        event={openAction.event}
+        onClose={() => setOpenAction(null)}
+      />
+    );
   }
   if (!event) return null;
 

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/use-zod-form';
 import { showToast } from '@/components/overlay/toast';
+import { orderAfterSameMinute } from '@/domain/event-order';
 import { getEarliestEndTime } from '@/domain/shift-close';
 import { useServices } from '@/services/ServicesProvider';
 
@@ -47,9 +48,13 @@ export function MissedEventSheet({
   const isBreak = type === 'breakStart';
 
   async function addEvent(missedEvent: MissedEvent): Promise<void> {
+    const eventAt = orderAfterSameMinute(
+      missedEvent.at,
+      events.filter((event) => event.type !== 'end'),
+    );
     await correctEvents({
       reason: missedEvent.reason,
-      changes: buildEventAdditions(missedEvent, generateId),
+      changes: buildEventAdditions({ ...missedEvent, at: eventAt }, generateId),
     });
     showToast({ title: t('addEvent.saved') });
     onClose();

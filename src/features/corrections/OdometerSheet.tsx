@@ -27,8 +27,8 @@ export function OdometerSheet({ shift, onClose }: Omit<ShiftSheetProps, 'events'
   const { control } = form;
   const startKm = parseDecimal(useWatch({ control, name: 'startOdometerKm' }));
   const isClosed = shift.state === 'closed';
-  // The vehicle's last reading can be later than a closed shift.
-  const lastVehicleKm = isClosed ? null : (vehicle?.lastOdometerKm ?? null);
+  // The vehicle's last reading can be this shift's own, or later than a closed shift.
+  const lastVehicleKm = isClosed || shift.startOdometerKm !== null ? null : (vehicle?.lastOdometerKm ?? null);
 
   async function saveReadings(readings: z.output<typeof odometerSchema>): Promise<void> {
     await updateOdometer(readings);

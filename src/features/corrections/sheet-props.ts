@@ -7,8 +7,6 @@ export interface ShiftSheetProps {
   onClose: () => void;
 }
 
-export interface EventSheetProps {
-  shift: Shift;
+export interface EventSheetProps extends ShiftSheetProps {
   event: ShiftEvent;
-  onClose: () => void;
 }

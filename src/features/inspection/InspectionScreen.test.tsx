@@ -85,6 +85,14 @@ it('shows an open defect at its item', async () => {
   expect(screen.getByText('Open defect since 21 Jan 05:55')).toBeOnTheScreen();
 });
 
+it('leaves an item with an open defect out of Mark the rest OK', async () => {
+  await renderChecklist({ openDefects: [buildDefect({ itemId: LAMPS.id })] });
+
+  await pressButton('Mark the rest OK');
+
+  expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(1);
+});
+
 it('queues the photo of an NG item', async () => {
   const { db } = await renderChecklist({ inspectionItems: [TYRES] });
 

@@ -31,8 +31,10 @@ export function InspectionScreen({
   const cameraItemId = useWatch({ control: form.control, name: 'cameraItemId' });
   const cameraItem = items.find(({ id }) => id === cameraItemId);
 
+  // An item with an open defect needs the driver's own answer.
   function markRemainingOk(): void {
     const uncheckedFieldNames = items
+      .filter(({ id }) => !openDefects.some(({ itemId }) => itemId === id))
       .map(({ id }) => `answers.${id}.result` as const)
       .filter((name) => form.getValues(name) === null);
     for (const name of uncheckedFieldNames) form.setValue(name, 'ok');

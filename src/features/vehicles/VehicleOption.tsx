@@ -20,7 +20,7 @@ export function VehicleOption({ vehicle, selected, onSelect }: VehicleOptionProp
 
   return (
     <ListRow
-      title={vehicle.name}
+      title={vehicle.name || vehicle.plate}
       subtitle={
         <View className="mt-0.5 flex-row flex-wrap items-center gap-1.5">
           <Plate plate={vehicle.plate} />

@@ -1,9 +1,9 @@
-import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { parseInZone } from '@/domain/calendar';
 import type { Timestamp } from '@/domain/time';
 import { useMembership } from '@/services/session-hooks';
 
@@ -12,7 +12,7 @@ import type { OffDutyState } from './off-duty-state';
 type Readiness = 'blocked' | 'resting' | 'noVehicle' | 'ready' | 'oneCheck' | 'twoChecks';
 
 function getDayPeriod(now: Timestamp, timeZone: string): 'morning' | 'afternoon' | 'evening' {
-  const { hour } = DateTime.fromISO(now, { zone: timeZone });
+  const { hour } = parseInZone(now, timeZone);
   if (hour < 3 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
 }

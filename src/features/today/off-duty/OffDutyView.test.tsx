@@ -8,6 +8,7 @@ import {
   buildRollCall,
   buildShift,
   buildTime,
+  buildVehicle,
   VEHICLE_ID,
 } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
@@ -28,7 +29,10 @@ function pressStartWork() {
 
 describe('Start work', () => {
   it('opens the vehicle picker when no vehicle is chosen', async () => {
-    const { requestedRoutes } = await renderToday({ selectedVehicleId: null });
+    const { requestedRoutes } = await renderToday({
+      vehicles: [buildVehicle(), buildVehicle({ id: 'other-vehicle-id' })],
+      selectedVehicleId: null,
+    });
 
     await pressStartWork();
 

@@ -19,7 +19,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle | null }): ReactNode
       {vehicle ? (
         <View className="flex-1 items-start gap-1.5">
           <Plate plate={vehicle.plate} />
-          <Text variant="heading">{vehicle.name}</Text>
+          {vehicle.name !== '' && <Text variant="heading">{vehicle.name}</Text>}
           <OpenDefectsTag vehicleId={vehicle.id} />
         </View>
       ) : (

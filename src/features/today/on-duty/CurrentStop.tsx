@@ -16,9 +16,8 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { useClockValue } from '../use-clock-value';
 import { useRecordEvent } from './use-record-event';
 
-/** Returns the stop at which the driver is waiting or handling cargo. */
-function findUnfinishedStop(events: ShiftEvent[], now: Timestamp): Stop | undefined {
-  return listStops(events, now).find((stop) => stop.isCurrent && stop.handlingEnd === null);
+function findCurrentStop(events: ShiftEvent[], now: Timestamp): Stop | undefined {
+  return listStops(events, now).find((stop) => stop.isCurrent);
 }
 
 export function CurrentStop({ shift, events }: ShiftWithEvents): ReactNode {
@@ -26,12 +25,10 @@ export function CurrentStop({ shift, events }: ShiftWithEvents): ReactNode {
   const { formatClockDuration, formatTime } = useFormatter(shift.timeZone);
   const recordEvent = useRecordEvent();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const stop = findUnfinishedStop(events, shift.startedAt);
+  const stop = findCurrentStop(events, shift.startedAt);
   const minutes = useClockValue((now) => {
     if (!stop) return 0;
-    return (
-      findUnfinishedStop(events, now)?.handlingMinutes ?? computeWaitingMinutes(stop.arrival, now, events)
-    );
+    return findCurrentStop(events, now)?.handlingMinutes ?? computeWaitingMinutes(stop.arrival, now, events);
   });
 
   if (!stop) return null;
@@ -69,7 +66,12 @@ export function CurrentStop({ shift, events }: ShiftWithEvents): ReactNode {
         />
       )}
       {isSheetOpen && (
-        <StopDetailsSheet shift={shift} event={arrival} onClose={() => setIsSheetOpen(false)} />
+        <StopDetailsSheet
+          shift={shift}
+          events={events}
+          event={arrival}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </View>
   );
