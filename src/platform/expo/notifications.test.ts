@@ -4,9 +4,15 @@ import { buildTime } from '@testing/factories';
 
 import { createNotificationScheduler } from './notifications';
 
-// In Jest the module detects Expo Go, and then logs a warning when it is loaded.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelScheduledNotificationAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const expoNotifications = jest.mocked(Notifications);
 
