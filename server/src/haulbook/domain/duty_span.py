@@ -9,6 +9,8 @@ from haulbook.domain.time import TimeInterval, round_to_minutes, sum_overlap
 
 # A shorter interval between two shifts of one date is part of the working day, not a rest period.
 MIN_DUTY_SEPARATION = timedelta(hours=9)
+# A later roll-call was saved after the driver went off duty, and its time cannot be corrected.
+MAX_POST_ROLL_CALL_DELAY = timedelta(hours=3)
 
 
 class DutyTimes(NamedTuple):
@@ -39,6 +41,12 @@ class Duty(TimeInterval):
         return round_to_minutes(self.duration)
 
 
+def _get_duty_end(times: DutyTimes) -> datetime:
+    if times.post_roll_call_at is None or times.post_roll_call_at - times.ended_at > MAX_POST_ROLL_CALL_DELAY:
+        return times.ended_at
+    return max(times.ended_at, times.post_roll_call_at)
+
+
 def _build_duty(times: DutyTimes, previous_duty: Duty | None) -> Duty:
     # An inspection serves all day, so one made for an earlier duty does not start this one.
     check_times = [
@@ -48,7 +56,7 @@ def _build_duty(times: DutyTimes, previous_duty: Duty | None) -> Duty:
     ]
     return Duty(
         start_at=min([times.started_at, *check_times]),
-        end_at=max(times.ended_at, times.post_roll_call_at or times.ended_at),
+        end_at=_get_duty_end(times),
         date=times.date,
         first_shift_id=times.shift_id,
     )
