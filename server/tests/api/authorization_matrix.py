@@ -79,6 +79,7 @@ AUTHORIZATION_MATRIX = {
     "GET /reports/totals": MEMBERS,
     "GET /reports/{shift_id}": OWNER_AND_MANAGERS,
     "POST /reports/{shift_id}/corrections": OWNER_AND_MANAGERS,
+    "POST /reports/{shift_id}/events/{event_id}/delete": OWNER_AND_MANAGERS,
     "POST /reports/{shift_id}/close": OWNER_AND_MANAGERS,
     "PATCH /reports/{shift_id}/odometer": OWNER_AND_MANAGERS,
     "GET /roll-calls": MEMBERS,

@@ -68,6 +68,7 @@ def valid_bodies(records, company, driver):
             "reason": "Reason",
             "changes": [build_location_change(ids["event_id"], "Address")],
         },
+        "POST /reports/{shift_id}/events/{event_id}/delete": {"deleteReason": "Reason"},
         "POST /reports/{shift_id}/close": {"endedAt": at, "reason": "Reason"},
         "POST /roll-calls/confirm": {"rollCallIds": [ids["roll_call_id"]]},
         "POST /defects/{defect_id}/close": {"state": "repaired", "note": "Note"},

@@ -12,12 +12,14 @@ from haulbook.record_filter import RecordFilter
 from haulbook.reports import service
 from haulbook.reports.details import build_report
 from haulbook.reports.schemas import (
+    EventDeleteRequest,
     Report,
     ReportSummaryPage,
     ReportSummaryQuery,
     ReportTotals,
 )
 from haulbook.shifts.closing import close_shift_manually
+from haulbook.shifts.events import delete_event
 from haulbook.shifts.odometer import update_odometer
 from haulbook.shifts.queries import get_readable_shift, lock_editable_shift
 from haulbook.shifts.schemas import ManualCloseRequest, OdometerUpdate
@@ -58,6 +60,16 @@ async def correct_report(
 ) -> Report:
     shift = await lock_editable_shift(session, member, shift_id)
     await apply_online_correction(session, member, shift, body)
+    return await build_report(session, shift)
+
+
+@router.post("/{shift_id}/events/{event_id}/delete")
+async def delete_report_event(
+    shift_id: UUID, event_id: UUID, body: EventDeleteRequest, member: CurrentMember, session: DatabaseSession
+) -> Report:
+    """The event stays in the report with its reason. Deleting a `breakStart` deletes its `breakEnd`."""
+    shift = await lock_editable_shift(session, member, shift_id)
+    await delete_event(session, shift, event_id, body.delete_reason)
     return await build_report(session, shift)
 
 

@@ -1,6 +1,7 @@
 from datetime import date
 
 from haulbook.corrections.schemas import CorrectionResponse
+from haulbook.fields import Note
 from haulbook.inspections.schemas import InspectionResponse
 from haulbook.paging import PageQuery
 from haulbook.record_filter import RecordFilter
@@ -19,6 +20,10 @@ class Report(ApiSchema):
     inspection: InspectionResponse
     corrections: list[CorrectionResponse]
     track_points: list[TrackPointResponse]
+
+
+class EventDeleteRequest(ApiSchema):
+    delete_reason: Note
 
 
 class ReportSummary(ShiftResponse):

@@ -98,10 +98,9 @@ async def update_event(session: AsyncSession, driver: Member, payload: EventUpda
     publish_shift_change(session, shift)
 
 
-async def delete_event(session: AsyncSession, driver: Member, payload: EventDelete) -> None:
-    shift = await _lock_shift_of_event(session, driver, payload.id)
+async def delete_event(session: AsyncSession, shift: Shift, event_id: UUID, reason: str) -> None:
     events = await list_events(session, shift)
-    target_event = get_event(events, payload.id)
+    target_event = get_event(events, event_id)
     if target_event.deleted:
         return
 
@@ -109,8 +108,13 @@ async def delete_event(session: AsyncSession, driver: Member, payload: EventDele
     is_shift_closed = shift.post_roll_call_id is not None
     events_to_delete = list_events_to_delete(events, target_event, is_shift_closed=is_shift_closed)
     if not events_to_delete:
-        raise ApiError(ErrorCode.EVENT_NOT_DELETABLE, f"event_id={payload.id} cannot be deleted")
+        raise ApiError(ErrorCode.EVENT_NOT_DELETABLE, f"event_id={event_id} cannot be deleted")
     for event in events_to_delete:
         event.deleted = True
-        event.delete_reason = payload.delete_reason
+        event.delete_reason = reason
     await recompute_shift(session, shift, events)
+
+
+async def apply_queued_event_delete(session: AsyncSession, driver: Member, payload: EventDelete) -> None:
+    shift = await _lock_shift_of_event(session, driver, payload.id)
+    await delete_event(session, shift, payload.id, payload.delete_reason)

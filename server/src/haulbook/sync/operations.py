@@ -14,7 +14,7 @@ from haulbook.errors import ApiError, ErrorCode
 from haulbook.inspections.service import attach_photo, create_inspection
 from haulbook.roll_calls.service import create_roll_call, lock_ended_shift
 from haulbook.shifts.closing import apply_queued_manual_close, close_shift
-from haulbook.shifts.events import create_event, delete_event, update_event
+from haulbook.shifts.events import apply_queued_event_delete, create_event, update_event
 from haulbook.shifts.schemas import EventCreate
 from haulbook.shifts.service import start_shift, update_shift
 from haulbook.sync.items import EventCreateItem, InvalidItem, RecordItem, SyncItem
@@ -68,7 +68,7 @@ async def apply_record_item(
         case "event.update":
             await update_event(session, driver, item.payload)
         case "event.delete":
-            await delete_event(session, driver, item.payload)
+            await apply_queued_event_delete(session, driver, item.payload)
         case "correction.create":
             await apply_queued_correction(session, driver, item.payload)
         case _:
