@@ -66,8 +66,8 @@ NG_ITEM_TEMPLATES = {
         "Open the vehicle in Haulbook to see its defects and record the repair.\n",
     ),
     Language.JA: MailText(
-        "【Haulbook】日常点検でNG：{vehicle_plate}",
-        "{driver_name}さんの日常点検で、次の項目がNGでした。\n\n{items}\n\n"
+        "【Haulbook】日常点検で異状：{vehicle_plate}",
+        "{driver_name}さんの日常点検で、次の項目が「否」でした。\n\n{items}\n\n"
         "日時：{time}\n車両：{vehicle_plate}\n\nHaulbookで車両の不具合を確認し、対応を記録してください。\n",
     ),
 }
