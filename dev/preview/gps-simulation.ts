@@ -1,10 +1,9 @@
-import chunk from 'lodash/chunk';
-
 import { findLastTrackPoint } from '@/database/track-points';
 import { computeHaversineM, type Coordinates } from '@/domain/geo';
 import { addMs, SECOND_MS } from '@/domain/time';
 import type { SessionStore } from '@/session/session-store';
 import { findTrackedShift } from '@/tracking/tracked-shift';
+import chunk from 'lodash/chunk';
 
 import type { StandIns } from '../stand-ins/stand-ins';
 
