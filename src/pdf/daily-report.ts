@@ -46,7 +46,7 @@ function renderShiftFields({ shift, events }: Report, { t, formatter, exportedAt
     renderFields([
       { label: t('driver'), value: shift.driverName },
       { label: t('plate'), value: shift.vehiclePlate },
-      { label: t('vehicle'), value: shift.vehicleName },
+      { label: t('vehicle'), value: shift.vehicleName || null },
     ]),
     renderFields([
       { label: t('daily.start'), value: formatter.formatDateTime(shift.startedAt) },

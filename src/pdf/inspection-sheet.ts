@@ -11,7 +11,7 @@ function renderInspectionFields(inspection: Inspection, { t, formatter }: Docume
   return [
     renderFields([
       { label: t('plate'), value: inspection.vehiclePlate },
-      { label: t('vehicle'), value: inspection.vehicleName },
+      { label: t('vehicle'), value: inspection.vehicleName || null },
       { label: t('inspection.inspector'), value: inspection.driverName },
     ]),
     renderFields([

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
@@ -142,7 +143,7 @@ export function buildMonthlyInspectionSheets(
   const vehicles = sortBy(uniqBy(orderedInspections, 'vehicleId'), 'vehiclePlate');
 
   const sheets = vehicles.map(({ vehicleId, vehiclePlate, vehicleName }) => {
-    const subject = [formatter.formatMonth(month), vehiclePlate, vehicleName].join(' · ');
+    const subject = compact([formatter.formatMonth(month), vehiclePlate, vehicleName]).join(' · ');
     const isOfVehicle = (record: Inspection | Defect): boolean => record.vehicleId === vehicleId;
     return renderSheet(
       {

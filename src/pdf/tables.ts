@@ -31,8 +31,8 @@ export const MISSING_VALUE = '—';
 const DEFAULT_ROWS_PER_BLOCK = 30;
 
 /** A block moves to the next page as a whole when it does not fit. */
-export function renderBlock(title: string | null, content: HtmlNode, className = ''): Html {
-  return html`<section class="block ${className}">${title && html`<h2>${title}</h2>`}${content}</section>`;
+export function renderBlock(title: string | null, content: HtmlNode): Html {
+  return html`<section class="block">${title && html`<h2>${title}</h2>`}${content}</section>`;
 }
 
 function renderRow<Row>(row: Row, columns: Column<Row>[]): Html {

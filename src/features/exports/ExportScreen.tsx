@@ -10,6 +10,7 @@ import { SectionBand } from '@/components/SectionBand';
 import { StackHeader } from '@/components/StackHeader';
 import { FilterBar } from '@/features/reports/filters/FilterBar';
 import type { ReportFilter } from '@/features/reports/report-filter';
+import { REPORTS_KEY_PREFIX } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
 
@@ -28,7 +29,7 @@ export function ExportScreen({
   const [filter, setFilter] = useState(route.params.filter);
   const [format, setFormat] = useState(route.params.format ?? 'dailyReports');
   const totalsQuery = useQuery({
-    queryKey: ['reports', 'totals', filter],
+    queryKey: [REPORTS_KEY_PREFIX, 'totals', filter],
     queryFn: async () => (await getReportTotals({ client: api, query: filter })).data,
   });
   const totals = totalsQuery.data;

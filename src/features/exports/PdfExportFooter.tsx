@@ -35,7 +35,8 @@ export function PdfExportFooter({ format, filter, days, disabled }: PdfExportFoo
     vehicleCount: filter.vehicleId ? 1 : vehicles.length,
   });
 
-  function exportPart(part: ExportPart, destination: DocumentDestination): Promise<boolean> {
+  /** Resolves to `true` when a document was delivered. */
+  function exportPart(part: ExportPart, destination: DocumentDestination): Promise<boolean | null> {
     return runTask(async (controls) => {
       const document = await PDF_LOADERS[format]({
         services,
@@ -43,13 +44,14 @@ export function PdfExportFooter({ format, filter, days, disabled }: PdfExportFoo
         part,
         ...controls,
       });
-      if (controls.signal.aborted) return;
+      if (controls.signal.aborted) return false;
       if (!document) {
         showToast({ tone: 'warning', title: t('noRecords') });
-        return;
+        return false;
       }
       controls.onProgress({ step: 'rendering' });
       await deliverDocument(services, document, destination, controls.signal);
+      return true;
     });
   }
 

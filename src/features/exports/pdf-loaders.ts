@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import { getReport, listDefects, listInspections, listReports, listRollCalls } from '@/api/generated';
+import { fetchAllPages } from '@/api/paging';
 import { getCalendarMonth } from '@/domain/calendar';
 import type { Shift } from '@/domain/shift';
 import { getDocumentOptions } from '@/features/reports/deliver-document';
@@ -25,33 +26,6 @@ interface PdfRequest extends ExportControls {
   part: ExportPart;
 }
 
-type PageLoader<Query, Item> = (options: {
-  client: AppServices['api'];
-  query: Query & { cursor?: string; limit: number };
-  signal: AbortSignal;
-}) => Promise<{ data: { items: Item[]; nextCursor: string | null } }>;
-
-const MAX_PAGE_SIZE = 200;
-
-async function fetchAllPages<Query, Item>(
-  loadPage: PageLoader<NoInfer<Query>, Item>,
-  query: Query,
-  { services, signal }: PdfRequest,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const { data } = await loadPage({
-      client: services.api,
-      query: { ...query, cursor, limit: MAX_PAGE_SIZE },
-      signal,
-    });
-    items.push(...data.items);
-    cursor = data.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
-
 function buildScope(
   { filter, part }: PdfRequest,
   record: Pick<Shift, 'driverName' | 'vehiclePlate'>,
@@ -67,7 +41,8 @@ function buildScope(
 // Loading and rendering one report at a time keeps responses small, one track in memory, and Cancel responsive.
 async function loadDailyReports(request: PdfRequest): Promise<PdfDocument | null> {
   const { services, filter, part, signal, onProgress } = request;
-  const shifts = takeSlice((await fetchAllPages(listReports, filter, request)).reverse(), part);
+  const summaries = await fetchAllPages(listReports, { client: services.api, query: filter, signal });
+  const shifts = takeSlice(summaries.reverse(), part);
   const [firstShift] = shifts;
   if (!firstShift) return null;
 
@@ -87,10 +62,10 @@ async function loadDailyReports(request: PdfRequest): Promise<PdfDocument | null
 
 // Slices divide the drivers, so that a duty's roll-calls and its re-test stay in one file.
 async function loadRollCallRegister(request: PdfRequest): Promise<PdfDocument | null> {
-  const { services, filter, part } = request;
+  const { services, filter, part, signal } = request;
   const [shifts, rollCalls] = await Promise.all([
-    fetchAllPages(listReports, filter, request),
-    fetchAllPages(listRollCalls, { ...filter, byShiftDate: true }, request),
+    fetchAllPages(listReports, { client: services.api, query: filter, signal }),
+    fetchAllPages(listRollCalls, { client: services.api, query: { ...filter, byShiftDate: true }, signal }),
   ]);
   const [firstRollCall] = rollCalls;
   if (!firstRollCall) return null;
@@ -109,11 +84,11 @@ async function loadRollCallRegister(request: PdfRequest): Promise<PdfDocument | 
 
 // The driver filter does not apply: it would blank the days on which someone else inspected the vehicle.
 async function loadMonthlyInspectionSheets(request: PdfRequest): Promise<PdfDocument | null> {
-  const { services, filter, part } = request;
+  const { services, filter, part, signal } = request;
   const query = { ...part.range, vehicleId: filter.vehicleId };
   const [inspections, defects] = await Promise.all([
-    fetchAllPages(listInspections, query, request),
-    fetchAllPages(listDefects, query, request),
+    fetchAllPages(listInspections, { client: services.api, query, signal }),
+    fetchAllPages(listDefects, { client: services.api, query, signal }),
   ]);
   const vehicleIds = new Set(takeSlice(uniq(inspections.map(({ vehicleId }) => vehicleId)).sort(), part));
   if (vehicleIds.size === 0) return null;

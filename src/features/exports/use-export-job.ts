@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { showErrorToast } from '@/components/overlay/toast';
+import { getErrorCode } from '@/errors';
+import { useServices } from '@/services/ServicesProvider';
 
 export type ExportProgress =
   | { step: 'listing' }
@@ -16,12 +18,13 @@ export interface ExportControls {
 interface ExportJob {
   /** `null` while no export runs. */
   progress: ExportProgress | null;
-  /** Resolves to whether `task` finished. A failure shows a toast, and a cancellation shows nothing. */
-  runTask: (task: (controls: ExportControls) => Promise<void>) => Promise<boolean>;
+  /** Resolves to the result of `task`, or to `null` after a cancellation or a failure, which shows a toast. */
+  runTask: <Result>(task: (controls: ExportControls) => Promise<Result>) => Promise<Result | null>;
   cancelTask: () => void;
 }
 
 export function useExportJob(): ExportJob {
+  const { crashReporter } = useServices();
   const [job, setJob] = useState<{ controller: AbortController; progress: ExportProgress } | null>(null);
   const activeController = job?.controller;
 
@@ -37,11 +40,13 @@ export function useExportJob(): ExportJob {
 
     onProgress({ step: 'listing' });
     try {
-      await task({ signal, onProgress });
-      return !signal.aborted;
+      const result = await task({ signal, onProgress });
+      return signal.aborted ? null : result;
     } catch (error) {
-      if (!signal.aborted) showErrorToast(error);
-      return false;
+      if (signal.aborted) return null;
+      if (getErrorCode(error) === 'unexpected_error') crashReporter.reportError(error);
+      showErrorToast(error);
+      return null;
     } finally {
       if (!signal.aborted) setJob(null);
     }

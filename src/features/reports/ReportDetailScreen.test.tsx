@@ -16,6 +16,7 @@ import { renderScreen } from '@testing/render-screen';
 import { buildManuallyClosedShift, buildTimeCorrection } from '@testing/report-factories';
 import { pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
+import { stubDownload } from '@testing/sync-stubs';
 
 import { ReportDetailScreen } from './ReportDetailScreen';
 
@@ -117,6 +118,18 @@ it("inlines the server's NG photo in the PDF", async () => {
   await waitFor(() =>
     expect(platform.shareSheet.getSharedItem()?.content).toContain('data:image/jpeg;base64,AQID'),
   );
+});
+
+it("downloads a manager's correction of a report that is on the phone", async () => {
+  const report = buildReport();
+  const { services, http } = await createTestServices({ reports: [report] });
+  stubDownload(http, {
+    reports: [{ ...report, corrections: [buildTimeCorrection(report.events[0], '06:10')] }],
+  });
+
+  await renderScreen(SCREEN, { services });
+
+  expect(await screen.findByText('Start work: 06:10 → 06:00')).toBeOnTheScreen();
 });
 
 it('explains why a report cannot load', async () => {

@@ -9,6 +9,7 @@ import { Tag } from '@/components/Tag';
 import { useShiftUpdates } from '@/features/live-map/use-shift-updates';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useReport } from '@/services/use-report';
+import { useSynchronizeOnFocus } from '@/services/use-synchronize-on-focus';
 
 import { ReportContent } from './detail/ReportContent';
 import { ReportSkeleton } from './detail/ReportSkeleton';
@@ -18,6 +19,7 @@ export function ReportDetailScreen({ route }: StaticScreenProps<{ shiftId: strin
   const { t } = useTranslation(['reports', 'records']);
   const { formatFullDay } = useFormatter();
   const { report, isLocal, isSynced, error, refetch } = useReport(shiftId);
+  useSynchronizeOnFocus(isLocal);
   useShiftUpdates(!isLocal && report && report.shift.state !== 'closed' ? shiftId : null, refetch);
 
   return (

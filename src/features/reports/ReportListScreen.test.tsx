@@ -112,6 +112,24 @@ it("hides the driver filter and the manager's shortcuts from a driver", async ()
   expect(screen.queryByText(/All drivers|Roll-calls|Audit check/)).not.toBeOnTheScreen();
 });
 
+it('leads a driver to their month summary', async () => {
+  const { requestedRoutes } = await renderScreen(<ReportListScreen />, await createOnlineServices([]));
+  await screen.findByText('No shifts in this period');
+
+  await pressButton(/Month summary/);
+
+  expect(requestedRoutes).toEqual([{ name: 'MonthSummary', params: { month: '2027-01' } }]);
+});
+
+it('identifies a vehicle without a name by its plate', async () => {
+  await renderScreen(
+    <ReportListScreen />,
+    await createOnlineServices([buildReportSummary({ vehicleName: '' })]),
+  );
+
+  expect(await screen.findByText('06:00 – 17:00 · 品川 100 あ 12-34')).toBeOnTheScreen();
+});
+
 it('leads a manager to the flagged roll-calls', async () => {
   const { services, http } = await createOnlineServices([], 'manager');
   http.stub('GET /roll-calls/review-count', { count: 2 });

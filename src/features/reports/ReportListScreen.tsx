@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { useMembership } from '@/services/session-hooks';
 
 import { ReportCalendar } from './calendar/ReportCalendar';
 import { ReportList } from './list/ReportList';
@@ -15,11 +16,14 @@ import { useToday } from './use-today';
 export function ReportListScreen(): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
   const navigation = useNavigation();
+  const { member } = useMembership();
   const today = useToday();
   const [isCalendarShown, setIsCalendarShown] = useState(false);
   const [selectedFilter, setSelectedFilter] = useState<ReportFilter | null>(null);
 
-  const listFilter = selectedFilter ?? getMonthRangeOfDate(today);
+  // A manager who becomes a driver has no control to clear the driver filter, which the server then refuses.
+  const driverId = member.role === 'manager' ? selectedFilter?.driverId : undefined;
+  const listFilter = { ...getMonthRangeOfDate(today), ...selectedFilter, driverId };
   const filter = isCalendarShown
     ? { ...listFilter, ...getMonthRangeOfDate(listFilter.startDate) }
     : listFilter;

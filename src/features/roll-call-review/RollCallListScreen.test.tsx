@@ -145,4 +145,18 @@ describe('confirmation', () => {
       { body: { rollCallIds: unconfirmed.map(({ id }) => id) } },
     ]);
   });
+
+  it("includes the day's roll-calls on pages that the list has not loaded", async () => {
+    const rollCalls = Array.from({ length: 60 }, () => buildRollCall());
+    const { services, http } = await createTestServices({ member: { role: 'manager' } });
+    http.stub('GET /roll-calls', ({ query }) => {
+      if (query.limit) return buildPage(rollCalls);
+      return query.cursor ? new Promise(() => {}) : buildPage(rollCalls.slice(0, 2), 'second');
+    });
+    await renderScreen(<RollCallListScreen route={{ params: {} }} />, { services });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+
+    expect(await screen.findByText('Confirm 60 roll-calls of Fri, 22 Jan?')).toBeOnTheScreen();
+  });
 });

@@ -59,7 +59,9 @@ export function FilteredRollCalls({
         <ConfirmDayButton
           key={date}
           date={date}
+          filter={filterProps.filter}
           rollCalls={rollCalls.filter((rollCall) => rollCall.date === date)}
+          isPartial={query.hasNextPage && rollCalls.at(-1)?.date === date}
         />
       )}
       renderItem={(rollCall) => <RollCallRow rollCall={rollCall} onPress={() => onSelect(rollCall)} />}

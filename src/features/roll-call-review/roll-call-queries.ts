@@ -9,14 +9,16 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { confirmRollCalls, getRollCall, listRollCalls } from '@/api/generated';
+import { CURSOR_PAGING } from '@/api/paging';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 import type { RollCall } from '@/domain/roll-call';
 import type { ReportFilter } from '@/features/reports/report-filter';
 import type { AppServices } from '@/services/app-services';
+import { invalidateReports, REPORTS_KEY_PREFIX } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 
 function getRollCallQueryKey(rollCallId: string): string[] {
-  return ['reports', 'rollCall', rollCallId];
+  return [REPORTS_KEY_PREFIX, 'rollCall', rollCallId];
 }
 
 export function useRollCalls(
@@ -24,11 +26,10 @@ export function useRollCalls(
 ): UseInfiniteQueryResult<RollCall[]> {
   const { api } = useServices();
   return useInfiniteQuery({
-    queryKey: ['reports', 'rollCalls', filter],
-    initialPageParam: undefined as string | undefined,
+    queryKey: [REPORTS_KEY_PREFIX, 'rollCalls', filter],
+    ...CURSOR_PAGING,
     queryFn: async ({ pageParam: cursor }) =>
       (await listRollCalls({ client: api, query: { ...filter, cursor } })).data,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
 }
@@ -50,7 +51,7 @@ export function applySavedRollCalls(
 ): Promise<void> {
   for (const rollCall of rollCalls) queryClient.setQueryData(getRollCallQueryKey(rollCall.id), rollCall);
   void sync.synchronize();
-  return queryClient.invalidateQueries({ queryKey: ['reports'] });
+  return invalidateReports(queryClient);
 }
 
 export function useConfirmRollCalls(): UseMutationResult<RollCall[], unknown, string[]> {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getReviewCount } from '@/api/generated';
 import { MINUTE_MS } from '@/domain/time';
+import { REPORTS_KEY_PREFIX } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
 
@@ -10,7 +11,7 @@ export function useUnreviewedRollCallCount(): number {
   const { api } = useServices();
   const isManager = useMembership().member.role === 'manager';
   const { data: count = 0 } = useQuery({
-    queryKey: ['reports', 'reviewCount'],
+    queryKey: [REPORTS_KEY_PREFIX, 'reviewCount'],
     queryFn: async () => (await getReviewCount({ client: api })).data.count,
     enabled: isManager,
     refetchInterval: MINUTE_MS,

@@ -17,7 +17,6 @@ import { ManagerShortcuts } from '../list/ManagerShortcuts';
 import { PartialListNotice } from '../list/PartialListNotice';
 import { type ReportListState, useReportList } from '../list/use-report-list';
 import type { ReportFilter, ReportFilterProps } from '../report-filter';
-import { useRefetchOnFocus } from '../use-refetch-on-focus';
 import { useRefreshReports } from '../use-refresh-reports';
 import { useToday } from '../use-today';
 import { DayReportsSheet } from './DayReportsSheet';
@@ -67,7 +66,6 @@ export function ReportCalendar({ filter, onFilterChange }: ReportFilterProps): R
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const refreshReports = useRefreshReports();
   const month = getCalendarMonth(filter.startDate);
-  useRefetchOnFocus(list.query.refetch);
 
   return (
     <ScreenScrollView onRefresh={refreshReports}>

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ import { ShiftStateTag } from '../ShiftStateTag';
 export function ShiftOverview({ report: { shift, events } }: { report: Report }): ReactNode {
   const { t } = useTranslation('reports');
   const { formatNumber, formatTimeRange } = useFormatter(shift.timeZone);
+  const workTime = formatTimeRange(shift.startedAt, findWorkEnd(shift, events));
   const drivingMinutes = computeDrivingMinutes(shift, events, useNow(MINUTE_MS));
 
   return (
@@ -27,7 +29,7 @@ export function ShiftOverview({ report: { shift, events } }: { report: Report })
         </View>
         <View className="flex-row items-center gap-3">
           <Text size={14} color="secondary" tabular className="flex-1">
-            {`${formatTimeRange(shift.startedAt, findWorkEnd(shift, events))} · ${shift.vehicleName}`}
+            {compact([workTime, shift.vehicleName]).join(' · ')}
           </Text>
           <ShiftStateTag state={shift.state} />
         </View>

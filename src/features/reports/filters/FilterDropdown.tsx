@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { ChipFace } from '@/components/ChoiceChip';
 import { Icon } from '@/components/Icon';
+import { MenuSheet } from '@/components/overlay/MenuSheet';
 import { Text } from '@/components/Text';
 import { normalizeInput } from '@/domain/typed-input';
 import { FLOATING_SHADOW } from '@/theme/effects';
@@ -58,51 +59,69 @@ export function FilterDropdown({
   const { t } = useTranslation('reports');
   const { colors } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedOptionId = selectedId ?? ALL_OPTION_ID;
   const label = selectedId ? (options.find(({ id }) => id === selectedId)?.label ?? name) : allLabel;
   const items = [{ id: ALL_OPTION_ID, label: allLabel }, ...options].map((option: FilterOption) => ({
     ...option,
     fullLabel: [option.label, option.description].filter(Boolean).join(', '),
   }));
 
+  function selectOption(id: string): void {
+    onChange(id === ALL_OPTION_ID ? undefined : id);
+  }
+
+  const sheetItems = items.map(({ id, fullLabel }) => ({
+    label: fullLabel,
+    selected: id === selectedOptionId,
+    onPress: () => selectOption(id),
+  }));
+
+  // VoiceOver cannot reach the library's options, whose Modal is one accessible element, so it gets a sheet.
   return (
-    <Dropdown
-      accessibilityLabel={`${name}: ${label}`}
-      data={items}
-      valueField="id"
-      labelField="fullLabel"
-      value={selectedId ?? ALL_OPTION_ID}
-      onChange={({ id }: FilterOption) => onChange(id === ALL_OPTION_ID ? undefined : id)}
-      renderItem={(option: FilterOption, selected) => <OptionRow option={option} selected={selected} />}
-      search={options.length >= MIN_OPTION_COUNT_FOR_SEARCH}
-      searchQuery={(keyword, fullLabel) => buildSearchKey(fullLabel).includes(buildSearchKey(keyword))}
-      searchPlaceholder={t('filter.search')}
-      searchPlaceholderTextColor={colors.secondary}
-      autoScroll={false}
-      backgroundColor={colors.scrim}
-      activeColor={colors['primary-soft']}
-      // The chip replaces the library's own text and arrow.
-      renderLeftIcon={(isOpen) => (
-        <View className="min-h-12 max-w-56 justify-center">
-          <ChipFace
-            label={label}
-            selected={isOpen || selectedId !== undefined}
-            trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
-          />
-        </View>
-      )}
-      renderRightIcon={() => null}
-      selectedTextProps={{ style: { display: 'none' } }}
-      inputSearchStyle={{ color: colors.title, borderColor: colors.border, borderRadius: 8 }}
-      containerStyle={{
-        ...FLOATING_SHADOW,
-        left: MENU_MARGIN,
-        width: windowWidth - 2 * MENU_MARGIN,
-        overflow: 'hidden',
-        borderRadius: MENU_RADIUS,
-        borderWidth: 1,
-        borderColor: colors.border,
-        backgroundColor: colors.surface,
-      }}
-    />
+    <View accessible={Platform.OS === 'ios'} onAccessibilityTap={() => setIsSheetOpen(true)}>
+      <Dropdown
+        accessibilityLabel={`${name}: ${label}`}
+        data={items}
+        valueField="id"
+        labelField="fullLabel"
+        value={selectedOptionId}
+        onChange={({ id }: FilterOption) => selectOption(id)}
+        renderItem={(option: FilterOption, selected) => <OptionRow option={option} selected={selected} />}
+        search={options.length >= MIN_OPTION_COUNT_FOR_SEARCH}
+        searchQuery={(keyword, fullLabel) => buildSearchKey(fullLabel).includes(buildSearchKey(keyword))}
+        searchPlaceholder={t('filter.search')}
+        searchPlaceholderTextColor={colors.secondary}
+        autoScroll={false}
+        backgroundColor={colors.scrim}
+        activeColor={colors['primary-soft']}
+        // The chip replaces the library's own text and arrow.
+        renderLeftIcon={(isOpen) => (
+          <View className="min-h-12 max-w-56 justify-center">
+            <ChipFace
+              label={label}
+              selected={isOpen || selectedId !== undefined}
+              trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+            />
+          </View>
+        )}
+        renderRightIcon={() => null}
+        selectedTextProps={{ style: { display: 'none' } }}
+        inputSearchStyle={{ color: colors.title, borderColor: colors.border, borderRadius: 8 }}
+        containerStyle={{
+          ...FLOATING_SHADOW,
+          // The library adds the status bar's height, which a position in an edge-to-edge window already includes.
+          marginTop: -(StatusBar.currentHeight ?? 0),
+          left: MENU_MARGIN,
+          width: windowWidth - 2 * MENU_MARGIN,
+          overflow: 'hidden',
+          borderRadius: MENU_RADIUS,
+          borderWidth: 1,
+          borderColor: colors.border,
+          backgroundColor: colors.surface,
+        }}
+      />
+      {isSheetOpen && <MenuSheet title={name} items={sheetItems} onClose={() => setIsSheetOpen(false)} />}
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { loadNextPage } from '@/api/paging';
 import { Notice } from '@/components/Notice';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ListSkeleton } from '@/components/Skeleton';
@@ -85,10 +86,9 @@ export function DayGroupedList<Item extends { id: string; date: CalendarDate }>(
       ListFooterComponent={items.length > 0 ? <PagingFooter query={query} /> : null}
       // New items arrive at the top, and must not be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      // FlashList reports the end once, so the request must replace a running refresh instead of being dropped.
-      onEndReached={() =>
-        query.hasNextPage && query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
-      }
+      // The filter dropdown's Modal is a child of this list, which would otherwise consume a tap on an option.
+      keyboardShouldPersistTaps="handled"
+      onEndReached={() => loadNextPage(query)}
       {...refreshProps}
     />
   );

@@ -9,10 +9,10 @@ import { useMembership } from '@/services/session-hooks';
 
 import { FilterBar } from '../filters/FilterBar';
 import type { ReportFilterProps } from '../report-filter';
-import { useRefetchOnFocus } from '../use-refetch-on-focus';
 import { DayGroupedList } from './DayGroupedList';
 import { EmptyReportList } from './EmptyReportList';
 import { ManagerShortcuts } from './ManagerShortcuts';
+import { MonthSummaryLink } from './MonthSummaryLink';
 import { ReportRow } from './ReportRow';
 import { TotalsBar } from './TotalsBar';
 import { useReportList } from './use-report-list';
@@ -22,7 +22,7 @@ export function ReportList(filterProps: ReportFilterProps): ReactNode {
   const { formatDistance } = useFormatter();
   const { member } = useMembership();
   const list = useReportList(filterProps.filter);
-  useRefetchOnFocus(list.query.refetch);
+  const month = getCalendarMonth(filterProps.filter.startDate);
 
   return (
     <DayGroupedList
@@ -36,8 +36,10 @@ export function ReportList(filterProps: ReportFilterProps): ReactNode {
               {...filterProps}
               totals={list.query.data || list.reports.length > 0 ? list.totals : undefined}
             />
-            {member.role === 'manager' && (
-              <ManagerShortcuts month={getCalendarMonth(filterProps.filter.startDate)} />
+            {member.role === 'manager' ? (
+              <ManagerShortcuts month={month} />
+            ) : (
+              <MonthSummaryLink month={month} />
             )}
           </View>
         </>

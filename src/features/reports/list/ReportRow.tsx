@@ -50,7 +50,7 @@ export function ReportRow({ report, onPress }: ReportRowProps): ReactNode {
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="caption" tabular>
-            {`${formatTimeRange(report.startedAt, report.endedAt)} · ${report.vehicleName}`}
+            {`${formatTimeRange(report.startedAt, report.endedAt)} · ${report.vehicleName || report.vehiclePlate}`}
           </Text>
           <ReportTags report={report} />
         </View>

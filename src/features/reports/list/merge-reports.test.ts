@@ -38,6 +38,21 @@ it("prefers the server's copy of a synced shift, which a manager can have correc
   expect(mergeReports([local], SERVER_REPORTS).reports).toMatchObject([{ distanceKm: 100 }]);
 });
 
+it("shows a manager's close before the phone has downloaded it", () => {
+  const local = buildLocalSummary({ ...SERVER_SUMMARY, state: 'open' }, { isSynced: true });
+
+  expect(mergeReports([local], SERVER_REPORTS).reports).toMatchObject([{ state: 'closed' }]);
+});
+
+it('keeps a synced close that the loaded page predates', () => {
+  const local = buildLocalSummary(SERVER_SUMMARY, { isSynced: true });
+  const summaries = [{ ...SERVER_SUMMARY, state: 'open' as const }];
+
+  expect(mergeReports([local], { ...SERVER_REPORTS, summaries }).reports).toMatchObject([
+    { state: 'closed' },
+  ]);
+});
+
 it('counts a shift once when the acknowledgement of its start was lost', () => {
   const local = buildLocalSummary(SERVER_SUMMARY, { isOnServer: false });
 

@@ -39,18 +39,18 @@ function sumTotals(totals: ShiftTotals[]): ShiftTotals {
   return { shiftCount: sumBy(totals, 'shiftCount'), distanceKm: sumBy(totals, 'distanceKm') };
 }
 
-/** The phone's copy wins while it is ahead of the server's, and the totals are adjusted by the difference. */
+/** A local summary replaces an older one from the server, and the totals are adjusted by the difference. */
 export function mergeReports(localSummaries: LocalReportSummary[], server: ServerReports): MergedReports {
   const serverSummariesById = new Map(server.summaries.map((summary) => [summary.id, summary]));
   const oldestLoadedAt = server.hasNextPage ? server.summaries.at(-1)?.startedAt : undefined;
   const isInLoadedRange = ({ startedAt }: ReportSummary): boolean =>
     startedAt >= (oldestLoadedAt ?? startedAt);
 
-  const newerSummaries = localSummaries.filter((summary) =>
-    serverSummariesById.has(summary.id)
-      ? !summary.isSynced || summary.state !== 'closed'
-      : !summary.isOnServer || isInLoadedRange(summary),
-  );
+  const newerSummaries = localSummaries.filter((summary) => {
+    const serverSummary = serverSummariesById.get(summary.id);
+    if (!serverSummary) return !summary.isOnServer || isInLoadedRange(summary);
+    return !summary.isSynced || serverSummary.state !== 'closed';
+  });
   const adjustments = newerSummaries.map(({ id, date, distanceKm }) => {
     const serverSummary = serverSummariesById.get(id);
     return {

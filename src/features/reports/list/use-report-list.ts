@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { getReportTotals, listReports } from '@/api/generated';
+import { CURSOR_PAGING } from '@/api/paging';
 import type { UserDatabase } from '@/database/local-store';
 import { listLocalSummaries, type LocalReportSummary } from '@/database/reports';
+import { REPORTS_KEY_PREFIX } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 import { useLocalQuery } from '@/services/use-local-query';
 
@@ -19,12 +22,13 @@ function listMatchingSummaries(db: UserDatabase, filter: ReportFilter): LocalRep
   return listLocalSummaries(db).filter((summary) => matchesFilter(summary, filter));
 }
 
+/** Refetches each time the screen gains focus, because a tab stays mounted. */
 export function useReportList(filter: ReportFilter): ReportListState {
   const { api } = useServices();
   const localSummaries = useLocalQuery(listMatchingSummaries, filter);
   const query = useInfiniteQuery({
-    queryKey: ['reports', 'list', filter],
-    initialPageParam: undefined as string | undefined,
+    queryKey: [REPORTS_KEY_PREFIX, 'list', filter],
+    ...CURSOR_PAGING,
     // The totals load with the first page, so that the two cannot come from different refreshes.
     queryFn: async ({ pageParam: cursor }) => {
       const [page, totals] = await Promise.all([
@@ -33,7 +37,7 @@ export function useReportList(filter: ReportFilter): ReportListState {
       ]);
       return { ...page.data, days: totals?.data.days ?? [] };
     },
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    enabled: useIsFocused(),
   });
 
   const { data, hasNextPage } = query;
