@@ -1,3 +1,5 @@
+import pytest
+
 from tests.phone import build_added_event
 from tests.responses import get_error
 
@@ -14,6 +16,16 @@ async def test_deleted_event_is_returned_with_its_reason(on_duty_phone, manager_
 
     _, event = response.json()["events"]
     assert (event["deleted"], event["deleteReason"]) == (True, "Added twice")
+
+
+@pytest.mark.parametrize("event_type", ["end", "breakStart"])
+async def test_event_that_sets_the_current_state_cannot_be_deleted(on_duty_phone, manager_client, event_type):
+    event_id = await on_duty_phone.record_event(event_type, "15:00")
+
+    response = await delete_as_manager(manager_client, on_duty_phone.shift_id, event_id)
+
+    assert get_error(response) == (409, "event_not_deletable")
+    assert await on_duty_phone.fetch_active_event_types() == ["start", event_type]
 
 
 async def test_deletion_cannot_reach_an_event_of_another_shift(

@@ -112,12 +112,44 @@ async def test_manual_close_refuses_a_closed_shift(phone, manager_client):
     assert (await close_as_manager(manager_client, phone, "16:00")).json()["code"] == "shift_closed"
 
 
-async def test_queued_manual_close_keeps_the_earlier_close_by_a_manager(on_duty_phone, manager_client):
+async def test_queued_manual_close_supersedes_the_end_time_of_a_manager(on_duty_phone, manager_client):
     await close_as_manager(manager_client, on_duty_phone, "15:00")
 
     await on_duty_phone.close_shift_manually("16:00")
 
-    assert (await on_duty_phone.fetch_shift())["endedAt"] == format_local_time("15:00")
+    assert (await on_duty_phone.fetch_shift())["endedAt"] == format_local_time("16:00")
+
+
+async def test_superseded_manual_close_stays_in_the_reason(on_duty_phone, manager_client):
+    await close_as_manager(manager_client, on_duty_phone, "15:00")
+
+    await on_duty_phone.close_shift_manually("16:00")
+
+    reason = (await on_duty_phone.fetch_shift())["manualClose"]["reason"]
+    assert reason == "Forgot\n(Also closed by Mika Tanaka, ending 2025-06-10 15:00: Phone was lost)"
+
+
+async def test_queued_manual_close_that_precedes_an_event_enters_only_the_reason(
+    on_duty_phone, manager_client
+):
+    await on_duty_phone.record_event("arriveDelivery", "14:00")
+    await close_as_manager(manager_client, on_duty_phone, "15:00")
+
+    await on_duty_phone.close_shift_manually("13:00")
+
+    shift = await on_duty_phone.fetch_shift()
+    assert shift["endedAt"] == format_local_time("15:00")
+    assert "Ken Sato, ending 2025-06-10 13:00: Forgot" in shift["manualClose"]["reason"]
+
+
+async def test_queued_manual_close_after_a_roll_call_enters_only_the_history(phone):
+    await phone.work_shift("06:00", "15:00")
+
+    await phone.close_shift_manually("13:00")
+
+    shift = await phone.fetch_shift()
+    assert shift["endedAt"] == format_local_time("15:00")
+    assert shift["manualClose"]["endedAt"] == format_local_time("13:00")
 
 
 async def test_late_end_supersedes_a_manual_close_that_stays_on_record(on_duty_phone, manager_client):

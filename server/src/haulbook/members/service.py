@@ -11,7 +11,7 @@ from haulbook.live import notifications as live
 from haulbook.members.models import Member
 from haulbook.members.queries import count_active_managers
 from haulbook.members.schemas import MemberUpdate
-from haulbook.shifts.closing import close_unclosed_shift
+from haulbook.shifts.manual_close import close_unclosed_shift
 
 SHIFT_CLOSE_REASONS = {Language.EN: "Member deactivated", Language.JA: "メンバーの利用停止"}
 

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from haulbook.auth.dependencies import CurrentMember
-from haulbook.clock import get_current_time
 from haulbook.corrections.schemas import CorrectionRequest
 from haulbook.corrections.service import apply_online_correction
 from haulbook.database import DatabaseSession
@@ -18,8 +17,8 @@ from haulbook.reports.schemas import (
     ReportSummaryQuery,
     ReportTotals,
 )
-from haulbook.shifts.closing import close_shift_manually
-from haulbook.shifts.events import delete_event
+from haulbook.shifts.events import apply_online_event_delete
+from haulbook.shifts.manual_close import apply_online_manual_close
 from haulbook.shifts.odometer import update_odometer
 from haulbook.shifts.queries import get_readable_shift, lock_editable_shift
 from haulbook.shifts.schemas import ManualCloseRequest, OdometerUpdate
@@ -69,7 +68,7 @@ async def delete_report_event(
 ) -> Report:
     """The event stays in the report with its reason. Deleting a `breakStart` deletes its `breakEnd`."""
     shift = await lock_editable_shift(session, member, shift_id)
-    await delete_event(session, shift, event_id, body.delete_reason)
+    await apply_online_event_delete(session, shift, event_id, body.delete_reason)
     return await build_report(session, shift)
 
 
@@ -79,7 +78,7 @@ async def close_report(
 ) -> Report:
     """Close an abandoned shift. Its post-duty roll-call then shows as not performed."""
     shift = await lock_editable_shift(session, member, shift_id)
-    await close_shift_manually(session, shift, body, closed_by=member, closed_at=get_current_time())
+    await apply_online_manual_close(session, member, shift, body)
     return await build_report(session, shift)
 
 

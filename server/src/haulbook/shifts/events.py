@@ -98,7 +98,7 @@ async def update_event(session: AsyncSession, driver: Member, payload: EventUpda
     publish_shift_change(session, shift)
 
 
-async def delete_event(session: AsyncSession, shift: Shift, event_id: UUID, reason: str) -> None:
+async def _delete_event(session: AsyncSession, shift: Shift, event_id: UUID, reason: str) -> None:
     events = await list_events(session, shift)
     target_event = get_event(events, event_id)
     if target_event.deleted:
@@ -115,6 +115,17 @@ async def delete_event(session: AsyncSession, shift: Shift, event_id: UUID, reas
     await recompute_shift(session, shift, events)
 
 
+async def apply_online_event_delete(session: AsyncSession, shift: Shift, event_id: UUID, reason: str) -> None:
+    """Only the driver's phone may undo End work or change whether the driver is on a break.
+
+    Otherwise its queued records would be rejected, and it would resume tracking a driver who is off duty.
+    """
+    previous_state, previous_work_end = shift.state, shift.work_ended_at
+    await _delete_event(session, shift, event_id, reason)
+    if shift.state != previous_state or shift.work_ended_at != previous_work_end:
+        raise ApiError(ErrorCode.EVENT_NOT_DELETABLE, f"event_id={event_id} sets the shift's current state")
+
+
 async def apply_queued_event_delete(session: AsyncSession, driver: Member, payload: EventDelete) -> None:
     shift = await _lock_shift_of_event(session, driver, payload.id)
-    await delete_event(session, shift, payload.id, payload.delete_reason)
+    await _delete_event(session, shift, payload.id, payload.delete_reason)

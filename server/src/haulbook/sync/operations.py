@@ -13,8 +13,9 @@ from haulbook.domain.shift_event import ShiftEventType
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.inspections.service import attach_photo, create_inspection
 from haulbook.roll_calls.service import create_roll_call, lock_ended_shift
-from haulbook.shifts.closing import apply_queued_manual_close, close_shift
+from haulbook.shifts.closing import close_shift
 from haulbook.shifts.events import apply_queued_event_delete, create_event, update_event
+from haulbook.shifts.manual_close import apply_queued_manual_close
 from haulbook.shifts.schemas import EventCreate
 from haulbook.shifts.service import start_shift, update_shift
 from haulbook.sync.items import EventCreateItem, InvalidItem, RecordItem, SyncItem
@@ -61,7 +62,7 @@ async def apply_record_item(
         case "shift.close":
             await close_shift(session, driver, item.payload)
         case "shift.closeManually":
-            await apply_queued_manual_close(session, driver, item.payload)
+            await apply_queued_manual_close(session, membership, item.payload)
         case "event.create":
             break_end = _find_break_end(later_items, item.payload.shift_id)
             await create_event(session, membership, item.payload, next_break_end=break_end)
