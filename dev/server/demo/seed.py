@@ -35,6 +35,17 @@ STALE_POSITION_AGE = timedelta(minutes=14)
 
 
 async def seed_demo_company(app: FastAPI) -> None:
+    """All requests share one transaction, so an interrupted seed leaves the database empty."""
+    engine, session_factory = app.state.services.engine, app.state.session_factory
+    async with engine.begin() as connection:
+        session_factory.configure(bind=connection)
+        try:
+            await _create_records(app)
+        finally:
+            session_factory.configure(bind=engine)
+
+
+async def _create_records(app: FastAPI) -> None:
     now = get_current_time()
     manager = await create_company(app)
     sessions = {driver: await sign_in_driver(app, driver) for driver in DRIVERS}
