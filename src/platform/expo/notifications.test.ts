@@ -2,12 +2,13 @@ import * as Notifications from 'expo-notifications';
 
 import { buildTime } from '@testing/factories';
 
-import { createNotificationScheduler } from './notifications';
+import { createNotificationScheduler, presentOverdueNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelScheduledNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -34,7 +35,7 @@ it('schedules a notification under its id, so that a second one replaces it', as
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'break',
-    content: { title: 'Break due', body: 'In 30 min', sound: true },
+    content: { title: 'Break due', body: 'In 30 min', sound: true, data: { at } },
     trigger: { type: 'date', date: Date.parse(at), channelId: 'reminders' },
   });
 });
@@ -68,5 +69,46 @@ it('shows a notification that is due while the app is open', async () => {
 
   expect(await handler?.handleNotification({} as Notifications.Notification)).toMatchObject({
     shouldShowBanner: true,
+  });
+});
+
+describe('presentOverdueNotifications', () => {
+  beforeEach(() => {
+    const content = { title: 'Break due', body: 'In 30 min', data: { at: buildTime('09:30') } };
+    expoNotifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: 'break', content } as unknown as Notifications.NotificationRequest,
+    ]);
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it('presents a notification that is still scheduled after its time', async () => {
+    jest.useFakeTimers({ now: Date.parse(buildTime('09:31')) });
+
+    await presentOverdueNotifications();
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'break',
+      content: { title: 'Break due', body: 'In 30 min', sound: true },
+      trigger: { channelId: 'reminders' },
+    });
+  });
+
+  it('cancels the delayed delivery of an overdue notification', async () => {
+    jest.useFakeTimers({ now: Date.parse(buildTime('09:31')) });
+
+    await presentOverdueNotifications();
+
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('break');
+  });
+
+  it('does not present a notification before its time', async () => {
+    jest.useFakeTimers({ now: Date.parse(buildTime('09:29')) });
+
+    await presentOverdueNotifications();
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 });

@@ -31,7 +31,7 @@ export function createNotificationScheduler(): NotificationScheduler {
     async scheduleNotification({ id, at, title, body }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true },
+        content: { title, body, sound: true, data: { at } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: Date.parse(at),
@@ -42,4 +42,23 @@ export function createNotificationScheduler(): NotificationScheduler {
 
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
   };
+}
+
+/**
+ * Without the exact-alarm permission, Android 12 and later can delay a scheduled notification past the limit
+ * that it warns of. The location task runs throughout a shift, so it calls this to bound the delay.
+ */
+export async function presentOverdueNotifications(): Promise<void> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const overdueRequests = requests.filter(
+    ({ content }) => Date.parse(String(content.data?.at)) <= Date.now(),
+  );
+  for (const { identifier, content } of overdueRequests) {
+    await Notifications.cancelScheduledNotificationAsync(identifier);
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title: content.title, body: content.body, sound: true },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  }
 }
