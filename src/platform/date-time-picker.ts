@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-
+import { parseInZone } from '@/domain/calendar';
 import type { Language } from '@/domain/company';
 import { type Timestamp, toTimestamp } from '@/domain/time';
 
@@ -28,7 +27,7 @@ export function replaceDateOrTime(
   { mode, value, timeZone }: Pick<DateTimePickerProps, 'mode' | 'value' | 'timeZone'>,
   selection: Date,
 ): Timestamp {
-  const { year, month, day, hour, minute } = DateTime.fromJSDate(selection, { zone: timeZone });
+  const { year, month, day, hour, minute } = parseInZone(selection.toISOString(), timeZone);
   const fields = mode === 'date' ? { year, month, day } : { hour, minute, second: 0, millisecond: 0 };
-  return toTimestamp(DateTime.fromISO(value, { zone: timeZone }).set(fields).toMillis());
+  return toTimestamp(parseInZone(value, timeZone).set(fields).toMillis());
 }

@@ -10,3 +10,11 @@ export const device: Device = {
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   openAppSettings: () => Linking.openSettings(),
 };
+
+/**
+ * Hermes on iOS rejects a zone that Foundation does not list, until it has resolved that zone as the default.
+ * luxon caches a rejection, so call this before the first date is parsed.
+ */
+export function registerDefaultTimeZone(): void {
+  new Intl.DateTimeFormat().resolvedOptions();
+}

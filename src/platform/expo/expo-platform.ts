@@ -8,7 +8,7 @@ import { camera } from './camera';
 import { clock } from './clock';
 import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crash-reporter';
-import { device } from './device';
+import { device, registerDefaultTimeZone } from './device';
 import { downloader } from './export-files';
 import { haptics } from './haptics';
 import { createLocationService } from './location';
@@ -26,6 +26,7 @@ export function createExpoPlatform(): PlatformServices {
   const { apiUrl, sentryDsn } = readBuildSettings();
   // Created first, so that a failure to open the database is reported.
   const crashReporter = createCrashReporter(sentryDsn);
+  registerDefaultTimeZone();
 
   return {
     apiUrl,
