@@ -49,6 +49,20 @@ async def test_stored_photo_is_rotated_upright(client, driver):
     assert (await download_image(client, driver, photo_key)).size == (30, 40)
 
 
+async def test_photo_with_malformed_exif_is_stored(client, driver):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Changes the id of the text tag to that of a numeric one.
+    malformed_exif = exif.tobytes().replace(
+        ExifTags.Base.Make.to_bytes(2), ExifTags.Base.ResolutionUnit.to_bytes(2)
+    )
+
+    response = await upload_photo(client, driver, build_image_file(exif=malformed_exif))
+
+    assert response.status_code == 201
+
+
 async def test_large_photo_is_downscaled(client, driver):
     photo_key = await create_photo(client, driver, size=(4000, 3000))
 

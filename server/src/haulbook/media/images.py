@@ -1,3 +1,4 @@
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -17,7 +18,7 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         image.thumbnail(STORED_SIZE_PX)
-        return ImageOps.exif_transpose(image).convert("RGB")
+        return image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.PHOTO_TOO_LARGE, f"file exceeds {MAX_PIXEL_COUNT} pixels") from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -27,6 +28,9 @@ def decode_image(content: bytes) -> Image.Image:
 def convert_to_clean_jpeg(content: bytes) -> bytes:
     """Return an upright JPEG without metadata, since EXIF can hold a location."""
     image = decode_image(content)
+    # Malformed EXIF raises many exception types in Pillow, and leaves the pixels usable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
     image.info.clear()
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)
