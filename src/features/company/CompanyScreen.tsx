@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,8 +8,8 @@ import { MenuSheet } from '@/components/overlay/MenuSheet';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
-import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
+import { useSynchronizeOnFocus } from '@/services/use-synchronize-on-focus';
 
 import { InspectionItemsTab } from './InspectionItemsTab';
 import { InviteCodeCard } from './InviteCodeCard';
@@ -48,7 +48,6 @@ function SettingsMenuSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function CompanyScreen(): ReactNode {
   const { t } = useTranslation('company');
-  const { sync } = useServices();
   const { company } = useMembership();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('members');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -56,7 +55,7 @@ export function CompanyScreen(): ReactNode {
   const tabs = TAB_NAMES.map((value) => ({ value, label: t(`${value}.title`) }));
 
   // Other phones change which vehicles are in use or have defects.
-  useFocusEffect(useCallback(() => void sync.synchronize(), [sync]));
+  useSynchronizeOnFocus();
 
   return (
     <Screen>

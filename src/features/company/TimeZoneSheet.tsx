@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,6 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { parseInZone } from '@/domain/calendar';
 import { normalizeInput } from '@/domain/typed-input';
 import { useServices } from '@/services/ServicesProvider';
 
@@ -46,7 +46,7 @@ function TimeZoneSearch({ value, onSelect }: TimeZoneSearchProps): ReactNode {
   function renderResults(timeZones: string[]): ReactNode {
     const suggestions = [...new Set([value, device.getTimeZone()])];
     const results = (searchText.trim() ? searchTimeZones(timeZones, searchText) : suggestions)
-      .map((timeZone) => ({ timeZone, localTime: DateTime.fromISO(clock.now(), { zone: timeZone }) }))
+      .map((timeZone) => ({ timeZone, localTime: parseInZone(clock.now(), timeZone) }))
       // The phone's time zone database can be older than the server's.
       .filter(({ localTime }) => localTime.isValid);
     if (results.length === 0) {

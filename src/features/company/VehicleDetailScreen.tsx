@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { useServices } from '@/services/ServicesProvider';
+import { useSynchronizeOnFocus } from '@/services/use-synchronize-on-focus';
 
 import { useCompanyLists } from './company-lists';
 import { MenuButton } from './MenuButton';
@@ -16,13 +16,12 @@ import { VehicleRecords } from './VehicleRecords';
 
 export function VehicleDetailScreen({ route }: StaticScreenProps<{ vehicleId: string }>): ReactNode {
   const { t } = useTranslation('company');
-  const { sync } = useServices();
   const query = useCompanyLists();
   const vehicle = query.data?.vehicles.find(({ id }) => id === route.params.vehicleId);
   const [sheet, setSheet] = useState<'menu' | 'form' | null>(null);
 
   // The audit check can name a vehicle that was added since the last download.
-  useEffect(() => void sync.synchronize(), [sync]);
+  useSynchronizeOnFocus();
 
   return (
     <Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { loadNextPage } from '@/api/paging';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { SectionBand } from '@/components/SectionBand';
@@ -76,7 +77,7 @@ export function VehicleRecords({ vehicle }: { vehicle: Vehicle }): ReactNode {
       }
       ListHeaderComponent={header}
       ListFooterComponent={isHistoryShown ? footer : null}
-      onEndReached={() => historyQuery.hasNextPage && historyQuery.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(historyQuery)}
       contentContainerStyle={{ paddingBottom: bottom }}
       maintainVisibleContentPosition={{ disabled: true }}
       {...refreshProps}

@@ -4,6 +4,7 @@ import { showToast } from '@/components/overlay/toast';
 import type { Member, Role } from '@/domain/company';
 import { i18n } from '@/i18n/i18n';
 import type { AppServices } from '@/services/app-services';
+import { invalidateReports } from '@/services/report-queries';
 
 import { upsertById } from './company-lists';
 import { offerNewInviteCode } from './invite-code-actions';
@@ -17,9 +18,12 @@ async function saveMember(
   body: MemberUpdate,
 ): Promise<void> {
   const { data: savedMember } = await updateMember({ client: api, path: { member_id: member.id }, body });
-  queryClient.setQueryData<Member[]>(MEMBERS_QUERY_KEY, (members = []) => upsertById(members, savedMember));
+  queryClient.setQueryData<Member[]>(
+    MEMBERS_QUERY_KEY,
+    (members) => members && upsertById(members, savedMember),
+  );
   // A deactivation closes the member's shift, and managers can change their own role.
-  void queryClient.invalidateQueries({ queryKey: ['reports'] });
+  void invalidateReports(queryClient);
   void sync.synchronize();
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type CompanyUpdate, updateCompany } from '@/api/generated';
 import { showToast } from '@/components/overlay/toast';
+import { invalidateReports } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 
 /** Returns the submit handler of a company settings screen. */
@@ -15,7 +16,7 @@ export function useSaveCompany(): (body: CompanyUpdate) => Promise<void> {
     await updateCompany({ client: api, body });
     await session.refreshAccount();
     // The audit check depends on the hour limits.
-    void queryClient.invalidateQueries({ queryKey: ['reports'] });
+    void invalidateReports(queryClient);
     navigation.goBack();
     showToast({ title: t('settingsSaved') });
   };

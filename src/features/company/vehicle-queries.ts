@@ -6,17 +6,14 @@ import {
 } from '@tanstack/react-query';
 
 import { listDefects, listReports } from '@/api/generated';
+import { CURSOR_PAGING, type Page } from '@/api/paging';
 import type { Defect } from '@/domain/inspection';
 import type { ReportSummary } from '@/domain/report';
+import { REPORTS_KEY_PREFIX } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 
 export type HistoryKind = 'defects' | 'shifts';
-export type HistoryEntry = Defect | ReportSummary;
-
-interface HistoryPage {
-  items: HistoryEntry[];
-  nextCursor: string | null;
-}
+type HistoryEntry = Defect | ReportSummary;
 
 export const DEFECTS_QUERY_KEY = ['defects'];
 /** A vehicle has at most one open defect for each of the 200 items that a checklist can hold. */
@@ -24,7 +21,7 @@ const MAX_OPEN_DEFECT_COUNT = 200;
 
 const HISTORY_SOURCES = {
   defects: { queryKey: DEFECTS_QUERY_KEY, listEntries: listDefects },
-  shifts: { queryKey: ['reports'], listEntries: listReports },
+  shifts: { queryKey: [REPORTS_KEY_PREFIX], listEntries: listReports },
 };
 
 export function useOpenDefects(vehicleId: string): UseQueryResult<Defect[]> {
@@ -45,10 +42,9 @@ export function useVehicleHistory(
   const { queryKey, listEntries } = HISTORY_SOURCES[kind];
   return useInfiniteQuery({
     queryKey: [...queryKey, 'vehicleHistory', vehicleId],
-    queryFn: async ({ pageParam }): Promise<HistoryPage> =>
+    queryFn: async ({ pageParam }): Promise<Page<HistoryEntry>> =>
       (await listEntries({ client: api, query: { vehicleId, cursor: pageParam } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) =>
       pages.flatMap(({ items }) => items).filter(({ state }) => kind === 'shifts' || state !== 'open'),
   });

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import groupBy from 'lodash/groupBy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -21,11 +22,11 @@ function filterFindings(findings: AuditFinding[], filter: CategoryFilter): Audit
   return findings.filter(({ kind }) => filter === 'all' || FINDING_KINDS[kind].category === filter);
 }
 
-function groupByDate(findings: AuditFinding[]): ListItem[] {
-  return [...new Set(findings.map(({ date }) => date))].flatMap((date): ListItem[] => {
-    const dateFindings = findings.filter((finding) => finding.date === date);
-    return [{ kind: 'heading', date, findingCount: dateFindings.length }, ...dateFindings];
-  });
+function buildListItems(findings: AuditFinding[]): ListItem[] {
+  return Object.entries(groupBy(findings, 'date')).flatMap(([date, dateFindings]): ListItem[] => [
+    { kind: 'heading', date, findingCount: dateFindings.length },
+    ...dateFindings,
+  ]);
 }
 
 export function FindingList({
@@ -66,7 +67,7 @@ export function FindingList({
       </View>
       <FlashList
         key={activeFilter}
-        data={groupByDate(filterFindings(findings, activeFilter))}
+        data={buildListItems(filterFindings(findings, activeFilter))}
         getItemType={({ kind }) => (kind === 'heading' ? kind : 'finding')}
         renderItem={({ item }) =>
           item.kind === 'heading' ? (

@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import sumBy from 'lodash/sumBy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,8 +63,8 @@ export function MonthSummaryScreen({ route }: StaticScreenProps<{ month: Calenda
   const [grouping, setGrouping] = useState<Grouping>('drivers');
   const query = useMonthSummary(month);
   const drivers = query.data?.drivers ?? [];
-  const shiftCount = drivers.reduce((total, driver) => total + driver.shiftCount, 0);
-  const distanceKm = drivers.reduce((totalKm, driver) => totalKm + driver.distanceKm, 0);
+  const shiftCount = sumBy(drivers, 'shiftCount');
+  const distanceKm = sumBy(drivers, 'distanceKm');
   const tabs = GROUPINGS.map((value) => ({ value, label: t(`summary.tabs.${role}.${value}`) }));
 
   return (
