@@ -110,6 +110,16 @@ async def test_defect_counts_only_if_it_was_open_at_the_start(
     assert await audit_confirmed_month(manager_client) == expected_kinds
 
 
+async def test_defect_stays_acknowledged_after_its_item_is_renamed(phone, manager_client):
+    await phone.save_inspection("05:00", label="Brakes", result="ng", note="Low")
+    await phone.start_shift("06:00", acknowledgedDefects=["Brakes"])
+
+    await phone.save_inspection("12:00", label="Brake fluid", result="ng", note="Still low")
+
+    [finding] = [item for item in await fetch_findings(manager_client) if item["kind"] == "openDefect"]
+    assert finding["acknowledged"] is True
+
+
 @pytest.mark.parametrize(
     ("start_km", "expected_kinds"), [(1101, []), (1102, ["odometerGap"]), (1098, ["odometerGap"]), (None, [])]
 )

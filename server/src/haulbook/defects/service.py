@@ -40,7 +40,8 @@ async def _open_or_join_defect(
         .on_conflict_do_update(
             index_elements=["company_id", "vehicle_id", "item_id"],
             index_where=IS_OPEN,
-            set_={"label": result.label},
+            # Changes nothing, but returns the open defect. Shifts acknowledge it by its first label.
+            set_={"label": Defect.label},
         )
         .returning(Defect)
     )
