@@ -7,8 +7,7 @@ from haulbook.audit.schemas import IncompleteShiftFinding, OdometerFinding, Open
 from haulbook.clock import get_current_time
 from haulbook.defects.models import Defect
 from haulbook.domain.shift_totals import ShiftState
-from haulbook.jobs.long_shifts import LONG_SHIFT_HOURS
-from haulbook.shifts.models import Shift
+from haulbook.shifts.models import LONG_SHIFT_HOURS, Shift
 
 # Drivers round a reading, and move a truck within the yard.
 ODOMETER_TOLERANCE_KM = 1

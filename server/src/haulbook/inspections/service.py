@@ -50,18 +50,9 @@ async def create_inspection(session: AsyncSession, membership: Membership, paylo
             date=get_calendar_date(payload.at, company.time_zone),
         ),
     )
-    if inspection.all_ok:
-        return
-
-    await record_defects(session, inspection)
-    await queue_ng_alert(
-        session,
-        company,
-        driver_name=inspection.driver_name,
-        vehicle_plate=inspection.vehicle_plate,
-        at=inspection.at,
-        ng_items=[(result.label, result.note or "") for result in inspection.ng_results],
-    )
+    if not inspection.all_ok:
+        await record_defects(session, inspection)
+        await queue_ng_alert(session, company, inspection)
 
 
 async def attach_photo(session: AsyncSession, driver: Member, payload: PhotoAttachment) -> None:

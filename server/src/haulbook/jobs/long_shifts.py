@@ -6,11 +6,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from haulbook.clock import get_current_time
 from haulbook.companies.models import Company
 from haulbook.jobs.models import LongShiftAlert
-from haulbook.mail.alerts import queue_manager_alert
-from haulbook.mail.templates import LONG_SHIFT_TEMPLATES
-from haulbook.shifts.models import IS_UNCLOSED, Shift
-
-LONG_SHIFT_HOURS = 16
+from haulbook.mail.alerts import queue_long_shift_alert
+from haulbook.shifts.models import IS_UNCLOSED, LONG_SHIFT_HOURS, Shift
 
 
 async def queue_long_shift_alerts(session: AsyncSession) -> None:
@@ -26,12 +23,4 @@ async def queue_long_shift_alerts(session: AsyncSession) -> None:
     )
     for shift, company in long_shifts:
         session.add(LongShiftAlert(shift_id=shift.id))
-        await queue_manager_alert(
-            session,
-            company,
-            LONG_SHIFT_TEMPLATES,
-            at=shift.started_at,
-            driver_name=shift.driver_name,
-            vehicle_plate=shift.vehicle_plate,
-            hours=LONG_SHIFT_HOURS,
-        )
+        await queue_long_shift_alert(session, company, shift)

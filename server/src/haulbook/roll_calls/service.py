@@ -72,15 +72,7 @@ async def create_roll_call(session: AsyncSession, membership: Membership, payloa
 
     live.notify_driver_changed(session, company_id=company.id, driver_id=driver.id)
     if roll_call.alcohol_mg_l > 0:
-        await queue_alcohol_alert(
-            session,
-            company,
-            driver_name=roll_call.driver_name,
-            vehicle_plate=roll_call.vehicle_plate,
-            at=roll_call.at,
-            alcohol_mg_l=roll_call.alcohol_mg_l,
-            is_pre_duty=roll_call.type == RollCallType.PRE,
-        )
+        await queue_alcohol_alert(session, company, roll_call)
 
 
 async def get_readable_roll_call(session: AsyncSession, member: Member, roll_call_id: UUID) -> RollCall:

@@ -14,6 +14,8 @@ from haulbook.schemas import ApiSchema
 
 # A partial index serves only a query that repeats its condition as literal SQL.
 IS_UNCLOSED = text("state != 'closed'")
+# A shift that stays unclosed for longer gets a mail alert and an audit finding.
+LONG_SHIFT_HOURS = 16
 
 
 class AddressState(StrEnum):
