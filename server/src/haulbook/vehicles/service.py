@@ -8,13 +8,18 @@ from haulbook.companies.lock import lock_company
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.fields import normalize_identifier
 from haulbook.members.models import Member
-from haulbook.shifts.vehicle_usage import list_vehicle_ids_in_use
+from haulbook.shifts.models import IS_UNCLOSED, Shift
 from haulbook.vehicles.models import Vehicle
 from haulbook.vehicles.schemas import VehicleCreate, VehicleResponse, VehicleUpdate
 
 
 def build_vehicle_response(vehicle: Vehicle, *, in_use: bool) -> VehicleResponse:
     return VehicleResponse(**vehicle.model_dump(), in_use=in_use)
+
+
+async def list_vehicle_ids_in_use(session: AsyncSession, company_id: UUID) -> set[UUID]:
+    statement = select(Shift.vehicle_id).where(Shift.company_id == company_id, IS_UNCLOSED)
+    return set(await session.exec(statement))
 
 
 async def get_vehicle(session: AsyncSession, member: Member, vehicle_id: UUID) -> Vehicle:
