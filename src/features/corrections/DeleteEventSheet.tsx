@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteEvent } from '@/commands/edit-event';
-import { useServices } from '@/services/ServicesProvider';
-
 import { ReasonSheet } from './ReasonSheet';
 import type { EventSheetProps } from './sheet-props';
+import { useShiftEditor } from './use-shift-editor';
 
-export function DeleteEventSheet({ event, onClose }: EventSheetProps): ReactNode {
+export function DeleteEventSheet({ shift, event, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation('corrections');
-  const services = useServices();
+  const { deleteEvent } = useShiftEditor(shift.id);
 
   return (
     <ReasonSheet
@@ -17,7 +15,7 @@ export function DeleteEventSheet({ event, onClose }: EventSheetProps): ReactNode
       consequence={t(event.type === 'breakStart' ? 'deleteEvent.breakMessage' : 'deleteEvent.message')}
       commonReasons={['wrongButton', 'duplicate']}
       isDestructive
-      onConfirm={(reason) => deleteEvent(services, event.id, reason)}
+      onConfirm={(reason) => deleteEvent(event.id, reason)}
       onClose={onClose}
     />
   );

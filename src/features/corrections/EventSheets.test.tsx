@@ -90,6 +90,16 @@ it("sends the correction of another driver's shift to the server", async () => {
   ]);
 });
 
+it("deletes an event of another driver's shift on the server", async () => {
+  const { http } = await openEventMenu(ARRIVAL, { isLocal: false });
+  const route = `POST /reports/${SHIFT_ID}/events/${ARRIVAL.id}/delete`;
+  http.stub(route, REPORT);
+
+  await pressButtons('Delete event', 'Tapped twice', 'Delete event');
+
+  expect(http.listRequests(route)).toMatchObject([{ body: { deleteReason: 'Tapped twice' } }]);
+});
+
 it('stores a typed location where none was recorded', async () => {
   const { db } = await openEventMenu(START);
 

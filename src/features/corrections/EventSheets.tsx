@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/overlay/MenuSheet';
 import { listEventIdsToDelete } from '@/domain/event-deletion';
 import type { ShiftEvent } from '@/domain/shift-event';
+import { findUnfinishedBreak } from '@/domain/shift-totals';
 import { isArrival } from '@/domain/stops';
 import { describeEvent } from '@/features/timeline/describe-event';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -50,12 +51,15 @@ export function EventSheets({ shift, events, event, onClose }: EventSheetsProps)
   }
   if (!event) return null;
 
+  // Only the recording phone may change whether its shift is running or on break.
+  const changesState =
+    event.type === 'end' || event.type === 'breakEnd' || event.id === findUnfinishedBreak(events)?.id;
   const isAvailable: Record<EventAction['name'], boolean> = {
     editNote: isLocal,
     stopDetails: isLocal && isArrival(event),
     correctTime: true,
     enterLocation: event.addressState === 'failed',
-    deleteEvent: isLocal && listEventIdsToDelete(shift, events, event.id).length > 0,
+    deleteEvent: (isLocal || !changesState) && listEventIdsToDelete(shift, events, event.id).length > 0,
   };
   const menuItems = EVENT_ACTIONS.filter(({ name }) => isAvailable[name]).map((action) => ({
     label: t(`${action.name}.title`),

@@ -25,13 +25,21 @@ export function OdometerSheet({ shift, onClose }: Omit<ShiftSheetProps, 'events'
     endOdometerKm: shift.endOdometerKm?.toString() ?? '',
   });
   const { control } = form;
+  const { dirtyFields } = form.formState;
   const startKm = parseDecimal(useWatch({ control, name: 'startOdometerKm' }));
   const isClosed = shift.state === 'closed';
   // The vehicle's last reading can be this shift's own, or later than a closed shift.
   const lastVehicleKm = isClosed || shift.startOdometerKm !== null ? null : (vehicle?.lastOdometerKm ?? null);
 
-  async function saveReadings(readings: z.output<typeof odometerSchema>): Promise<void> {
-    await updateOdometer(readings);
+  // An unchanged reading is left out, because someone else may have changed it meanwhile.
+  async function saveReadings({
+    startOdometerKm,
+    endOdometerKm,
+  }: z.output<typeof odometerSchema>): Promise<void> {
+    await updateOdometer({
+      ...(dirtyFields.startOdometerKm && { startOdometerKm }),
+      ...(dirtyFields.endOdometerKm && { endOdometerKm }),
+    });
     onClose();
   }
 

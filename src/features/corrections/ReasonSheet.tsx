@@ -16,7 +16,7 @@ interface ReasonSheetProps {
   consequence: string;
   commonReasons: CommonReason[];
   isDestructive?: boolean;
-  onConfirm: (reason: string) => void;
+  onConfirm: (reason: string) => Promise<void> | void;
   onClose: () => void;
 }
 
@@ -28,8 +28,8 @@ export function ReasonSheet({
 }: ReasonSheetProps): ReactNode {
   const form = useZodForm(reasonSchema, { reason: '' });
 
-  function submitReason({ reason }: z.output<typeof reasonSchema>): void {
-    onConfirm(reason);
+  async function submitReason({ reason }: z.output<typeof reasonSchema>): Promise<void> {
+    await onConfirm(reason);
     sheetProps.onClose();
   }
 

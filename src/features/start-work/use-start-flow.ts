@@ -7,6 +7,7 @@ import { findSelectedVehicle } from '@/database/company-lists';
 import { listRecentInspections } from '@/database/inspections';
 import type { UserDatabase } from '@/database/local-store';
 import { listRecentRollCalls } from '@/database/roll-calls';
+import { findUnclosedShift } from '@/database/shifts';
 import { getStartChecks } from '@/domain/start-checks';
 import { useEventToast } from '@/features/timeline/use-event-toast';
 import { listVehicleDefects } from '@/features/vehicles/vehicle-defects';
@@ -62,9 +63,8 @@ export function useStartFlow(): StartFlow {
   const showEventToast = useEventToast();
 
   async function confirmAndStartShift(vehicleId: string): Promise<void> {
-    const defectLabels = listVehicleDefects(services.session.getUserDatabase(), vehicleId).map(
-      ({ label }) => label,
-    );
+    const db = services.session.getUserDatabase();
+    const defectLabels = listVehicleDefects(db, vehicleId).map(({ label }) => label);
     if (defectLabels.length > 0 && !(await confirmOpenDefects(defectLabels))) return;
     if ((await services.location.getAccess()) === 'undetermined')
       await requestLocationConsent(services.tracking);
@@ -72,6 +72,8 @@ export function useStartFlow(): StartFlow {
       .requestAccess(i18n.t('today:reminder.channel'))
       .catch(services.crashReporter.reportError);
 
+    // A second tap can start the shift while the permission requests are pending.
+    if (findUnclosedShift(db)) return;
     const { events } = startShift(services, { vehicleId, acknowledgedDefects: defectLabels });
     services.haptics.playFeedback('success');
     events.forEach(showEventToast);

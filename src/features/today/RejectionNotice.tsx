@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { findShiftRejection } from '@/database/unsent-items';
+import { useSendAction } from '@/features/settings/use-send-action';
 import { describeErrorCode } from '@/i18n/describe-error';
-import { useServices } from '@/services/ServicesProvider';
 import { useLocalQuery } from '@/services/use-local-query';
 
 export function RejectionNotice({ shiftId }: { shiftId: string }): ReactNode {
   const { t } = useTranslation(['today', 'common']);
-  const { sync } = useServices();
+  const retryAction = useSendAction(t('common:retry'));
   const errorCode = useLocalQuery(findShiftRejection, shiftId);
 
   if (errorCode === null) return null;
@@ -18,7 +18,7 @@ export function RejectionNotice({ shiftId }: { shiftId: string }): ReactNode {
       tone="danger"
       title={t('rejection.title')}
       message={t('rejection.message', { cause: describeErrorCode(errorCode) })}
-      action={{ label: t('common:retry'), icon: 'refresh', onPress: sync.retryFailedItems }}
+      action={{ ...retryAction, icon: 'refresh' }}
     />
   );
 }

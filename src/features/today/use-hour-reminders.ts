@@ -37,6 +37,13 @@ function updateReminder(
   });
 }
 
+function updateReminders(services: AppServices, times: HourReminderTimes): void {
+  Promise.all([
+    updateReminder(services, 'continuousDriving', times.continuousDriving),
+    updateReminder(services, 'dutySpan', times.dutySpan),
+  ]).catch(services.crashReporter.reportError);
+}
+
 /** Keeps the local notifications in step with the shift. The system delivers them while the app is closed. */
 export function useHourReminders(): void {
   const services = useServices();
@@ -46,9 +53,11 @@ export function useHourReminders(): void {
   );
 
   useEffect(() => {
-    Promise.all([
-      updateReminder(services, 'continuousDriving', continuousDriving),
-      updateReminder(services, 'dutySpan', dutySpan),
-    ]).catch(services.crashReporter.reportError);
+    updateReminders(services, { continuousDriving, dutySpan });
+    // Today also unmounts after a 401, but then the shift goes on and keeps its reminders.
+    return () => {
+      if (services.session.state.getState().status === 'deactivated')
+        updateReminders(services, NO_HOUR_REMINDERS);
+    };
   }, [services, continuousDriving, dutySpan]);
 }
