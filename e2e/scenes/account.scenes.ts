@@ -14,14 +14,12 @@ test('sign-in and sign-up', async ({ openPhone }) => {
   await captureScene(phone, 'sign-in');
 
   await phone.setOnline(false);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await expect(page.getByText('Cannot reach the server')).toBeVisible();
-  await captureScene(phone, 'sign-in-offline');
+  await captureScene(phone, 'sign-in-offline', { trigger: page.getByRole('button', { name: 'Sign in' }) });
 
   await page.getByRole('tab', { name: 'Sign up' }).click();
-  await page.getByRole('button', { name: 'Create account' }).click();
-  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
-  await captureScene(phone, 'sign-up-invalid');
+  await captureScene(phone, 'sign-up-invalid', {
+    trigger: page.getByRole('button', { name: 'Create account' }),
+  });
 });
 
 test('signed out during a shift', async ({ company, driverPhone: phone }) => {
@@ -54,7 +52,9 @@ test('onboarding', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await submitInviteCode(phone, 'K7M4Q0');
   await expect(page.getByText('Code not found')).toBeVisible();
-  await captureScene(phone, 'onboarding-join');
+  await captureScene(phone, 'onboarding-join', {
+    trigger: page.getByRole('button', { name: 'Join company' }),
+  });
 });
 
 test('deactivated member', async ({ company, driverPhone }) => {

@@ -12,11 +12,9 @@ test('roll-call review', async ({ openPhone }) => {
   await captureScene(phone, 'roll-calls-to-review');
 
   await page.getByRole('tab', { name: 'All' }).click();
-  await page
-    .getByRole('button', { name: /^Confirm \d/ })
-    .first()
-    .click();
-  await captureScene(phone, 'roll-calls-confirm-day');
+  await captureScene(phone, 'roll-calls-confirm-day', {
+    trigger: page.getByRole('button', { name: /^Confirm \d/ }).first(),
+  });
   await page.getByRole('button', { name: 'Cancel' }).click();
   await captureScene(phone, 'roll-calls-all');
 

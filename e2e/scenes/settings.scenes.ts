@@ -18,9 +18,7 @@ test('settings', async ({ driverPhone: phone }) => {
   await page.getByRole('textbox', { name: 'Your name' }).fill('Kenji Sato');
   await captureScene(phone, 'settings-profile-name');
 
-  await page.getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByText('Discard changes?')).toBeVisible();
-  await captureScene(phone, 'settings-discard');
+  await captureScene(phone, 'settings-discard', { trigger: page.getByRole('button', { name: 'Close' }) });
 });
 
 test('account screens', async ({ driverPhone: phone }) => {
@@ -36,8 +34,7 @@ test('account screens', async ({ driverPhone: phone }) => {
     await page.getByRole('button', { name: 'Back' }).click();
   }
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await captureScene(phone, 'settings-sign-out');
+  await captureScene(phone, 'settings-sign-out', { trigger: page.getByRole('button', { name: 'Sign out' }) });
 });
 
 test('waiting items', async ({ driverPhone: phone }) => {

@@ -58,6 +58,8 @@ test('a working day', async ({ driverPhone: phone }) => {
   await captureScene(phone, 'today-work-ended');
 
   await getButton(phone, 'Finish roll-call').click();
+  await phone.page.getByRole('textbox', { name: 'Odometer at end' }).fill('128612');
+  await captureScene(phone, 'roll-call-post-duty');
   await saveRollCall(phone);
   await expect(getHeading(phone, 'Last shift')).toBeVisible();
   await captureScene(phone, 'today-day-summary');
@@ -89,6 +91,9 @@ test('entry and correction sheets', async ({ driverPhone: phone }) => {
   await getEventRow(phone, 'Arrive delivery').click();
   await captureScene(phone, 'event-menu');
   await captureSheet(phone, 'Delete event', 'event-delete');
+
+  await getEventRow(phone, 'Arrive delivery').click();
+  await captureSheet(phone, 'Correct time', 'event-correct-time');
 
   await getButton(phone, 'Add a missed event').click();
   await captureScene(phone, 'event-add');

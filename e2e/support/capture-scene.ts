@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Language } from '@/domain/company';
 
@@ -14,6 +14,8 @@ interface Variant {
 interface SceneOptions {
   /** axe rules that a third-party component violates in a browser only. */
   ignoredRuleIds?: string[];
+  /** The button that shows a dialog or an error. Their text is fixed when shown, so each language presses it. */
+  trigger?: Locator;
 }
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
@@ -68,12 +70,15 @@ async function listSeriousViolations(page: Page, ignoredRuleIds: string[]) {
 export async function captureScene(
   { page }: Phone,
   name: string,
-  { ignoredRuleIds = [] }: SceneOptions = {},
+  { ignoredRuleIds = [], trigger }: SceneOptions = {},
 ) {
   await page.evaluate(() => document.fonts.ready);
-  for (const variant of VARIANTS) {
+  const triggerElement = await trigger?.elementHandle();
+  for (const [index, variant] of VARIANTS.entries()) {
     const sceneName = `${formatVariant(variant)}/${name}`;
     await applyVariant(page, variant);
+    if (variant.language !== VARIANTS[index - 1]?.language) await triggerElement?.dispatchEvent('click');
+    if (trigger) await expect(page.locator('button[aria-busy=true]')).toHaveCount(0);
     await saveStableScreenshot(page, `${OUTPUT_DIRECTORY}/${sceneName}.png`);
     // Only the colour scheme changes what axe checks.
     if (variant.language === 'en' && variant.viewport === LARGE_VIEWPORT) {
