@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { addCalendarMonths, type CalendarMonth } from '@/domain/calendar';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -17,21 +17,22 @@ export interface MonthSwitcherProps {
 export function MonthSwitcher({ month, onChange, maxMonth }: MonthSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
+
+  function changeMonth(monthOffset: number): void {
+    const newMonth = addCalendarMonths(month, monthOffset);
+    onChange(newMonth);
+    AccessibilityInfo.announceForAccessibility(formatMonth(newMonth));
+  }
+
   return (
     <View className="flex-row items-center">
       <IconButton
         icon="chevron-back"
         iconSize={18}
         label={t('previousMonth')}
-        onPress={() => onChange(addCalendarMonths(month, -1))}
+        onPress={() => changeMonth(-1)}
       />
-      <Text
-        aria-live="polite"
-        variant="subheading"
-        weight="bold"
-        tabular
-        className="pointer-events-none -mx-2"
-      >
+      <Text variant="subheading" weight="bold" tabular className="pointer-events-none -mx-2">
         {formatMonth(month)}
       </Text>
       <IconButton
@@ -39,7 +40,7 @@ export function MonthSwitcher({ month, onChange, maxMonth }: MonthSwitcherProps)
         iconSize={18}
         label={t('nextMonth')}
         disabled={maxMonth !== undefined && month >= maxMonth}
-        onPress={() => onChange(addCalendarMonths(month, 1))}
+        onPress={() => changeMonth(1)}
       />
     </View>
   );

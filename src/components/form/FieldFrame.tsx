@@ -1,6 +1,6 @@
 import { type ComponentRef, type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from '../Text';
 import { InvalidFieldsContext } from './FormFields';
@@ -39,9 +39,12 @@ export function FieldFrame({
   useEffect(() => {
     const view = viewRef.current;
     if (!error || !view) return;
-    invalidFields?.add(view);
-    return () => void invalidFields?.delete(view);
-  }, [error, invalidFields]);
+    const field = { view, announcement: `${label}: ${error}` };
+    // Inside FormFields, only the topmost error is announced.
+    if (!invalidFields) AccessibilityInfo.announceForAccessibility(field.announcement);
+    invalidFields?.add(field);
+    return () => void invalidFields?.delete(field);
+  }, [label, error, invalidFields]);
 
   return (
     <View ref={viewRef} collapsable={false} className={`gap-1.5 ${className}`}>
@@ -55,7 +58,7 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="danger">
+        <Text role="alert" variant="caption" weight="medium" color="danger">
           {error}
         </Text>
       ) : null}

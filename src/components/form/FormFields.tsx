@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy';
 import {
   type ComponentRef,
   createContext,
@@ -7,17 +8,30 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { AccessibilityInfo, type ScrollView, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 type ViewInstance = ComponentRef<typeof View>;
 
 const SCROLL_MARGIN = 16;
 
-/** Holds the view of each field that currently shows an error. */
-export const InvalidFieldsContext = createContext<Set<ViewInstance> | null>(null);
+interface InvalidField {
+  view: ViewInstance;
+  /** The label and the error, for screen readers. */
+  announcement: string;
+}
 
-function measureOffsetY(view: ViewInstance, ancestor: ViewInstance): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(ancestor, (_x, y) => resolve(y)));
+interface MeasuredField extends InvalidField {
+  offsetY: number;
+}
+
+/** Holds each field that currently shows an error. */
+export const InvalidFieldsContext = createContext<Set<InvalidField> | null>(null);
+
+function measureField(field: InvalidField, ancestor: ViewInstance): Promise<MeasuredField> {
+  return new Promise((resolve) =>
+    field.view.measureLayout(ancestor, (_x, offsetY) => resolve({ ...field, offsetY })),
+  );
 }
 
 interface FormFieldsProps {
@@ -26,17 +40,23 @@ interface FormFieldsProps {
   children: ReactNode;
 }
 
-/** The content of a form's scroll view. After each submit, it scrolls to the topmost invalid field. */
+/** The content of a form's scroll view. After each submit, it shows and announces the topmost error. */
 export function FormFields({ scrollViewRef, submitCount, children }: FormFieldsProps): ReactNode {
   const contentRef = useRef<ViewInstance>(null);
-  const [invalidFields] = useState(() => new Set<ViewInstance>());
+  const [invalidFields] = useState(() => new Set<InvalidField>());
 
   useEffect(() => {
-    const content = contentRef.current;
-    if (!content || invalidFields.size === 0) return;
-    void Promise.all([...invalidFields].map((field) => measureOffsetY(field, content))).then((offsets) =>
-      scrollViewRef.current?.scrollTo({ y: Math.min(...offsets) - SCROLL_MARGIN }),
-    );
+    async function showTopmostError(content: ViewInstance): Promise<void> {
+      // KeyboardAwareScrollView sets the scroll offset on each frame until the keyboard has closed.
+      await KeyboardController.dismiss();
+      const fields = await Promise.all([...invalidFields].map((field) => measureField(field, content)));
+      const topmostField = minBy(fields, 'offsetY');
+      if (!topmostField) return;
+      scrollViewRef.current?.scrollTo({ y: topmostField.offsetY - SCROLL_MARGIN });
+      AccessibilityInfo.announceForAccessibility(topmostField.announcement);
+    }
+
+    if (contentRef.current && invalidFields.size > 0) void showTopmostError(contentRef.current);
   }, [submitCount, invalidFields, scrollViewRef]);
 
   return (

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { AppError } from '@/errors';
@@ -75,6 +76,16 @@ it('shows the cause of a failed save and keeps the input', async () => {
 
   expect(screen.getByText(/Cannot reach the server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Plate')).toHaveDisplayValue('12-34');
+});
+
+it('announces the cause of a failed save to screen readers', async () => {
+  await renderFormSheet(jest.fn().mockRejectedValue(new AppError('network_unavailable')));
+
+  await savePlate('12-34');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('Cannot reach the server'),
+  );
 });
 
 it("clears a server's field error when the field is edited", async () => {

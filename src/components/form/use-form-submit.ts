@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { type AppErrorCode, getErrorCode } from '@/errors';
 import { describeErrorCode } from '@/i18n/describe-error';
@@ -39,8 +39,13 @@ export function useFormSubmit<Input extends FieldValues, Output>({
     const code = getErrorCode(error);
     if (code === 'unexpected_error') crashReporter.reportError(error);
     const fieldName = errorFields?.[code];
-    if (fieldName) form.setError(fieldName, { message: describeErrorCode(code) });
-    else setErrorMessage(describeErrorCode(code));
+    const message = describeErrorCode(code);
+    if (fieldName) {
+      form.setError(fieldName, { message });
+    } else {
+      setErrorMessage(message);
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }
 
   async function submitValues(values: Output): Promise<void> {

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { renderScreen } from '@testing/render-screen';
 import { pressButton } from '@testing/screen-actions';
@@ -41,6 +41,26 @@ it('hides the screen from screen readers while a sheet is open', async () => {
   await renderScreen(<ScreenWithMenu />);
 
   expect(screen.queryByText('Timeline')).toBeNull();
+});
+
+it("moves VoiceOver's focus into a sheet that opens", async () => {
+  await renderScreen(<ScreenWithMenu />);
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await pressButton('Edit');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus'),
+  );
+});
+
+it('announces a sheet that opens to TalkBack', async () => {
+  await renderScreen(<ScreenWithMenu />);
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await pressButton('Edit');
+
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Editor'));
 });
 
 it('replaces a menu with the sheet that its item opens', async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { MOTION_DURATION_MS } from '@/theme/effects';
 
 import type { OverlayProps } from './overlay-context';
 import { useBackButton } from './use-back-button';
+import { useScreenReaderFocus } from './use-screen-reader-focus';
 
 const SHEET_TOP_MARGIN = 24;
 
@@ -39,7 +40,9 @@ export function OverlayLayer({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const progress = useSharedValue(0);
+  const layerRef = useRef<ComponentRef<typeof View>>(null);
   useBackButton(isTopmost, onDismiss);
+  useScreenReaderFocus(layerRef, label, isTopmost);
 
   useEffect(() => {
     const timing = {
@@ -61,7 +64,12 @@ export function OverlayLayer({
   );
 
   return (
-    <View aria-hidden={!isTopmost} className="absolute inset-0 overflow-hidden">
+    <View
+      ref={layerRef}
+      collapsable={false}
+      aria-hidden={!isTopmost}
+      className="absolute inset-0 overflow-hidden"
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <View className="flex-1 bg-scrim" />
       </Animated.View>
