@@ -27,7 +27,7 @@ const SIZES = {
   small: { sizeClassName: 'min-h-9 gap-1.5 rounded-full', fontSize: 14, iconSize: 16 },
 } as const;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps extends Action {
   variant?: ButtonVariant;

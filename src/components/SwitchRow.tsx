@@ -10,11 +10,10 @@ interface SwitchRowProps {
   subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
   hasDivider?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -26,7 +25,6 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
             accessibilityLabel={rowProps.title}
             value={value}
             onValueChange={onChange}
-            disabled={disabled}
             trackColor={{ false: colors.disabled, true: colors.primary }}
             thumbColor={colors['on-fill']}
             hitSlop={12}

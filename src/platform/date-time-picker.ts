@@ -14,8 +14,7 @@ export interface DateTimePickerProps {
   language: Language;
   colorScheme: 'light' | 'dark';
   accessibilityLabel: string;
-  /** `minimum` and `maximum` apply to the mode `date` only. */
-  minimum?: Timestamp;
+  /** Applies to the mode `date` only. */
   maximum?: Timestamp;
   /** Receives `value` with its date or its time of day replaced. */
   onChange: (value: Timestamp) => void;

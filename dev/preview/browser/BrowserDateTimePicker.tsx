@@ -6,7 +6,7 @@ import type { ChangeEvent, ReactNode } from 'react';
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 export function BrowserDateTimePicker(props: DateTimePickerProps): ReactNode {
-  const { mode, value, timeZone, colorScheme, accessibilityLabel, minimum, maximum, onChange } = props;
+  const { mode, value, timeZone, colorScheme, accessibilityLabel, maximum, onChange } = props;
 
   function formatInput(at: Timestamp): string {
     return DateTime.fromISO(at, { zone: timeZone }).toFormat(INPUT_FORMATS[mode]);
@@ -18,7 +18,6 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactNode {
     if (selection.isValid) onChange(replaceDateOrTime(props, selection.toJSDate()));
   }
 
-  const dateLimits = { min: minimum && formatInput(minimum), max: maximum && formatInput(maximum) };
   return (
     <input
       className="preview-date-input"
@@ -29,7 +28,7 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactNode {
       required
       defaultValue={formatInput(value)}
       onChange={handleChange}
-      {...(mode === 'date' && dateLimits)}
+      max={mode === 'date' && maximum ? formatInput(maximum) : undefined}
     />
   );
 }

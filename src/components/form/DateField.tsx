@@ -11,11 +11,10 @@ import { ThemedDateTimePicker } from './ThemedDateTimePicker';
 interface DateFieldProps extends FieldProps {
   value: CalendarDate;
   onChange: (value: CalendarDate) => void;
-  minDate?: CalendarDate;
   maxDate?: CalendarDate;
 }
 
-export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: DateFieldProps): ReactNode {
+export function DateField({ value, onChange, maxDate, ...fieldProps }: DateFieldProps): ReactNode {
   const { formatFullDay } = useFormatter();
   // A calendar date has no zone. The phone's own is the one that every native picker handles.
   const timeZone = usePlatform().device.getTimeZone();
@@ -34,7 +33,6 @@ export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: 
         <ThemedDateTimePicker
           mode="date"
           value={getStartOfDate(value, timeZone)}
-          minimum={minDate && getStartOfDate(minDate, timeZone)}
           maximum={maxDate && getStartOfDate(maxDate, timeZone)}
           timeZone={timeZone}
           accessibilityLabel={fieldProps.label}

@@ -18,7 +18,7 @@ const SELECTED_CLASSES: Record<Tone, string> = {
 
 export type ChoiceValue = string | number | boolean;
 
-export interface ChoiceOption<Value extends ChoiceValue> {
+interface ChoiceOption<Value extends ChoiceValue> {
   value: Value;
   label: string;
   /** `tone` and `icon` apply while the option is selected. */

@@ -8,7 +8,7 @@ interface ToastContent {
   tone?: 'success' | 'warning' | 'danger';
 }
 
-export type ToastId = number;
+type ToastId = number;
 
 interface ToastState {
   latestId: ToastId;

@@ -8,16 +8,14 @@ interface CommonOptions {
   mode: DateTimePickerProps['mode'];
   value: Date;
   timeZoneName: string;
-  minimumDate: Date | undefined;
   maximumDate: Date | undefined;
 }
 
-function buildCommonOptions({ mode, value, timeZone, minimum, maximum }: DateTimePickerProps): CommonOptions {
+function buildCommonOptions({ mode, value, timeZone, maximum }: DateTimePickerProps): CommonOptions {
   return {
     mode,
     value: new Date(value),
     timeZoneName: timeZone,
-    minimumDate: mode === 'date' && minimum ? new Date(minimum) : undefined,
     maximumDate: mode === 'date' && maximum ? new Date(maximum) : undefined,
   };
 }
