@@ -1,10 +1,14 @@
+import asyncio
 import os
 from dataclasses import replace
+from unittest.mock import Mock
 
 import httpx
 import pytest
+from click.testing import CliRunner
 
 from haulbook.app import create_app
+from haulbook.cli import cli
 from haulbook.clock import get_current_time
 from haulbook.database import create_session_factory, open_database_engine
 from haulbook.mail.outbox import send_due_mail
@@ -16,6 +20,7 @@ from haulbook.tables import load_metadata
 from tests import factories
 from tests.databases import create_temporary_database
 from tests.fake_mail_sender import FakeMailSender
+from tests.server_process import build_environment
 
 pytest_plugins = ["tests.record_fixtures"]
 
@@ -100,8 +105,22 @@ def deliver_mail(session_factory, services, settings):
 
 
 @pytest.fixture
+def run_cli(settings, monkeypatch):
+    monkeypatch.setattr("uvicorn.run", Mock())
+
+    async def run_cli(*arguments, **variables):
+        # A command starts its own event loop, so it needs its own thread.
+        environment = build_environment(settings) | variables
+        return await asyncio.to_thread(
+            CliRunner().invoke, cli, arguments, env=environment, catch_exceptions=False
+        )
+
+    return run_cli
+
+
+@pytest.fixture
 def advance_clock(time_machine):
-    return lambda duration: time_machine.move_to(get_current_time() + duration)
+    return lambda duration: time_machine.move_to(get_current_time() + duration, tick=False)
 
 
 @pytest.fixture

@@ -161,12 +161,6 @@ class Phone:
     async def record_track(self, start_at, distance_km):
         await self.send_item(self.build_points_item(build_track(start_at, distance_km)))
 
-    async def send_live_position(self, **fields):
-        times = dict.fromkeys(["at", "sentAt"], format_local_time("07:00"))
-        body = {"shiftId": self.shift_id, "lat": 35.58, "lon": 139.74, "status": "onDuty"} | times | fields
-        response = await self.client.put("/live-position", json=body, headers=self.actor.auth_headers)
-        response.raise_for_status()
-
     async def close_shift(self, at, end_odometer_km=None, **answers):
         roll_call_id = await self.save_roll_call(at, type="post", shiftId=self.shift_id, **answers)
         await self.send_operation(

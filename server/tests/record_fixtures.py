@@ -2,7 +2,13 @@ import httpx
 import pytest
 
 from tests.factories import create_inspection_item, create_vehicle
-from tests.phone import Phone
+from tests.phone import Phone, get_local_time
+
+
+@pytest.fixture
+def clock_at_noon(time_machine):
+    """Freezes the clock on the day that `Phone` records by default."""
+    time_machine.move_to(get_local_time("12:00").timestamp(), tick=False)
 
 
 @pytest.fixture

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from haulbook.clock import get_current_time
@@ -46,7 +44,7 @@ async def test_deletion_leaves_a_deactivated_member_without_a_user(client, sessi
 
 
 async def test_deletion_closes_the_open_shift_and_keeps_its_report(client, manager, driver, phone):
-    await phone.start_shift(get_current_time() - timedelta(hours=1))
+    await phone.start_shift()
 
     await delete_account(client, driver)
 

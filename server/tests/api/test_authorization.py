@@ -91,11 +91,11 @@ async def call_route(client, phone, records, valid_bodies, isolate_requests):
 
 
 @pytest.fixture
-def find_routes_that_show(call_route, records):
+def find_exposing_routes(call_route, records):
     """Call each read route with and without filters, and return those that show one of `values`."""
     filters = [{}, {"driverId": records.ids["member_id"]}, {"vehicleId": records.ids["vehicle_id"]}]
 
-    async def find_routes_that_show(values, actor):
+    async def find_exposing_routes(values, actor):
         routes = set()
         for route in READ_ROUTES:
             for query in filters:
@@ -104,7 +104,7 @@ def find_routes_that_show(call_route, records):
                     routes.add(route)
         return routes
 
-    return find_routes_that_show
+    return find_exposing_routes
 
 
 def test_matrix_lists_every_route():
@@ -125,21 +125,21 @@ async def test_route_answers_each_caller_as_the_matrix_says(route, call_route, h
     assert statuses == AUTHORIZATION_MATRIX[route]._asdict()
 
 
-async def test_lists_show_a_shift_to_its_manager(find_routes_that_show, records, manager):
-    assert await find_routes_that_show([records.ids["shift_id"]], manager) >= {"GET /reports", "GET /live"}
+async def test_lists_show_a_shift_to_its_manager(find_exposing_routes, records, manager):
+    assert await find_exposing_routes([records.ids["shift_id"]], manager) >= {"GET /reports", "GET /live"}
 
 
 async def test_no_route_shows_a_record_to_another_company(
-    find_routes_that_show, records, company, driver, vehicle, other_manager
+    find_exposing_routes, records, company, driver, vehicle, other_manager
 ):
     values = [*records.ids.values(), company.name, driver.member.display_name, vehicle.plate]
 
-    assert await find_routes_that_show(values, other_manager) == set()
+    assert await find_exposing_routes(values, other_manager) == set()
 
 
 async def test_no_route_shows_a_shift_or_roll_call_to_another_driver(
-    find_routes_that_show, records, other_driver
+    find_exposing_routes, records, other_driver
 ):
     values = [records.ids[name] for name in ("member_id", "shift_id", "event_id", "roll_call_id")]
 
-    assert await find_routes_that_show(values, other_driver) == set()
+    assert await find_exposing_routes(values, other_driver) == set()

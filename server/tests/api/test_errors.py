@@ -37,9 +37,9 @@ async def test_validation_error_names_the_field_and_its_limit(manager_client):
     ("size", "expected"), [(2 * MIB, (422, "validation_error")), (2 * MIB + 1, (413, "body_too_large"))]
 )
 async def test_body_is_limited_to_2_mib(client, size, expected):
-    assert (
-        get_error(await client.post("/auth/sign-in", content=b" " * size, headers=JSON_HEADERS)) == expected
-    )
+    response = await client.post("/auth/sign-in", content=b" " * size, headers=JSON_HEADERS)
+
+    assert get_error(response) == expected
 
 
 async def test_body_limit_also_applies_without_a_content_length(client):

@@ -92,10 +92,9 @@ async def test_new_code_works_after_the_attempts_of_the_first_ran_out(client, em
 
 
 async def test_code_does_not_reset_another_account(client, code, other_driver):
-    assert get_error(await confirm_reset(client, other_driver.user.email, code)) == (
-        422,
-        "invalid_reset_code",
-    )
+    response = await confirm_reset(client, other_driver.user.email, code)
+
+    assert get_error(response) == (422, "invalid_reset_code")
 
 
 async def test_request_for_an_unknown_email_succeeds_and_sends_nothing(client, deliver_mail):

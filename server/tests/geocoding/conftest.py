@@ -1,7 +1,7 @@
 import pytest
 
 from haulbook.geocoding.importer import ESTAT_FORMAT, OSM_FORMAT, import_map_file
-from tests.geocoding.map_files import locate, write_census_archive, write_extract
+from tests.geocoding.map_files import convert_to_lon_lat, write_census_archive, write_extract
 
 
 @pytest.fixture
@@ -32,7 +32,7 @@ def import_census(import_file, tmp_path):
 @pytest.fixture
 def find_address(services, session_factory):
     async def run_lookup(east_m=0, north_m=0):
-        lon, lat = locate(east_m, north_m)
+        lon, lat = convert_to_lon_lat(east_m, north_m)
         async with session_factory() as session:
             return await services.geocoder.find_address(session, lat, lon)
 

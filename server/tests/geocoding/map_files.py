@@ -11,7 +11,7 @@ from haulbook.geocoding.features import METERS_PER_DEGREE_LAT, compute_meters_pe
 ORIGIN_LON, ORIGIN_LAT = 139.7173, 35.5206
 
 
-def locate(east_m=0, north_m=0):
+def convert_to_lon_lat(east_m=0, north_m=0):
     lon = ORIGIN_LON + east_m / compute_meters_per_degree_lon(ORIGIN_LAT)
     return lon, ORIGIN_LAT + north_m / METERS_PER_DEGREE_LAT
 
@@ -19,19 +19,23 @@ def locate(east_m=0, north_m=0):
 def build_square(radius_m, east_m=0, north_m=0):
     """The ring is clockwise, which a shapefile reads as an outer ring."""
     corners = [(-1, -1), (-1, 1), (1, 1), (1, -1), (-1, -1)]
-    return [locate(east_m + x * radius_m, north_m + y * radius_m) for x, y in corners]
+    return [convert_to_lon_lat(east_m + x * radius_m, north_m + y * radius_m) for x, y in corners]
 
 
 def build_street(name, north_m=0, **tags):
-    return [locate(-500, north_m), locate(500, north_m)], {"highway": "residential", "name": name, **tags}
+    return [convert_to_lon_lat(-500, north_m), convert_to_lon_lat(500, north_m)], {
+        "highway": "residential",
+        "name": name,
+        **tags,
+    }
 
 
 def build_house(number, street, east_m=0, north_m=0):
-    return [locate(east_m, north_m)], {"addr:housenumber": number, "addr:street": street}
+    return [convert_to_lon_lat(east_m, north_m)], {"addr:housenumber": number, "addr:street": street}
 
 
 def build_locality(name, place="town", east_m=0):
-    return [locate(east_m)], {"place": place, "name": name}
+    return [convert_to_lon_lat(east_m)], {"place": place, "name": name}
 
 
 def build_admin_area(name, admin_level=8, **tags):

@@ -1,26 +1,14 @@
-import asyncio
-
 import pytest
-from click.testing import CliRunner
 
-from haulbook.cli import cli
 from tests.geocoding.map_files import ORIGIN_LAT, ORIGIN_LON, build_street, write_extract
 
 
-@pytest.fixture
-def run_command(database_url):
-    # A command starts its own event loop, so it needs its own thread.
-    return lambda *arguments: asyncio.to_thread(
-        CliRunner().invoke, cli, arguments, env={"DATABASE_URL": database_url}
-    )
-
-
-async def test_an_import_prints_its_counts(run_command, phone, tmp_path):
+async def test_an_import_prints_its_counts(run_cli, phone, tmp_path):
     await phone.start_shift()
     await phone.record_event("arriveLoad", "07:00", lat=ORIGIN_LAT, lon=ORIGIN_LON, addressState="failed")
     path = write_extract(tmp_path / "kanto-latest.osm.pbf", build_street("Main Street"))
 
-    result = await run_command("import-osm", str(path))
+    result = await run_cli("import-osm", str(path))
 
     assert result.stdout.splitlines() == [
         "Imported region kanto:",
@@ -30,11 +18,11 @@ async def test_an_import_prints_its_counts(run_command, phone, tmp_path):
 
 
 @pytest.mark.parametrize("command", ["import-osm", "import-estat"])
-async def test_a_wrong_file_fails_with_one_line(run_command, tmp_path, command):
+async def test_a_wrong_file_fails_with_one_line(run_cli, tmp_path, command):
     path = tmp_path / "kanto.osm.pbf"
     path.write_text("<html>Not Found</html>")
 
-    result = await run_command(command, str(path))
+    result = await run_cli(command, str(path))
 
     assert result.exit_code == 1
     [line] = result.output.splitlines()

@@ -51,7 +51,7 @@ async def test_keeps_a_typed_location(phone, refresh_addresses):
     assert (await phone.fetch_event("arriveLoad"))["address"] == "Near the east gate"
 
 
-async def test_raises_the_revision_so_that_the_phone_downloads_the_address(phone, refresh_addresses):
+async def test_increments_the_revision_so_that_the_phone_downloads_the_address(phone, refresh_addresses):
     await phone.record_event("arriveLoad", "07:00", **LOCATION, addressState="failed")
     revision = (await phone.fetch_report())["revision"]
 

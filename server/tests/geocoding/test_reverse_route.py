@@ -1,5 +1,7 @@
 import pytest
 
+from tests.responses import get_error
+
 
 async def test_answers_the_nearest_town_without_imported_data(client, driver):
     response = await client.get("/geocode/reverse?lat=35.52&lon=139.72", headers=driver.auth_headers)
@@ -10,7 +12,7 @@ async def test_answers_the_nearest_town_without_imported_data(client, driver):
 async def test_answers_404_when_nothing_is_near(client, driver):
     response = await client.get("/geocode/reverse?lat=30&lon=-150", headers=driver.auth_headers)
 
-    assert (response.status_code, response.json()["code"]) == (404, "address_not_found")
+    assert get_error(response) == (404, "address_not_found")
 
 
 async def test_answers_404_at_the_pole(client, driver):

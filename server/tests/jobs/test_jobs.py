@@ -12,7 +12,7 @@ from tests.factories import update_record
 
 EXPIRING_TABLES = ["auth_session", "password_reset_code", "rate_limit_counter", "outbox_message"]
 
-pytestmark = pytest.mark.usefixtures("manager")
+pytestmark = pytest.mark.usefixtures("clock_at_noon", "manager")
 
 
 @pytest.fixture
@@ -75,7 +75,7 @@ async def test_shift_open_for_under_16_hours_is_not_reported(phone, run_all_jobs
 
 
 async def test_closed_shift_is_not_reported(phone, run_all_jobs):
-    await phone.work_shift(get_current_time() - timedelta(hours=20), get_current_time())
+    await phone.work_shift()
 
     assert await run_all_jobs() == []
 
@@ -83,7 +83,7 @@ async def test_closed_shift_is_not_reported(phone, run_all_jobs):
 async def test_jobs_delete_expired_rows_and_no_work_record(
     client, session, driver, phone, run_all_jobs, advance_clock
 ):
-    await phone.work_shift(get_current_time() - timedelta(hours=8), get_current_time())
+    await phone.work_shift()
     await client.post("/auth/password-reset", json={"email": driver.user.email})
     previous_counts = await count_rows_by_table(session)
     advance_clock(timedelta(days=3650))

@@ -5,19 +5,6 @@ import pytest
 import uvicorn
 
 from tests.live.support import open_socket, receive_message
-from tests.phone import get_local_time
-
-
-@pytest.fixture
-def noon(time_machine):
-    """Freezes the clock on the day that `Phone` records by default."""
-    time_machine.move_to(get_local_time("12:00").timestamp(), tick=False)
-
-
-@pytest.fixture
-async def working_phone(phone):
-    await phone.start_shift("06:00")
-    return phone
 
 
 @pytest.fixture
@@ -54,8 +41,8 @@ async def server_url(app, company):
 
 
 @pytest.fixture
-async def socket(working_phone, server_url, manager):
-    """The manager's socket, after the snapshot that shows the shift of `working_phone`."""
+async def socket(on_duty_phone, server_url, manager):
+    """The manager's socket, after the snapshot that shows the shift of `on_duty_phone`."""
     async with open_socket(server_url, manager.token) as socket:
         await receive_message(socket, "snapshot")
         yield socket

@@ -6,7 +6,7 @@ from haulbook.clock import get_current_time
 from tests.factories import update_record
 from tests.phone import format_local_time, get_local_time
 
-pytestmark = pytest.mark.usefixtures("noon")
+pytestmark = pytest.mark.usefixtures("clock_at_noon")
 
 
 async def test_snapshot_has_the_server_time(client, manager):
@@ -21,7 +21,7 @@ async def test_snapshot_returns_403_for_a_driver(client, driver):
     assert response.status_code == 403
 
 
-async def test_snapshot_omits_the_drivers_of_another_company(client, working_phone, other_manager):
+async def test_snapshot_omits_the_drivers_of_another_company(client, on_duty_phone, other_manager):
     response = await client.get("/live", headers=other_manager.auth_headers)
 
     assert response.json()["drivers"] == []
@@ -31,22 +31,22 @@ async def test_driver_without_a_shift_has_not_started(fetch_live_driver):
     assert (await fetch_live_driver())["status"] == "notStarted"
 
 
-async def test_driver_without_a_position_is_on_duty(working_phone, fetch_live_driver):
+async def test_driver_without_a_position_is_on_duty(on_duty_phone, fetch_live_driver):
     live_driver = await fetch_live_driver()
 
     assert (live_driver["status"], live_driver["position"]) == ("onDuty", None)
 
 
 @pytest.mark.parametrize(("event_type", "status"), [("breakStart", "onBreak"), ("end", "awaitingRollCall")])
-async def test_status_follows_the_events(working_phone, fetch_live_driver, event_type, status):
-    await working_phone.record_event(event_type, "11:00")
+async def test_status_follows_the_events(on_duty_phone, fetch_live_driver, event_type, status):
+    await on_duty_phone.record_event(event_type, "11:00")
 
     assert (await fetch_live_driver())["status"] == status
 
 
-async def test_last_event_skips_a_deleted_event(working_phone, fetch_live_driver):
-    await working_phone.record_event("arriveLoad", "07:00")
-    await working_phone.delete_event(await working_phone.record_event("arriveDelivery", "07:01"))
+async def test_last_event_skips_a_deleted_event(on_duty_phone, fetch_live_driver):
+    await on_duty_phone.record_event("arriveLoad", "07:00")
+    await on_duty_phone.delete_event(await on_duty_phone.record_event("arriveDelivery", "07:01"))
 
     assert (await fetch_live_driver())["lastEvent"] == {
         "type": "arriveLoad",

@@ -66,8 +66,8 @@ async def test_token_expiry_closes_the_socket(server_url, manager, time_machine,
         assert await receive_close_code(socket) == 4401
 
 
-async def test_sign_out_of_another_user_keeps_the_socket_open(client, socket, working_phone, other_driver):
+async def test_sign_out_of_another_user_keeps_the_socket_open(client, socket, on_duty_phone, other_driver):
     await client.post("/auth/sign-out", headers=other_driver.auth_headers)
-    await put_position(working_phone)
+    await put_position(on_duty_phone)
 
     assert (await receive_message(socket))["type"] == "position"

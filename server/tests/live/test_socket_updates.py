@@ -15,48 +15,48 @@ TERMINATE_LISTENER = text(
 ).bindparams(name=LISTENER_APPLICATION_NAME)
 
 
-async def test_first_message_is_a_snapshot(working_phone, server_url, manager):
+async def test_first_message_is_a_snapshot(on_duty_phone, server_url, manager):
     async with open_socket(server_url, manager.token) as socket:
         message = await receive_message(socket)
 
     assert [driver["displayName"] for driver in message["snapshot"]["drivers"]] == ["Ken Sato"]
 
 
-async def test_position_reaches_the_socket(socket, working_phone):
-    await put_position(working_phone, lat=35.6)
+async def test_position_reaches_the_socket(socket, on_duty_phone):
+    await put_position(on_duty_phone, lat=35.6)
 
     assert (await receive_message(socket))["position"]["lat"] == 35.6
 
 
-async def test_tap_reaches_the_socket(socket, working_phone):
-    await working_phone.record_event("breakStart", "09:00")
+async def test_tap_reaches_the_socket(socket, on_duty_phone):
+    await on_duty_phone.record_event("breakStart", "09:00")
 
     message = await receive_message(socket)
 
-    assert (message["shiftId"], message["driver"]["status"]) == (working_phone.shift_id, "onBreak")
+    assert (message["shiftId"], message["driver"]["status"]) == (on_duty_phone.shift_id, "onBreak")
 
 
-async def test_batch_of_taps_sends_one_message(socket, working_phone):
+async def test_batch_of_taps_sends_one_message(socket, on_duty_phone):
     event_types = ["arriveLoad", "loadDone", "departLoad"]
-    await working_phone.send_batch([working_phone.build_event_item(name, "09:00") for name in event_types])
-    await put_position(working_phone)
+    await on_duty_phone.send_batch([on_duty_phone.build_event_item(name, "09:00") for name in event_types])
+    await put_position(on_duty_phone)
 
     messages = [await receive_message(socket), await receive_message(socket)]
 
     assert [message["type"] for message in messages] == ["driver", "position"]
 
 
-async def test_track_points_send_no_message(socket, working_phone):
-    await working_phone.record_track("07:00", distance_km=3)
-    await put_position(working_phone)
+async def test_track_points_send_no_message(socket, on_duty_phone):
+    await on_duty_phone.record_track("07:00", distance_km=3)
+    await put_position(on_duty_phone)
 
     assert (await receive_message(socket))["type"] == "position"
 
 
-async def test_uncommitted_change_sends_no_message(app, socket, working_phone, company, driver):
+async def test_uncommitted_change_sends_no_message(app, socket, on_duty_phone, company, driver):
     async with app.state.session_factory() as session, session.begin_nested():
         notify_driver_changed(session, company_id=company.id, driver_id=driver.member.id)
-    await put_position(working_phone)
+    await put_position(on_duty_phone)
 
     assert (await receive_message(socket))["type"] == "position"
 
@@ -70,11 +70,11 @@ async def test_deactivated_driver_is_removed(client, socket, manager, driver):
 
 
 async def test_socket_of_another_company_receives_no_position(
-    client, working_phone, server_url, other_manager
+    client, on_duty_phone, server_url, other_manager
 ):
     async with open_socket(server_url, other_manager.token) as socket:
         await receive_message(socket, "snapshot")
-        await put_position(working_phone)
+        await put_position(on_duty_phone)
         await client.delete("/live-position", headers=other_manager.auth_headers)
 
         assert (await receive_message(socket))["driverId"] == str(other_manager.member.id)
@@ -117,23 +117,23 @@ async def test_closed_socket_is_unsubscribed(app, socket, company):
 
 
 async def test_updates_resume_with_a_snapshot_after_the_listener_is_disconnected(
-    session, socket, working_phone
+    session, socket, on_duty_phone
 ):
     await session.exec(TERMINATE_LISTENER)
     await receive_message(socket, "snapshot")
 
-    await put_position(working_phone, lat=35.6)
+    await put_position(on_duty_phone, lat=35.6)
 
     assert (await receive_message(socket))["position"]["lat"] == 35.6
 
 
-async def test_position_sent_to_one_process_reaches_a_socket_on_another(settings, working_phone, manager):
+async def test_position_sent_to_one_process_reaches_a_socket_on_another(settings, on_duty_phone, manager):
     async with (
         ServerProcess(settings) as socket_server,
         ServerProcess(settings) as position_server,
         open_socket(socket_server.url, manager.token) as socket,
     ):
         await receive_message(socket, "snapshot")
-        await put_position(replace(working_phone, client=position_server.client), lat=35.6)
+        await put_position(replace(on_duty_phone, client=position_server.client), lat=35.6)
 
         assert (await receive_message(socket, "position"))["position"]["lat"] == 35.6

@@ -3,7 +3,7 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
-from tests.server_process import find_free_port
+from tests.server_process import WAIT_TIMEOUT_SECONDS, find_free_port
 
 
 class Mailbox:
@@ -19,7 +19,9 @@ class Mailbox:
 @contextmanager
 def run_smtp_server(**options):
     mailbox = Mailbox()
-    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port, **options)
+    controller = Controller(
+        mailbox, hostname="127.0.0.1", port=mailbox.port, ready_timeout=WAIT_TIMEOUT_SECONDS, **options
+    )
     controller.start()
     try:
         yield mailbox

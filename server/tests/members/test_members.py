@@ -35,7 +35,7 @@ async def test_deactivation_applies_to_an_existing_token(client, manager, driver
 
 
 async def test_deactivation_closes_the_open_shift(client, manager, driver, phone):
-    await phone.start_shift(get_current_time() - timedelta(hours=1))
+    await phone.start_shift()
 
     await patch_member(client, manager, driver, active=False)
 

@@ -1,28 +1,10 @@
-import asyncio
-from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
-from click.testing import CliRunner
 
-from haulbook.cli import cli
 from tests.databases import create_temporary_database
 from tests.responses import get_error
-from tests.server_process import build_environment, find_free_port
-
-
-@pytest.fixture
-def run_cli(settings, monkeypatch):
-    monkeypatch.setattr("uvicorn.run", Mock())
-
-    async def run_cli(*arguments, **variables):
-        # A command starts its own event loop, so it needs its own thread.
-        environment = build_environment(settings) | variables
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli, arguments, env=environment, catch_exceptions=False
-        )
-
-    return run_cli
+from tests.server_process import find_free_port
 
 
 @pytest.mark.parametrize(
@@ -69,10 +51,9 @@ async def test_serve_starts_only_after_migrate(run_cli):
 async def test_deactivate_company_refuses_only_its_members(run_cli, client, company, manager, other_manager):
     await run_cli("deactivate-company", str(company.id))
 
-    assert get_error(await client.get("/company", headers=manager.auth_headers)) == (
-        403,
-        "company_deactivated",
-    )
+    response = await client.get("/company", headers=manager.auth_headers)
+
+    assert get_error(response) == (403, "company_deactivated")
     assert (await client.get("/company", headers=other_manager.auth_headers)).status_code == 200
 
 

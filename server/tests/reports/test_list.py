@@ -87,10 +87,9 @@ async def test_next_page_continues_between_shifts_with_an_equal_start(
 
 @pytest.mark.parametrize("cursor", ["", "not-a-cursor", "カーソル", "YSxiLGM="])
 async def test_invalid_cursor_is_refused(manager_client, cursor):
-    assert get_error(await manager_client.get("/reports", params={"cursor": cursor})) == (
-        422,
-        "validation_error",
-    )
+    response = await manager_client.get("/reports", params={"cursor": cursor})
+
+    assert get_error(response) == (422, "validation_error")
 
 
 async def test_totals_cover_each_day_of_the_filter(

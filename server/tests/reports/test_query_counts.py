@@ -22,7 +22,7 @@ def count_queries(engine):
     return count_queries
 
 
-async def work_eventful_day(phone, day):
+async def record_shift_with_findings(phone, day):
     start_at = get_local_time("06:00", day)
     await phone.start_shift(
         start_at, inspectionId=await phone.save_inspection(start_at, result="ng", note="Low")
@@ -48,11 +48,11 @@ async def work_eventful_day(phone, day):
 async def test_query_count_does_not_grow_with_the_row_count(
     phone, other_driver_phone, manager_client, count_queries, path
 ):
-    await work_eventful_day(phone, 8)
+    await record_shift_with_findings(phone, 8)
     (await manager_client.get(path)).raise_for_status()
     expected_count = await count_queries(manager_client.get(path))
 
-    await work_eventful_day(other_driver_phone, 9)
+    await record_shift_with_findings(other_driver_phone, 9)
 
     assert await count_queries(manager_client.get(path)) == expected_count
 

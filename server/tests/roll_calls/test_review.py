@@ -58,7 +58,7 @@ async def test_later_review_allows_the_retest_and_keeps_the_earlier_note(positiv
     assert (review["retestAllowed"], review["note"]) == (True, "Mouthwash\n(Mika Tanaka: Wait an hour)")
 
 
-async def test_only_manager_can_allow_their_own_retest(phone, manager, post_review):
+async def test_sole_manager_can_allow_their_own_retest(phone, manager, post_review):
     phone.actor = manager
 
     response = await post_review(await phone.save_roll_call(alcoholMgL=0.1), RETEST)
@@ -79,8 +79,10 @@ async def test_one_of_two_managers_cannot_allow_their_own_retest(
 
 async def test_confirmation_keeps_an_earlier_one(session, company, client, phone, manager_client):
     ids = [await phone.save_roll_call("06:00"), await phone.save_roll_call("07:00")]
-    colleague = await create_actor(session, company, role=Role.MANAGER, display_name="Rin Kato")
-    await client.post("/roll-calls/confirm", json={"rollCallIds": ids[:1]}, headers=colleague.auth_headers)
+    second_manager = await create_actor(session, company, role=Role.MANAGER, display_name="Rin Kato")
+    await client.post(
+        "/roll-calls/confirm", json={"rollCallIds": ids[:1]}, headers=second_manager.auth_headers
+    )
 
     await manager_client.post("/roll-calls/confirm", json={"rollCallIds": ids})
 

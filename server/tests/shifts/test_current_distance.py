@@ -1,4 +1,5 @@
 from tests.exports.csv_files import fetch_csv_rows
+from tests.live.support import put_position
 from tests.phone import MONTH
 
 
@@ -13,13 +14,13 @@ async def fetch_shown_distances(manager_client):
 
 
 async def test_open_shift_shows_the_running_distance_of_its_phone(on_duty_phone, manager_client):
-    await on_duty_phone.send_live_position(distanceKm=12.3)
+    await put_position(on_duty_phone, distanceKm=12.3)
 
     assert await fetch_shown_distances(manager_client) == {12.3}
 
 
 async def test_backlog_up_to_an_arrival_replaces_an_older_running_distance(on_duty_phone, manager_client):
-    await on_duty_phone.send_live_position(distanceKm=1)
+    await put_position(on_duty_phone, distanceKm=1)
 
     await on_duty_phone.record_track("07:00", 20)
     await on_duty_phone.record_event("arriveLoad", "08:00")
@@ -29,7 +30,7 @@ async def test_backlog_up_to_an_arrival_replaces_an_older_running_distance(on_du
 
 async def test_closed_shift_shows_the_distance_of_its_points_only(on_duty_phone, manager_client):
     await on_duty_phone.record_track("07:00", 20)
-    await on_duty_phone.send_live_position(distanceKm=999)
+    await put_position(on_duty_phone, distanceKm=999)
 
     await on_duty_phone.end_shift()
 

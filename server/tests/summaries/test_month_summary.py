@@ -109,10 +109,9 @@ async def test_summary_omits_another_company(other_company_phone, manager_client
 
 @pytest.mark.parametrize("month", ["2025-13", "2025-6", "0000-01", "2025-06\n"])
 async def test_invalid_month_is_refused(manager_client, month):
-    assert get_error(await manager_client.get("/month-summary", params={"month": month})) == (
-        422,
-        "validation_error",
-    )
+    response = await manager_client.get("/month-summary", params={"month": month})
+
+    assert get_error(response) == (422, "validation_error")
 
 
 async def test_totals_agree_between_the_list_the_summary_and_the_csv(

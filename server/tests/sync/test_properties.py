@@ -18,6 +18,7 @@ from tests.sync.working_day import build_working_day
 # Each example creates its own company, so examples can share the function-scoped fixtures.
 property_settings = settings(
     max_examples=25,
+    derandomize=True,
     deadline=None,
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
@@ -130,7 +131,7 @@ def draw_event_operation(data, phone, event_ids):
 
 @property_settings
 @given(data=st.data())
-async def test_stored_events_are_always_in_a_possible_order(create_phone, data):
+async def test_stored_events_are_always_in_a_valid_order(create_phone, data):
     phone = await create_phone()
     await phone.start_shift("06:00")
     event_ids = [(await phone.fetch_event("start"))["id"]]

@@ -3,7 +3,9 @@ from datetime import timedelta
 import pytest
 
 from haulbook.clock import get_current_time
-from tests.phone import build_added_event, get_local_time
+from tests.phone import build_added_event
+
+pytestmark = pytest.mark.usefixtures("clock_at_noon")
 
 
 async def fetch_state(phone):
@@ -43,7 +45,7 @@ async def test_state_holds_a_defect_that_another_driver_reported(phone, other_dr
 
 async def test_state_holds_the_roll_calls_of_the_caller_since_yesterday(phone, other_driver_phone):
     await phone.save_roll_call(get_past_time(2))
-    roll_call_id = await phone.save_roll_call(get_past_time(0.99))
+    roll_call_id = await phone.save_roll_call(get_past_time(1))
     await other_driver_phone.save_roll_call(get_current_time())
 
     assert list_ids((await fetch_state(phone))["rollCalls"]) == [roll_call_id]
@@ -77,12 +79,12 @@ REPORT_CHANGES = {
     "correction": lambda phone: phone.correct_shift(build_added_event("refuel", "07:00")),
     "odometer": lambda phone: phone.send_operation("shift.update", shiftId=phone.shift_id, startOdometerKm=1),
     "roll-call": lambda phone: phone.save_roll_call(type="post", shiftId=phone.shift_id),
-    "manual close": lambda phone: phone.close_shift_manually(get_local_time("15:00")),
+    "manual close": lambda phone: phone.close_shift_manually("15:00"),
 }
 
 
 @pytest.mark.parametrize("change_name", REPORT_CHANGES)
-async def test_revision_rises_with_a_change_to_the_report(on_duty_phone, change_name):
+async def test_revision_increases_with_a_change_to_the_report(on_duty_phone, change_name):
     revision = await fetch_revision(on_duty_phone)
 
     await REPORT_CHANGES[change_name](on_duty_phone)
@@ -90,7 +92,7 @@ async def test_revision_rises_with_a_change_to_the_report(on_duty_phone, change_
     assert await fetch_revision(on_duty_phone) > revision
 
 
-async def test_revision_rises_with_a_confirmation(on_duty_phone, manager_client):
+async def test_revision_increases_with_a_confirmation(on_duty_phone, manager_client):
     report = await on_duty_phone.fetch_report()
 
     await manager_client.post("/roll-calls/confirm", json={"rollCallIds": list_ids(report["rollCalls"])})
@@ -106,7 +108,7 @@ async def test_revision_ignores_points_of_an_unclosed_shift(on_duty_phone):
     assert await fetch_revision(on_duty_phone) == revision
 
 
-async def test_revision_rises_with_late_points_of_a_closed_shift(phone):
+async def test_revision_increases_with_late_points_of_a_closed_shift(phone):
     await phone.work_shift()
     revision = await fetch_revision(phone)
 

@@ -8,6 +8,7 @@ from pmtiles.tile import Compression, TileType, tileid_to_zxy, zxy_to_tileid
 from pmtiles.writer import write
 
 from haulbook.tiles.archive import PmtilesArchive
+from tests.responses import get_error
 
 ATTRIBUTION_HTML = '<a href="https://www.openstreetmap.org/copyright">&copy; OpenStreetMap</a>'
 TILES = {zxy_to_tileid(3, 7, 2): gzip.compress(b"tile content")}
@@ -65,7 +66,7 @@ class TestWithBasemap:
 async def test_answers_404_without_a_basemap(client, path):
     response = await client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (404, "basemap_not_configured")
+    assert get_error(response) == (404, "basemap_not_configured")
 
 
 def test_reads_tiles_through_leaf_directories(tmp_path):

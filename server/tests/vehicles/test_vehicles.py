@@ -1,10 +1,8 @@
 import asyncio
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from haulbook.clock import get_current_time
 from tests.factories import create_vehicle
 from tests.responses import get_error
 
@@ -40,7 +38,7 @@ async def test_driver_sees_a_created_vehicle(client, company, manager, driver):
 
 
 async def test_vehicle_is_in_use_during_a_shift(client, manager, phone):
-    await phone.start_shift(get_current_time() - timedelta(hours=1))
+    await phone.start_shift()
 
     [vehicle] = await list_vehicles(client, manager)
     assert vehicle["inUse"] is True
@@ -78,10 +76,9 @@ async def test_another_company_may_use_the_same_plate(client, manager, other_man
 async def test_edit_refuses_the_plate_of_another_vehicle(client, manager, vehicle):
     await post_vehicle(client, manager)
 
-    assert get_error(await patch_vehicle(client, manager, vehicle.id, plate=PLATE)) == (
-        409,
-        "duplicate_plate",
-    )
+    response = await patch_vehicle(client, manager, vehicle.id, plate=PLATE)
+
+    assert get_error(response) == (409, "duplicate_plate")
 
 
 async def test_edit_accepts_the_unchanged_plate(client, manager, vehicle):
