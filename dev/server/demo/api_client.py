@@ -8,7 +8,7 @@ from pydantic_core import to_jsonable_python
 
 from dev.server.demo_config import DEMO_PASSWORD
 
-MAX_BATCH_ITEM_COUNT = 50
+ITEMS_PER_BATCH = 50
 
 JsonObject = dict[str, Any]
 
@@ -35,8 +35,8 @@ class DemoClient:
         return str(_parse_response(response)["photoKey"])
 
     async def sync_items(self, items: list[JsonObject]) -> None:
-        for start in range(0, len(items), MAX_BATCH_ITEM_COUNT):
-            batch = items[start : start + MAX_BATCH_ITEM_COUNT]
+        for start in range(0, len(items), ITEMS_PER_BATCH):
+            batch = items[start : start + ITEMS_PER_BATCH]
             response = await self.request("POST", "/sync/batch", {"items": batch})
             for item, result in zip(batch, response["results"], strict=True):
                 if not httpx.codes.is_success(result["status"]):

@@ -16,7 +16,7 @@ MIN_START_INTERVAL = timedelta(hours=25)
 def plan_past_shifts(
     session: DriverSession, next_start_at: datetime, scenarios: dict[tuple[Driver, int], Scenario]
 ) -> list[ShiftScript]:
-    """Return the played scripts, oldest first. The driver is rested by `next_start_at`."""
+    """Return the executed scripts, oldest first. The driver is rested by `next_start_at`."""
     random = Random(session.driver.name)
     start_times = _list_start_times(session.driver, next_start_at - MIN_START_INTERVAL)
     odometer_km = random.randrange(60_000, 320_000)
@@ -27,7 +27,7 @@ def plan_past_shifts(
         started_at = start_time + timedelta(seconds=random.randint(-600, 900))
         recorder = ShiftRecorder(session, started_at, odometer_km + scenario.odometer_gap_km)
         script = ShiftScript(recorder, scenario, random)
-        script.play_shift()
+        script.record_shift()
         scripts.append(script)
         odometer_km = recorder.odometer_km
     return scripts

@@ -1,4 +1,4 @@
-"""Keeps a few demo trucks on the road while the dev server runs."""
+"""Simulates the shifts of a few demo drivers while the dev server runs."""
 
 import asyncio
 import logging

@@ -50,7 +50,7 @@ async def _create_records(app: FastAPI) -> None:
     manager = await create_company(app)
     sessions = {driver: await sign_in_driver(app, driver) for driver in DRIVERS}
     scenarios = build_past_scenarios(await sessions[DAIKI].client.upload_photo(draw_tyre_photo()))
-    # These offsets find Aya at a delivery, Emi on her break, and Daiki and Hiro on the road.
+    # These offsets put Aya at a delivery, Emi on her break, and Daiki and Hiro on the road.
     open_shift_starts = {
         AYA: now - timedelta(minutes=219),
         DAIKI: now - timedelta(minutes=195),

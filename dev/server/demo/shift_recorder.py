@@ -33,7 +33,7 @@ class RecordedPoint:
 
 
 class ShiftRecorder:
-    """`at` is the simulated clock. Ids derive from the vehicle and `started_at`, so a replay is harmless."""
+    """`at` is the simulated clock. Ids derive from the vehicle and start time, so a replay is idempotent."""
 
     def __init__(self, session: DriverSession, started_at: datetime, start_odometer_km: float) -> None:
         self.session = session

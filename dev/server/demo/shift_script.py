@@ -1,7 +1,7 @@
-"""Plays a driver's working day into a `ShiftRecorder`."""
+"""Simulates a driver's working day on a `ShiftRecorder`."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from random import Random
 from uuid import UUID
 
@@ -9,13 +9,14 @@ from dev.server.demo.company import TIME_ZONE
 from dev.server.demo.scenarios import Scenario
 from dev.server.demo.shift_recorder import ShiftRecorder
 from dev.server.town.sites import CONSIGNEES, DEPOT, FUEL_STATION, REST_AREAS, SHIPPERS, Site
+from haulbook.domain.time import get_calendar_date, get_start_of_date
 
 CHECKS_DURATION = timedelta(minutes=12)
 INSTRUCTIONS = [None, None, "Strong wind on the bridges. Keep your speed down.", "Watch for school children."]
 
 
 def get_start_of_day(at: datetime) -> datetime:
-    return datetime.combine(at.astimezone(TIME_ZONE).date(), time.min, TIME_ZONE)
+    return get_start_of_date(get_calendar_date(at, TIME_ZONE.key), TIME_ZONE.key)
 
 
 @dataclass
@@ -24,7 +25,7 @@ class ShiftScript:
     scenario: Scenario
     random: Random
 
-    def play_shift(self) -> None:
+    def record_shift(self) -> None:
         shipper = self.random.choice(SHIPPERS)
         consignees = self.random.sample(CONSIGNEES, self.scenario.delivery_count or self.random.randint(3, 4))
 

@@ -37,17 +37,19 @@ class Block:
 
     def build_buildings(self) -> shapely.Geometry:
         random = Random(self.outline.wkt)
-        plots = [plot for lot in self._list_lots() for plot in _split(lot, MAX_BUILDING_SIZE_KM, random)]
+        plots = [
+            plot for lot in self._list_lots() for plot in _split_bounds(lot, MAX_BUILDING_SIZE_KM, random)
+        ]
         built_plots = np.array(random.sample(plots, k=len(plots) * 3 // 4))
         footprints = shapely.box(*(built_plots + np.array([1, 1, -1, -1]) * BUILDING_SETBACK_KM).T)
         is_buildable = shapely.contains(_BUILDABLE_AREA, footprints) & shapely.disjoint(self.park, footprints)
         return shapely.MultiPolygon(list(footprints[is_buildable]))
 
     def _list_lots(self) -> list[Bounds]:
-        return list(_split(self.outline.bounds, MAX_LOT_SIZE_KM, Random(self.outline.wkt)))
+        return list(_split_bounds(self.outline.bounds, MAX_LOT_SIZE_KM, Random(self.outline.wkt)))
 
 
-def _split(bounds: Bounds, max_size_km: float, random: Random) -> Iterator[Bounds]:
+def _split_bounds(bounds: Bounds, max_size_km: float, random: Random) -> Iterator[Bounds]:
     """Cut a rectangle across its longer side until no side exceeds `max_size_km`."""
     west, south, east, north = bounds
     width, height = east - west, north - south
@@ -55,12 +57,12 @@ def _split(bounds: Bounds, max_size_km: float, random: Random) -> Iterator[Bound
         yield bounds
     elif width > height:
         cut = west + width * random.uniform(0.35, 0.65)
-        yield from _split((west, south, cut, north), max_size_km, random)
-        yield from _split((cut, south, east, north), max_size_km, random)
+        yield from _split_bounds((west, south, cut, north), max_size_km, random)
+        yield from _split_bounds((cut, south, east, north), max_size_km, random)
     else:
         cut = south + height * random.uniform(0.35, 0.65)
-        yield from _split((west, south, east, cut), max_size_km, random)
-        yield from _split((west, cut, east, north), max_size_km, random)
+        yield from _split_bounds((west, south, east, cut), max_size_km, random)
+        yield from _split_bounds((west, cut, east, north), max_size_km, random)
 
 
 def _generate_blocks() -> Iterator[Block]:
@@ -72,7 +74,7 @@ def _generate_blocks() -> Iterator[Block]:
         if not _BUILDABLE_AREA.intersects(outline):
             continue
         if random.random() < PARK_SHARE:
-            park_bounds = random.choice(list(_split(outline.bounds, BLOCK_SIZE_KM * 0.7, random)))
+            park_bounds = random.choice(list(_split_bounds(outline.bounds, BLOCK_SIZE_KM * 0.7, random)))
             yield Block(outline, shapely.box(*park_bounds).intersection(_BUILDABLE_AREA))
         else:
             yield Block(outline, shapely.Polygon())

@@ -23,12 +23,14 @@ MAX_SEGMENT_KM = 0.375
 def project_to_lon_lat(plan_geometry: shapely.Geometry) -> shapely.Geometry:
     return shapely.transform(
         shapely.segmentize(plan_geometry, MAX_SEGMENT_KM),
-        lambda coordinates: (_distort(coordinates) - _DEPOT_KM) / KM_PER_DEGREE + (DEPOT_LON, DEPOT_LAT),
+        lambda coordinates: (
+            (_distort_coordinates(coordinates) - _DEPOT_KM) / KM_PER_DEGREE + (DEPOT_LON, DEPOT_LAT)
+        ),
     )
 
 
-def _distort(coordinates: Coordinates) -> Coordinates:
-    """Bend and rotate the plan, so that its streets do not look like graph paper."""
+def _distort_coordinates(coordinates: Coordinates) -> Coordinates:
+    """Bend and rotate the plan, so that its streets do not form a regular grid."""
     x, y = coordinates.T
     x_offset = 1.5 * np.sin(y / 8 + x / 19) + 0.35 * np.sin(y / 2.3 - x / 3.7 + 1)
     y_offset = 1.4 * np.sin(x / 7 - y / 17 + 2) + 0.35 * np.sin(x / 2.1 + y / 4.1)
@@ -36,4 +38,4 @@ def _distort(coordinates: Coordinates) -> Coordinates:
     return bent_coordinates @ ROTATION_MATRIX
 
 
-_DEPOT_KM = _distort(shapely.get_coordinates(DEPOT.position))
+_DEPOT_KM = _distort_coordinates(shapely.get_coordinates(DEPOT.position))

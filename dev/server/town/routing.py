@@ -1,4 +1,4 @@
-"""Finds the fastest way between two sites on the demo town's roads."""
+"""Finds the fastest route between two sites on the demo town's roads."""
 
 from dataclasses import dataclass
 from functools import cache
@@ -57,7 +57,7 @@ def find_route(origin: Site, destination: Site) -> list[Waypoint]:
 
 
 def find_route_to_next_site(lat: float, lon: float) -> list[Waypoint]:
-    """Start at the junction nearest to the position, and end at the nearest site that is worth a drive."""
+    """Route from the nearest junction to the nearest site beyond `MIN_TRIP_DISTANCE_KM`."""
     nodes = list(_build_road_graph())
     node_locations = shapely.get_coordinates(project_to_lon_lat(shapely.MultiPoint(nodes)))
     origin = nodes[np.hypot(*((node_locations - (lon, lat)) * KM_PER_DEGREE).T).argmin()]

@@ -1,4 +1,4 @@
-"""The demo town's sea, rivers, piers, parks and forests, in plan coordinates (km)."""
+"""The demo town's sea, rivers, piers and forests, in plan coordinates (km)."""
 
 from math import cos, sin, tau
 from random import Random

@@ -21,7 +21,7 @@ from haulbook.sync.concurrency_limit import create_batch_semaphore
 
 
 @asynccontextmanager
-async def run_services(app: FastAPI) -> AsyncIterator[None]:
+async def _run_services(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
     async with AsyncExitStack() as stack:
         stack.push_async_callback(services.engine.dispose)
@@ -35,7 +35,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Haulbook",
         version=version("haulbook"),
-        lifespan=run_services,
+        lifespan=_run_services,
         middleware=[
             Middleware(CorrelationIdMiddleware),
             Middleware(AccessLogMiddleware),

@@ -28,7 +28,7 @@ WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
-def require_usable_paths(settings: Settings) -> None:
+def _require_usable_paths(settings: Settings) -> None:
     try:
         prepare_media_directory(settings.media_directory)
     except OSError as error:
@@ -59,7 +59,7 @@ def migrate_database() -> None:
 @click.option("--workers", "worker_count", type=click.IntRange(min=1), default=1, show_default=True)
 def serve_api(host: str, port: int, worker_count: int) -> None:
     """Serve the API and run the scheduled jobs."""
-    require_usable_paths(load_settings(Settings))
+    _require_usable_paths(load_settings(Settings))
     require_migrated_database()
     uvicorn.run(
         "haulbook.production:create_production_app",

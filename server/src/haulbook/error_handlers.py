@@ -33,7 +33,7 @@ def render_error(error: ApiError) -> Response:
     return JSONResponse(body.model_dump(), error.code.status, error.headers)
 
 
-def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+def _describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Name each field and its rule. The input is omitted: it can be a password, or NaN, which JSON lacks."""
     return "; ".join(
         f"{'.'.join(map(str, error['loc']))}: {error['msg']}" for error in errors[:MAX_DESCRIBED_ERROR_COUNT]
@@ -47,7 +47,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
-        return render_error(ApiError(ErrorCode.VALIDATION_ERROR, describe_validation_errors(error.errors())))
+        return render_error(ApiError(ErrorCode.VALIDATION_ERROR, _describe_validation_errors(error.errors())))
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(request: Request, error: HTTPException) -> Response:

@@ -12,20 +12,20 @@ def build_alembic_config(connection: Connection) -> Config:
     return config
 
 
-def upgrade_to_head(connection: Connection) -> None:
+def _upgrade_to_head(connection: Connection) -> None:
     command.upgrade(build_alembic_config(connection), "head")
 
 
-def is_at_head(connection: Connection) -> bool:
+def _is_at_head(connection: Connection) -> bool:
     head_revision = ScriptDirectory.from_config(build_alembic_config(connection)).get_current_head()
     return MigrationContext.configure(connection).get_current_revision() == head_revision
 
 
 async def upgrade_database(engine: AsyncEngine) -> None:
     async with engine.begin() as connection:
-        await connection.run_sync(upgrade_to_head)
+        await connection.run_sync(_upgrade_to_head)
 
 
 async def is_database_migrated(engine: AsyncEngine) -> bool:
     async with engine.connect() as connection:
-        return await connection.run_sync(is_at_head)
+        return await connection.run_sync(_is_at_head)

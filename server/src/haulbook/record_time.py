@@ -8,7 +8,7 @@ from haulbook.clock import get_current_time
 from haulbook.errors import ErrorCode
 from haulbook.fields import Timestamp
 
-# A wrong clock must not cost a driver their records, so only an impossible time is refused.
+# A phone with a wrong clock must still sync, so only an implausible time is refused.
 MAX_CLOCK_LEAD = timedelta(days=365)
 # A clock that was reset starts at 1970 in its own time zone.
 MIN_YEAR = 1969

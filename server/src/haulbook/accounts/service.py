@@ -32,7 +32,7 @@ async def require_password(user: User, password: str) -> None:
         raise ApiError(ErrorCode.WRONG_PASSWORD, f"password of user_id={user.id} is wrong")
 
 
-async def leave_company(session: AsyncSession, membership: Membership) -> None:
+async def _leave_company(session: AsyncSession, membership: Membership) -> None:
     member, company = membership.member, membership.company
     await lock_company(session, company.id)
     await deactivate_member(session, company, member, actor=member)
@@ -51,5 +51,5 @@ async def leave_company(session: AsyncSession, membership: Membership) -> None:
 async def delete_account(session: AsyncSession, user: User, membership: Membership | None) -> None:
     """Delete the user and, by cascade, their sessions, reset code and unsent mail."""
     if membership:
-        await leave_company(session, membership)
+        await _leave_company(session, membership)
     await session.delete(user)

@@ -102,18 +102,20 @@ async def _check_hour_limits(
         end_date=query.end_date + MARGIN_AFTER_MONTH,
     )
 
-    breaches = [breach for shift in shifts for breach in hour_limits.check_continuous_driving(shift, limits)]
+    violations = [
+        violation for shift in shifts for violation in hour_limits.check_continuous_driving(shift, limits)
+    ]
     for duties in duties_by_driver_id.values():
         month_duties = [duty for duty in duties if duty.first_shift_id in shifts_by_id]
-        breaches += hour_limits.check_duties(month_duties, limits)
+        violations += hour_limits.check_duties(month_duties, limits)
     return [
         HourLimitFinding(
-            **shift_findings.build_shift_reference(shifts_by_id[breach.shift_id]),
-            kind=breach.kind,
-            actual_minutes=breach.actual_minutes,
-            limit_minutes=breach.limit_minutes,
+            **shift_findings.build_shift_reference(shifts_by_id[violation.shift_id]),
+            kind=violation.kind,
+            actual_minutes=violation.actual_minutes,
+            limit_minutes=violation.limit_minutes,
         )
-        for breach in breaches
+        for violation in violations
     ]
 
 

@@ -18,7 +18,7 @@ CODE_LIFETIME_MINUTES = 15
 MAX_ATTEMPTS_PER_CODE = 5
 
 
-def hash_reset_code(code: str, secret_key: SecretStr) -> str:
+def _hash_reset_code(code: str, secret_key: SecretStr) -> str:
     return hmac.new(secret_key.get_secret_value().encode(), code.encode(), "sha256").hexdigest()
 
 
@@ -28,7 +28,7 @@ async def issue_reset_code(
     code = str(secrets.randbelow(10**CODE_DIGIT_COUNT)).zfill(CODE_DIGIT_COUNT)
     lifetime = timedelta(minutes=CODE_LIFETIME_MINUTES)
     values = {
-        "code_hash": hash_reset_code(code, secret_key),
+        "code_hash": _hash_reset_code(code, secret_key),
         "attempt_count": 0,
         "expires_at": get_current_time() + lifetime,
     }
@@ -51,4 +51,4 @@ async def verify_reset_code(session: AsyncSession, user: User, code: str, secret
     reset_code.attempt_count += 1
     if reset_code.attempt_count > MAX_ATTEMPTS_PER_CODE:
         return False
-    return hmac.compare_digest(reset_code.code_hash, hash_reset_code(code, secret_key))
+    return hmac.compare_digest(reset_code.code_hash, _hash_reset_code(code, secret_key))

@@ -31,7 +31,7 @@ def _find_newer_correction(history: Sequence[Correction], correction: Correction
     """
     for entry in history:
         is_same_field = entry.event_id == correction.event_id and entry.kind == correction.kind
-        # A clock that runs ahead must not outrank the corrections made after the upload.
+        # A clock that runs ahead must not override the corrections made after the upload.
         is_newer = min(entry.corrected_at, entry.received_at) > correction.corrected_at
         if is_same_field and is_newer and entry.corrected_by_id != correction.corrected_by_id:
             return entry

@@ -77,7 +77,7 @@ async def attach_occurrence_photo(session: AsyncSession, attachment: PhotoAttach
     await session.exec(statement.values(photo_key=attachment.photo_key))
 
 
-async def build_defect_responses(session: AsyncSession, defects: Sequence[Defect]) -> list[DefectResponse]:
+async def _build_defect_responses(session: AsyncSession, defects: Sequence[Defect]) -> list[DefectResponse]:
     statement = (
         select(DefectOccurrence)
         .where(col(DefectOccurrence.defect_id).in_([defect.id for defect in defects]))
@@ -94,7 +94,7 @@ async def build_defect_responses(session: AsyncSession, defects: Sequence[Defect
 
 async def list_open_defects(session: AsyncSession, company_id: UUID) -> list[DefectResponse]:
     statement = select(Defect).where(Defect.company_id == company_id, IS_OPEN).order_by(col(Defect.opened_at))
-    return await build_defect_responses(session, (await session.exec(statement)).all())
+    return await _build_defect_responses(session, (await session.exec(statement)).all())
 
 
 def select_defects(company: Company, query: DefectQuery) -> SelectOfScalar[Defect]:
@@ -114,7 +114,7 @@ def select_defects(company: Company, query: DefectQuery) -> SelectOfScalar[Defec
 async def list_defects(session: AsyncSession, company: Company, query: DefectQuery) -> DefectPage:
     statement = select_defects(company, query)
     page = await fetch_page(session, statement, DEFECT_SORT_FIELDS, cursor=query.cursor, limit=query.limit)
-    return DefectPage(items=await build_defect_responses(session, page.items), next_cursor=page.next_cursor)
+    return DefectPage(items=await _build_defect_responses(session, page.items), next_cursor=page.next_cursor)
 
 
 async def close_defect(
@@ -131,5 +131,5 @@ async def close_defect(
     defect.closed_at = get_current_time()
     defect.closed_by_name = manager.display_name
     defect.close_note = request.note
-    [response] = await build_defect_responses(session, [defect])
+    [response] = await _build_defect_responses(session, [defect])
     return response

@@ -54,7 +54,7 @@ def list_breaks(events: Sequence[TimedEvent], until: datetime) -> list[TimeInter
 
 
 def derive_shift_progress(shift: ShiftBounds, events: Sequence[TimedEvent]) -> ShiftProgress:
-    """While work goes on, `break_minutes` counts finished breaks only."""
+    """Before End work, `break_minutes` counts finished breaks only."""
     work_end = find_work_end(shift, events)
     break_events = _list_break_events(events)
     until = work_end or (break_events[-1].at if break_events else shift.started_at)

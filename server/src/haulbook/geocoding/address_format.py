@@ -27,12 +27,12 @@ def format_address(parts: AddressParts, nearest_town: Town | None) -> str | None
 
     if country_code in LARGEST_FIRST_SEPARATORS and parts.admin_areas:
         areas = LARGEST_FIRST_SEPARATORS[country_code].join(parts.admin_areas)
-        return _join_present(" ", areas, street_line)
+        return _join_non_empty(" ", areas, street_line)
 
     if street_line:
         approximate_locality = f"near {nearest_town.name}" if nearest_town else None
         locality = parts.municipality or parts.nearest_locality or approximate_locality
-        return _join_present(", ", street_line, locality)
+        return _join_non_empty(", ", street_line, locality)
 
     if parts.municipality:
         return parts.municipality
@@ -43,9 +43,9 @@ def format_address(parts: AddressParts, nearest_town: Town | None) -> str | None
 
 def _format_street_line(parts: AddressParts, country_code: str) -> str:
     if country_code in STREET_FIRST_COUNTRIES or country_code in LARGEST_FIRST_SEPARATORS:
-        return _join_present(" ", parts.street, parts.house_number)
-    return _join_present(" ", parts.house_number, parts.street)
+        return _join_non_empty(" ", parts.street, parts.house_number)
+    return _join_non_empty(" ", parts.house_number, parts.street)
 
 
-def _join_present(separator: str, *values: str | None) -> str:
+def _join_non_empty(separator: str, *values: str | None) -> str:
     return separator.join(filter(None, values))

@@ -17,17 +17,17 @@ from haulbook.geocoding.importer import ESTAT_FORMAT, OSM_FORMAT, MapFormat, imp
 @click.argument("path", metavar="FILE", type=click.Path(path_type=Path))
 def import_osm(path: Path) -> None:
     """Load the addresses of an OpenStreetMap extract, replacing the region of the same name."""
-    run_import(path, OSM_FORMAT)
+    _run_import(path, OSM_FORMAT)
 
 
 @click.command()
 @click.argument("path", metavar="FILE", type=click.Path(path_type=Path))
 def import_estat(path: Path) -> None:
     """Load Japan's census town polygons from an e-Stat zip archive."""
-    run_import(path, ESTAT_FORMAT)
+    _run_import(path, ESTAT_FORMAT)
 
 
-def run_import(path: Path, map_format: MapFormat) -> None:
+def _run_import(path: Path, map_format: MapFormat) -> None:
     async def import_and_refresh(engine: AsyncEngine) -> None:
         session_factory = create_session_factory(engine)
         async with session_factory.begin() as session:

@@ -1,4 +1,4 @@
-"""Looks up the events again whose address a new import can improve."""
+"""Repeats the address lookup for the events whose address a new import can improve."""
 
 from sqlmodel import and_, col, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession

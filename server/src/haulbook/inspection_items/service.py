@@ -14,7 +14,7 @@ from haulbook.members.models import Member
 MAX_ACTIVE_ITEM_COUNT = 200
 
 
-async def load_items(session: AsyncSession, company_id: UUID) -> Sequence[InspectionItem]:
+async def _load_items(session: AsyncSession, company_id: UUID) -> Sequence[InspectionItem]:
     result = await session.exec(
         select(InspectionItem)
         .where(InspectionItem.company_id == company_id)
@@ -23,10 +23,10 @@ async def load_items(session: AsyncSession, company_id: UUID) -> Sequence[Inspec
     return result.all()
 
 
-def validate_active_item_count(items: Sequence[InspectionItem]) -> None:
+def _validate_active_item_count(items: Sequence[InspectionItem]) -> None:
     active_count = sum(not item.archived for item in items)
     if active_count == 0:
-        raise ApiError(ErrorCode.LAST_INSPECTION_ITEM, "a checklist needs at least one active item")
+        raise ApiError(ErrorCode.LAST_INSPECTION_ITEM, "active_count=0 is below the minimum of 1")
     if active_count > MAX_ACTIVE_ITEM_COUNT:
         raise ApiError(
             ErrorCode.TOO_MANY_INSPECTION_ITEMS,
@@ -35,16 +35,16 @@ def validate_active_item_count(items: Sequence[InspectionItem]) -> None:
 
 
 async def list_inspection_items(session: AsyncSession, company_id: UUID) -> list[InspectionItemResponse]:
-    return [InspectionItemResponse.model_validate(item) for item in await load_items(session, company_id)]
+    return [InspectionItemResponse.model_validate(item) for item in await _load_items(session, company_id)]
 
 
 async def create_inspection_item(
     session: AsyncSession, company_id: UUID, label: str
 ) -> InspectionItemResponse:
     await lock_company(session, company_id)
-    items = await load_items(session, company_id)
+    items = await _load_items(session, company_id)
     new_item = InspectionItem(company_id=company_id, label=label, order=items[-1].order + 1 if items else 0)
-    validate_active_item_count([*items, new_item])
+    _validate_active_item_count([*items, new_item])
     session.add(new_item)
     return InspectionItemResponse.model_validate(new_item)
 
@@ -59,13 +59,13 @@ async def update_inspection_item(
     require_same_company(manager, item.company_id)
 
     item.sqlmodel_update(body.get_changes())
-    validate_active_item_count(await load_items(session, item.company_id))
+    _validate_active_item_count(await _load_items(session, item.company_id))
     return InspectionItemResponse.model_validate(item)
 
 
 async def reorder_inspection_items(session: AsyncSession, company_id: UUID, item_ids: list[UUID]) -> None:
     await lock_company(session, company_id)
-    items = await load_items(session, company_id)
+    items = await _load_items(session, company_id)
     index_by_id = {item_id: index for index, item_id in enumerate(item_ids)}
     if unknown_ids := index_by_id.keys() - {item.id for item in items}:
         raise ApiError(ErrorCode.NOT_FOUND, f"item_id={min(unknown_ids)} is not in company_id={company_id}")

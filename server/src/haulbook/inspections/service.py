@@ -29,7 +29,9 @@ async def _require_company_references(
     company_item_ids = set(await session.exec(statement))
     for result in payload.results:
         if result.item_id not in company_item_ids:
-            raise ApiError(ErrorCode.NOT_FOUND, f"item_id={result.item_id} is not an item of the company")
+            raise ApiError(
+                ErrorCode.NOT_FOUND, f"item_id={result.item_id} is not in company_id={driver.company_id}"
+            )
         if result.photo_key:
             await require_photo(session, driver.company_id, result.photo_key)
 

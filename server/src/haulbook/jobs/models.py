@@ -4,7 +4,7 @@ from sqlmodel import Field, SQLModel
 
 
 class LongShiftAlert(SQLModel, table=True):
-    """Records that the managers were told of this shift."""
+    """Marks a shift whose alert is queued, so that it is queued once."""
 
     __tablename__ = "long_shift_alert"
 

@@ -25,7 +25,7 @@ SNAPSHOT_INTERVAL_SECONDS = 15 * 60
 CLOSE_CODE_OFFSET = 4000
 
 
-async def receive_token(websocket: WebSocket) -> str:
+async def _receive_token(websocket: WebSocket) -> str:
     try:
         message = await asyncio.wait_for(websocket.receive(), CREDENTIALS_TIMEOUT_SECONDS)
         if message["type"] == "websocket.disconnect":
@@ -35,7 +35,7 @@ async def receive_token(websocket: WebSocket) -> str:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "the first message must be SocketCredentials") from error
 
 
-async def wait_for_item(queue: SocketQueue, token_expires_at: datetime) -> SocketItem:
+async def _wait_for_item(queue: SocketQueue, token_expires_at: datetime) -> SocketItem:
     seconds_to_expiry = (token_expires_at - get_current_time()).total_seconds()
     if seconds_to_expiry <= 0:
         raise ApiError(ErrorCode.UNAUTHENTICATED, f"token expired at {token_expires_at}")
@@ -46,7 +46,7 @@ async def wait_for_item(queue: SocketQueue, token_expires_at: datetime) -> Socke
         return HEARTBEAT
 
 
-async def request_periodic_snapshots(queue: SocketQueue) -> None:
+async def _request_periodic_snapshots(queue: SocketQueue) -> None:
     while True:
         await asyncio.sleep(SNAPSHOT_INTERVAL_SECONDS)
         queue.put_nowait(SocketCommand.SEND_SNAPSHOT)
@@ -74,7 +74,7 @@ class LiveConnection:
 
     async def send_updates(self, queue: SocketQueue, token_expires_at: datetime) -> None:
         while True:
-            match await wait_for_item(queue, token_expires_at):
+            match await _wait_for_item(queue, token_expires_at):
                 case SocketCommand.CLOSE:
                     return
                 case SocketCommand.CHECK_ACCESS:
@@ -94,7 +94,7 @@ class LiveConnection:
         # Subscribing before the snapshot is read leaves no change between the two.
         with self.hub.subscribe(require_membership(caller).company.id) as queue:
             receiver = asyncio.create_task(self.wait_for_disconnect(queue))
-            snapshot_timer = asyncio.create_task(request_periodic_snapshots(queue))
+            snapshot_timer = asyncio.create_task(_request_periodic_snapshots(queue))
             try:
                 await self.send_snapshot()
                 await self.send_updates(queue, caller.token_expires_at)
@@ -107,7 +107,7 @@ async def serve_socket(websocket: WebSocket, hub: LiveHub, secret_key: SecretStr
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
-            token = await receive_token(websocket)
+            token = await _receive_token(websocket)
             await LiveConnection(websocket, hub, secret_key, token).stream_company()
         except ApiError as error:
             await websocket.close(CLOSE_CODE_OFFSET + error.code.status, error.code)

@@ -29,7 +29,7 @@ SocketItem = str | SocketCommand
 SocketQueue = asyncio.Queue[SocketItem]
 
 
-def enqueue_item(queue: SocketQueue, item: SocketItem) -> None:
+def _enqueue_item(queue: SocketQueue, item: SocketItem) -> None:
     """Replace the backlog of a client that reads too slowly with one snapshot."""
     if queue.qsize() < MAX_QUEUED_MESSAGE_COUNT:
         queue.put_nowait(item)
@@ -69,7 +69,7 @@ class LiveHub:
 
     def broadcast_item(self, company_id: UUID, item: SocketItem) -> None:
         for queue in self.queues_by_company_id.get(company_id, ()):
-            enqueue_item(queue, item)
+            _enqueue_item(queue, item)
 
     def resend_snapshots(self) -> None:
         for company_id in self.queues_by_company_id:
@@ -84,7 +84,7 @@ class LiveHub:
             try:
                 item = await self.build_item(notification)
             except Exception:
-                logger.exception("cannot load the live update for company_id=%s", notification.company_id)
+                logger.exception("Cannot load the live update for company_id=%s", notification.company_id)
                 item = SocketCommand.SEND_SNAPSHOT
             self.broadcast_item(notification.company_id, item)
 

@@ -23,5 +23,5 @@ class LivePosition(SQLModel, table=True):
     # The time of the fix on the server's clock.
     at: datetime
     status: PositionStatus = Field(sa_type=create_enum_type(PositionStatus))
-    # The phone's running figure, for display only.
+    # The phone's running total, for display only.
     distance_km: float | None = None

@@ -1,4 +1,4 @@
-"""Tells open live maps of a change. Nothing is published unless the session commits."""
+"""Notifies open live maps of a change. Nothing is published unless the session commits."""
 
 from uuid import UUID
 

@@ -33,13 +33,13 @@ UPSERT_NEWER_POSITION = INSERT_POSITION.on_conflict_do_update(
 ).returning(col(LivePosition.driver_id))
 
 
-def convert_to_server_time(update: LivePositionUpdate) -> datetime:
+def _convert_to_server_time(update: LivePositionUpdate) -> datetime:
     """The phone's clock can be wrong, but the age of the fix on that clock is right."""
     fix_age = update.sent_at - update.at
     return get_current_time() - min(max(fix_age, timedelta()), MAX_FIX_AGE)
 
 
-async def is_shift_tracked(session: AsyncSession, member: Member, shift_id: UUID) -> bool:
+async def _is_shift_tracked(session: AsyncSession, member: Member, shift_id: UUID) -> bool:
     """False for a shift that is not yet synced, or whose work has ended but can still resume."""
     row = (await session.exec(SELECT_SHIFT_STATE, params={"shift_id": shift_id})).one_or_none()
     if row is None:
@@ -53,8 +53,8 @@ async def is_shift_tracked(session: AsyncSession, member: Member, shift_id: UUID
 
 
 async def store_live_position(session: AsyncSession, member: Member, update: LivePositionUpdate) -> None:
-    fields = update.model_dump(exclude={"sent_at"}) | {"at": convert_to_server_time(update)}
-    if not await is_shift_tracked(session, member, update.shift_id):
+    fields = update.model_dump(exclude={"sent_at"}) | {"at": _convert_to_server_time(update)}
+    if not await _is_shift_tracked(session, member, update.shift_id):
         return
     connection = await session.connection()
     result = await connection.execute(

@@ -45,7 +45,7 @@ class PostgresLiveBroker:
             try:
                 await self.listen_until_disconnected(on_notification, on_connect)
             except Exception as error:
-                logger.warning("live update listener has no database connection: %r", error)
+                logger.warning("Live update listener has no database connection: %r", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def listen_until_disconnected(

@@ -43,7 +43,7 @@ class ShiftActivity:
     position: LivePosition | None = None
 
 
-async def load_unclosed_shifts(session: AsyncSession, scope: SnapshotScope) -> dict[UUID, ShiftActivity]:
+async def _load_unclosed_shifts(session: AsyncSession, scope: SnapshotScope) -> dict[UUID, ShiftActivity]:
     event = aliased(ShiftEvent)
     last_event_id = (
         select(event.id)
@@ -63,7 +63,7 @@ async def load_unclosed_shifts(session: AsyncSession, scope: SnapshotScope) -> d
     return {shift.driver_id: ShiftActivity(shift, event, position) for shift, event, position in rows}
 
 
-async def load_shifts_ended_today(session: AsyncSession, scope: SnapshotScope) -> dict[UUID, ShiftActivity]:
+async def _load_shifts_ended_today(session: AsyncSession, scope: SnapshotScope) -> dict[UUID, ShiftActivity]:
     time_zone = scope.company.time_zone
     start_of_today = get_start_of_date(get_calendar_date(scope.now, time_zone), time_zone)
     shifts = await session.exec(
@@ -74,7 +74,7 @@ async def load_shifts_ended_today(session: AsyncSession, scope: SnapshotScope) -
     return {shift.driver_id: ShiftActivity(shift) for shift in shifts}
 
 
-async def load_blocking_roll_calls(session: AsyncSession, scope: SnapshotScope) -> dict[UUID, RollCall]:
+async def _load_blocking_roll_calls(session: AsyncSession, scope: SnapshotScope) -> dict[UUID, RollCall]:
     roll_calls = await session.exec(
         select(RollCall)
         .where(scope.match_records_since_yesterday(RollCall), RollCall.alcohol_mg_l > 0)
@@ -87,7 +87,7 @@ async def load_blocking_roll_calls(session: AsyncSession, scope: SnapshotScope) 
     }
 
 
-def get_live_status(shift: Shift | None, *, is_blocked: bool) -> LiveStatus:
+def _get_live_status(shift: Shift | None, *, is_blocked: bool) -> LiveStatus:
     if shift and shift.state != ShiftState.CLOSED:
         if shift.work_ended_at:
             return LiveStatus.AWAITING_ROLL_CALL
@@ -97,12 +97,12 @@ def get_live_status(shift: Shift | None, *, is_blocked: bool) -> LiveStatus:
     return LiveStatus.FINISHED if shift else LiveStatus.NOT_STARTED
 
 
-def build_live_driver(member: Member, activity: ShiftActivity, roll_call: RollCall | None) -> LiveDriver:
+def _build_live_driver(member: Member, activity: ShiftActivity, roll_call: RollCall | None) -> LiveDriver:
     return LiveDriver.model_validate(
         {
             "driver_id": member.id,
             "display_name": member.display_name,
-            "status": get_live_status(activity.shift, is_blocked=roll_call is not None),
+            "status": _get_live_status(activity.shift, is_blocked=roll_call is not None),
             "shift": activity.shift,
             "last_event": activity.last_event,
             "position": activity.position,
@@ -116,9 +116,9 @@ async def build_snapshot(
 ) -> LiveSnapshot:
     """List every active driver, and each manager who drives today. `driver_id` selects one of them."""
     scope = SnapshotScope(company, driver_id)
-    unclosed_shifts = await load_unclosed_shifts(session, scope)
-    activities = await load_shifts_ended_today(session, scope) | unclosed_shifts
-    roll_calls = await load_blocking_roll_calls(session, scope)
+    unclosed_shifts = await _load_unclosed_shifts(session, scope)
+    activities = await _load_shifts_ended_today(session, scope) | unclosed_shifts
+    roll_calls = await _load_blocking_roll_calls(session, scope)
     members = await session.exec(
         select(Member).where(
             Member.company_id == company.id,
@@ -127,7 +127,7 @@ async def build_snapshot(
         )
     )
     drivers = [
-        build_live_driver(member, activities.get(member.id, ShiftActivity()), roll_calls.get(member.id))
+        _build_live_driver(member, activities.get(member.id, ShiftActivity()), roll_calls.get(member.id))
         for member in members
         if not member.is_manager or member.id in activities or member.id in roll_calls
     ]

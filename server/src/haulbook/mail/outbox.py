@@ -49,7 +49,7 @@ def build_email(message: OutboxMessage, mail_from: str, recipient: str) -> Email
     return email
 
 
-async def schedule_retry(session: AsyncSession, message: OutboxMessage) -> None:
+async def _schedule_retry(session: AsyncSession, message: OutboxMessage) -> None:
     delay_seconds = min(FIRST_RETRY_DELAY_SECONDS * 2**message.attempt_count, MAX_RETRY_DELAY_SECONDS)
     await session.exec(
         update(OutboxMessage)
@@ -85,4 +85,4 @@ async def send_due_mail(session: AsyncSession, sender: MailSender, mail_from: st
     # Rows are written only now, so that no row lock is held while the SMTP server is slow.
     await session.exec(delete(OutboxMessage).where(col(OutboxMessage.id).in_(sent_ids)))
     for message in failed_messages:
-        await schedule_retry(session, message)
+        await _schedule_retry(session, message)

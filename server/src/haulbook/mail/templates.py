@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from haulbook.companies.models import Language
 
 
-def sanitize_header(text: str) -> str:
+def _sanitize_header(text: str) -> str:
     """Remove line breaks, and split `=?`, which starts an encoded word that can decode to one."""
     return " ".join(text.split()).replace("=?", "= ?")
 
@@ -14,7 +14,7 @@ class MailText:
     body: str
 
     def format(self, **values: object) -> "MailText":
-        return MailText(sanitize_header(self.subject.format(**values)), self.body.format(**values))
+        return MailText(_sanitize_header(self.subject.format(**values)), self.body.format(**values))
 
 
 RESET_CODE_TEMPLATES = {

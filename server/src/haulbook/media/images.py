@@ -11,7 +11,7 @@ STORED_SIZE_PX = (2560, 2560)
 JPEG_QUALITY = 85
 
 
-def decode_image(content: bytes) -> Image.Image:
+def _decode_image(content: bytes) -> Image.Image:
     try:
         # `open` reads only the header, so an oversized image is refused before it takes memory.
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
@@ -25,9 +25,9 @@ def decode_image(content: bytes) -> Image.Image:
         raise ApiError(ErrorCode.INVALID_PHOTO, "file is not a complete JPEG, PNG or WebP image") from error
 
 
-def convert_to_clean_jpeg(content: bytes) -> bytes:
+def convert_to_sanitized_jpeg(content: bytes) -> bytes:
     """Return an upright JPEG without metadata, since EXIF can hold a location."""
-    image = decode_image(content)
+    image = _decode_image(content)
     # Malformed EXIF raises many exception types in Pillow, and leaves the pixels usable.
     with suppress(Exception):
         ImageOps.exif_transpose(image, in_place=True)

@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from haulbook.auth.access import require_same_company
 from haulbook.clock import get_current_time
 from haulbook.errors import ApiError, ErrorCode
-from haulbook.media.images import convert_to_clean_jpeg
+from haulbook.media.images import convert_to_sanitized_jpeg
 from haulbook.media.models import Photo
 from haulbook.media.storage import get_photo_path, write_file_atomically
 from haulbook.members.models import Member
@@ -21,7 +21,7 @@ CONVERSION_LIMITER = CapacityLimiter(2)
 async def store_photo(session: AsyncSession, media_directory: Path, member: Member, content: bytes) -> str:
     """Return the photo's key. It derives from the content, so a repeated upload stores no second copy."""
     photo_key = sha256(member.company_id.bytes + content).hexdigest()
-    jpeg = await to_thread.run_sync(convert_to_clean_jpeg, content, limiter=CONVERSION_LIMITER)
+    jpeg = await to_thread.run_sync(convert_to_sanitized_jpeg, content, limiter=CONVERSION_LIMITER)
     path = get_photo_path(media_directory, member.company_id, photo_key)
     await to_thread.run_sync(write_file_atomically, path, jpeg)
 

@@ -34,7 +34,7 @@ async def deactivate_member(
     await close_unclosed_shift(session, driver=member, closed_by=actor, reason=reason)
 
 
-def reactivate_member(member: Member) -> None:
+def _reactivate_member(member: Member) -> None:
     if member.user_id is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED, f"member_id={member.id} has no account")
     member.deactivated_at = None
@@ -52,7 +52,7 @@ async def update_member(
     if body.role is not None:
         member.role = body.role
     if body.active is True:
-        reactivate_member(member)
+        _reactivate_member(member)
     if body.active is False:
         await deactivate_member(session, company, member, actor=manager)
     await require_remaining_manager(session, company.id)

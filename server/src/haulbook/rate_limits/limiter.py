@@ -13,7 +13,7 @@ from haulbook.rate_limits.limits import RateLimit
 from haulbook.rate_limits.models import RateLimitCounter
 
 
-def build_counter_key(limit: RateLimit, subject: str | UUID) -> str:
+def _build_counter_key(limit: RateLimit, subject: str | UUID) -> str:
     """Hash the subject, so that the table lists no email or IP address."""
     return sha256(f"{limit.action}:{subject}".encode()).hexdigest()
 
@@ -34,7 +34,7 @@ class RateLimiter:
         await self._increment_counter(limit, subject)
 
     async def reset_attempts(self, limit: RateLimit, subject: str | UUID) -> None:
-        key = build_counter_key(limit, subject)
+        key = _build_counter_key(limit, subject)
         await self.session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.key) == key))
 
     async def _increment_counter(self, limit: RateLimit, subject: str | UUID) -> None:
@@ -42,7 +42,7 @@ class RateLimiter:
         is_expired = col(RateLimitCounter.expires_at) <= now
         result = await self.session.exec(
             insert(RateLimitCounter)
-            .values(key=build_counter_key(limit, subject), attempt_count=1, expires_at=now + limit.window)
+            .values(key=_build_counter_key(limit, subject), attempt_count=1, expires_at=now + limit.window)
             .on_conflict_do_update(
                 index_elements=["key"],
                 set_={

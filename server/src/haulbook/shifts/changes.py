@@ -1,4 +1,4 @@
-"""Keeps a shift's derived columns, its revision and the live map in step with its records."""
+"""Keeps a shift's derived columns, its revision and the live map consistent with its records."""
 
 from collections.abc import Sequence
 
@@ -67,10 +67,10 @@ async def recompute_shift(session: AsyncSession, shift: Shift, events: Sequence[
     was_working, previous_stop_count = shift.work_ended_at is None, shift.stop_count
     update_event_totals(shift, events)
     publish_shift_change(session, shift)
-    # The route is read whole, so while work goes on its totals follow only the arrivals.
+    # This reads every track point, so before End work it runs only when `stop_count` changes.
     if shift.work_ended_at or shift.stop_count != previous_stop_count:
         await update_route_totals(session, shift)
-    # The position is keyed by driver, so a change to an earlier shift must leave it.
+    # The position is keyed by driver, so a change to an earlier shift must not delete it.
     if was_working and shift.work_ended_at:
         await delete_live_position(session, shift.driver_id)
 

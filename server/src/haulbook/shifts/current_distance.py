@@ -1,7 +1,7 @@
 """The distance that lists and totals show.
 
-While work goes on, the stored distance follows only the arrivals, because an update per upload would slow
-every upload. The phone's running figure in its live position covers the leg since. It is never stored.
+Before End work, `Shift.distance_km` is updated only at arrivals, because an update per upload would slow
+every upload. `LivePosition.distance_km` includes the distance since then, and is never written to the shift.
 """
 
 from collections.abc import Sequence

@@ -27,7 +27,7 @@ SECOND_END_REASONS = {
 
 def require_valid_event_order(shift: Shift, events: Sequence[ShiftEvent]) -> None:
     if error_code := find_event_order_error(shift.started_at, events):
-        raise ApiError(error_code, f"the events of shift_id={shift.id} would be in an impossible order")
+        raise ApiError(error_code, f"the events of shift_id={shift.id} would be in an invalid order")
 
 
 def _apply_address(event: ShiftEvent, payload: EventUpdate) -> None:

@@ -64,7 +64,7 @@ class Shift(SQLModel, table=True):
     end_odometer_km: float | None = None
     acknowledged_defects: list[str] = Field(default_factory=list, sa_type=PydanticJson(list[str]))
     manual_close: ManualClose | None = Field(default=None, sa_type=PydanticJson(ManualClose))
-    # Rises with each change to the report, except points appended to an unclosed shift.
+    # Incremented by each change to the report, except points appended to an unclosed shift.
     revision: int = 0
 
     # A report keeps these names as they were at the start.

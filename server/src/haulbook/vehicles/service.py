@@ -13,11 +13,11 @@ from haulbook.vehicles.models import Vehicle
 from haulbook.vehicles.schemas import VehicleCreate, VehicleResponse, VehicleUpdate
 
 
-def build_vehicle_response(vehicle: Vehicle, *, in_use: bool) -> VehicleResponse:
+def _build_vehicle_response(vehicle: Vehicle, *, in_use: bool) -> VehicleResponse:
     return VehicleResponse(**vehicle.model_dump(), in_use=in_use)
 
 
-async def list_vehicle_ids_in_use(session: AsyncSession, company_id: UUID) -> set[UUID]:
+async def _list_vehicle_ids_in_use(session: AsyncSession, company_id: UUID) -> set[UUID]:
     statement = select(Shift.vehicle_id).where(Shift.company_id == company_id, IS_UNCLOSED)
     return set(await session.exec(statement))
 
@@ -31,14 +31,14 @@ async def get_vehicle(session: AsyncSession, member: Member, vehicle_id: UUID) -
 
 
 async def list_vehicles(session: AsyncSession, company_id: UUID) -> list[VehicleResponse]:
-    ids_in_use = await list_vehicle_ids_in_use(session, company_id)
+    ids_in_use = await _list_vehicle_ids_in_use(session, company_id)
     vehicles = await session.exec(
         select(Vehicle).where(Vehicle.company_id == company_id).order_by(Vehicle.plate)
     )
-    return [build_vehicle_response(vehicle, in_use=vehicle.id in ids_in_use) for vehicle in vehicles]
+    return [_build_vehicle_response(vehicle, in_use=vehicle.id in ids_in_use) for vehicle in vehicles]
 
 
-async def require_unique_plate(session: AsyncSession, vehicle: Vehicle, plate: str) -> None:
+async def _require_unique_plate(session: AsyncSession, vehicle: Vehicle, plate: str) -> None:
     """Archived vehicles count too, so that one truck's history is never split between two records."""
     await lock_company(session, vehicle.company_id)
     other_plates = await session.exec(
@@ -50,9 +50,9 @@ async def require_unique_plate(session: AsyncSession, vehicle: Vehicle, plate: s
 
 async def create_vehicle(session: AsyncSession, company_id: UUID, body: VehicleCreate) -> VehicleResponse:
     vehicle = Vehicle(company_id=company_id, plate=body.plate, name=body.name)
-    await require_unique_plate(session, vehicle, body.plate)
+    await _require_unique_plate(session, vehicle, body.plate)
     session.add(vehicle)
-    return build_vehicle_response(vehicle, in_use=False)
+    return _build_vehicle_response(vehicle, in_use=False)
 
 
 async def update_vehicle(
@@ -60,8 +60,8 @@ async def update_vehicle(
 ) -> VehicleResponse:
     vehicle = await get_vehicle(session, manager, vehicle_id)
     if body.plate is not None:
-        await require_unique_plate(session, vehicle, body.plate)
+        await _require_unique_plate(session, vehicle, body.plate)
 
     vehicle.sqlmodel_update(body.get_changes())
-    ids_in_use = await list_vehicle_ids_in_use(session, vehicle.company_id)
-    return build_vehicle_response(vehicle, in_use=vehicle.id in ids_in_use)
+    ids_in_use = await _list_vehicle_ids_in_use(session, vehicle.company_id)
+    return _build_vehicle_response(vehicle, in_use=vehicle.id in ids_in_use)
