@@ -10,7 +10,7 @@ import { createShiftEvent, type ShiftEvent, type ShiftEventType } from '@/domain
 
 export const TEST_DATE = '2027-01-22';
 export const TEST_TIME_ZONE = 'Asia/Tokyo';
-export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
+const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
 export const USER_ID = '00000000-0000-4000-8000-000000000002';
 export const DRIVER_ID = '00000000-0000-4000-8000-000000000003';
 export const VEHICLE_ID = '00000000-0000-4000-8000-000000000004';

@@ -39,7 +39,7 @@ export function buildLiveDriver({
   };
 }
 
-export class FakeWebSocket {
+class FakeWebSocket {
   readonly OPEN = 1;
   readonly readyState = this.OPEN;
   send = jest.fn();

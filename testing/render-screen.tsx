@@ -4,6 +4,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
 
@@ -12,6 +13,9 @@ import { OverlayHost } from '@/components/overlay/OverlayHost';
 import type { AppServices } from '@/services/app-services';
 
 import { createTestServices } from './services';
+
+// By default a query notifies its components from a timer, which fires outside the enclosing `act`.
+notifyManager.setScheduler(queueMicrotask);
 
 const Stack = createNativeStackNavigator();
 
