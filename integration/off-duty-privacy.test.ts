@@ -6,9 +6,9 @@ import { MINUTE_MS } from '@/domain/time';
 import { driveMinutes, finishWork, startWork, tapEvent } from './support/driver-actions';
 import { createDriver, createScenario, type Scenario } from './support/test-company';
 
-type Exit = [name: string, leaveShift: (scenario: Scenario, shiftId: string) => unknown];
+type TrackingStopCause = [name: string, triggerStop: (scenario: Scenario, shiftId: string) => unknown];
 
-const SHIFT_ENDINGS: Exit[] = [
+const SHIFT_ENDINGS: TrackingStopCause[] = [
   ['End work', ({ phone }) => tapEvent(phone, 'end')],
   ['the post-duty roll-call', ({ phone }) => finishWork(phone)],
   [
@@ -32,7 +32,7 @@ const SHIFT_ENDINGS: Exit[] = [
   ],
 ];
 
-const USER_CHANGES: Exit[] = [
+const USER_CHANGES: TrackingStopCause[] = [
   ['sign-out', ({ phone }) => phone.services.session.signOut()],
   [
     "another user's sign-in",
@@ -41,28 +41,28 @@ const USER_CHANGES: Exit[] = [
   ],
 ];
 
-async function driveThrough(leaveShift: Exit[1]) {
+async function driveBeforeAndAfter(triggerStop: TrackingStopCause[1]) {
   const scenario = await createScenario();
   const shiftId = await startWork(scenario.phone);
   await driveMinutes(scenario.phone, 1);
   await scenario.phone.waitUntilIdle();
-  await leaveShift(scenario, shiftId);
+  await triggerStop(scenario, shiftId);
   // The phone learns of a close on the server from the response to its next live position.
   await driveMinutes(scenario.phone, 1);
   await scenario.phone.waitUntilIdle();
   return scenario;
 }
 
-it.each([...SHIFT_ENDINGS, ...USER_CHANGES])('stops tracking after %s', async (_, leaveShift) => {
-  const { phone } = await driveThrough(leaveShift);
+it.each([...SHIFT_ENDINGS, ...USER_CHANGES])('stops tracking after %s', async (_, triggerStop) => {
+  const { phone } = await driveBeforeAndAfter(triggerStop);
 
   expect(phone.platform.location.isTracking()).toBe(false);
 });
 
 it.each([...SHIFT_ENDINGS, ...USER_CHANGES])(
   'neither stores nor sends a fix that the system delivers after %s',
-  async (_, leaveShift) => {
-    const { phone } = await driveThrough(leaveShift);
+  async (_, triggerStop) => {
+    const { phone } = await driveBeforeAndAfter(triggerStop);
     const { clock, database, location } = phone.platform;
     const storedPoints = database.select().from(trackPointsTable).all();
     const requestCount = phone.network.routes.length;
@@ -76,8 +76,8 @@ it.each([...SHIFT_ENDINGS, ...USER_CHANGES])(
   },
 );
 
-it.each(SHIFT_ENDINGS)('shows the manager no position after %s', async (_, leaveShift) => {
-  const { managerClient } = await driveThrough(leaveShift);
+it.each(SHIFT_ENDINGS)('shows the manager no position after %s', async (_, triggerStop) => {
+  const { managerClient } = await driveBeforeAndAfter(triggerStop);
 
   const { data: snapshot } = await getLiveSnapshot({ client: managerClient });
 

@@ -157,7 +157,11 @@ describe('a photo that cannot upload', () => {
   it('stays listed as unsent, and delays no record', async () => {
     const { scenario, phone, shiftId } = await workShiftWithUnsentPhoto();
 
-    expect(getUnsentItems(phone.db)).toMatchObject({ count: 1, photos: [{ errorCode: null }] });
+    expect(getUnsentItems(phone.db)).toMatchObject({
+      waiting: [],
+      failedGroups: [],
+      photos: [{ errorCode: null }],
+    });
     expect((await scenario.fetchServerReport(shiftId)).shift.state).toBe('closed');
   });
 

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@/api/generated';
+import type { CrashReporter } from '@/platform/crash-reporter';
 
 /** Causes that only the phone detects. A rule that the server also enforces uses the server's code. */
 export type LocalErrorCode =
@@ -9,6 +10,7 @@ export type LocalErrorCode =
   | 'storage_failed'
   | 'unexpected_error'
   | 'photo_missing'
+  | 'download_failed'
   | 'defects_not_acknowledged'
   | 'resume_expired';
 
@@ -29,4 +31,9 @@ export class AppError extends Error {
 
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unexpected_error';
+}
+
+/** An `AppError` is an expected failure, such as no connection, so it is not reported. */
+export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
+  if (!(error instanceof AppError)) crashReporter.reportError(error);
 }

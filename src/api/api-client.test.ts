@@ -42,11 +42,15 @@ it.each([
   await expect(listVehicles({ client: services.api })).rejects.toMatchObject({ code, status: null });
 });
 
-it("throws service_unavailable for a proxy's error page", async () => {
+it.each([
+  ['service_unavailable', 502],
+  ['body_too_large', 413],
+  ['rate_limited', 429],
+])("throws %s for a proxy's error page with status %i", async (code, status) => {
   const { services, http } = await createTestServices();
-  http.stub('GET /vehicles', '<h1>Bad Gateway</h1>', { status: 502, contentType: 'text/html' });
+  http.stub('GET /vehicles', '<h1>Proxy error</h1>', { status, contentType: 'text/html' });
 
-  await expect(listVehicles({ client: services.api })).rejects.toMatchObject({ code: 'service_unavailable' });
+  await expect(listVehicles({ client: services.api })).rejects.toMatchObject({ code });
 });
 
 it('rejects a 200 whose body is not JSON', async () => {

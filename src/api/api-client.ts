@@ -23,7 +23,7 @@ export function buildAuthHeaders(token: string | null): Record<string, string> {
 }
 
 // A captive portal answers every request with 200 and its own page.
-function rejectForeignResponse(response: AxiosResponse): AxiosResponse {
+function rejectNonApiResponse(response: AxiosResponse): AxiosResponse {
   const isHtml = String(response.headers['content-type']).startsWith('text/html');
   const isUnparsedJson = response.config.responseType === 'json' && typeof response.data === 'string';
   if (isHtml || isUnparsedJson) throw new ApiError('unexpected_response', response.status);
@@ -46,7 +46,7 @@ export function createApiClient(
     return request;
   });
 
-  instance.interceptors.response.use(rejectForeignResponse, async (error: unknown) => {
+  instance.interceptors.response.use(rejectNonApiResponse, async (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = toApiError(error);
     const authorization = error.config?.headers.get('Authorization');

@@ -23,11 +23,16 @@ export class ApiError extends AppError {
   }
 }
 
+/** The code of an error page from a proxy, which has none of its own. */
+function getProxyErrorCode(status: number): AppErrorCode {
+  if (status === 413) return 'body_too_large';
+  if (status === 429) return 'rate_limited';
+  return status >= 500 ? 'service_unavailable' : 'unexpected_response';
+}
+
 export function toApiError({ response, code = '' }: AxiosError<{ code?: ErrorCode } | null>): ApiError {
   if (!response)
     return new ApiError(TIMEOUT_CODES.includes(code) ? 'request_timeout' : 'network_unavailable');
 
-  // A proxy's error page has no `code`.
-  const defaultCode = response.status >= 500 ? 'service_unavailable' : 'unexpected_response';
-  return new ApiError(response.data?.code ?? defaultCode, response.status);
+  return new ApiError(response.data?.code ?? getProxyErrorCode(response.status), response.status);
 }

@@ -1,11 +1,11 @@
-// The phone's copy of the company's lists. Commands apply their own effects to it, and a download, which
-// always follows the upload of those commands, replaces it.
-
 import type { Vehicle } from '@/domain/company';
 import { type Defect, type Inspection, type InspectionItem, listNgResults } from '@/domain/inspection';
 
 import type { UserDatabase } from './local-store';
 import { getUserState, updateUserState } from './users';
+
+// The phone's copy of the company's lists. Commands apply their own effects to it, and a download, which
+// always follows the upload of those commands, replaces it.
 
 export function hasDownloadedLists(db: UserDatabase): boolean {
   return Boolean(getUserState(db).vehicles);
@@ -20,9 +20,12 @@ export function findVehicle(db: UserDatabase, vehicleId: string): Vehicle | null
   return getUserState(db).vehicles?.find(({ id }) => id === vehicleId) ?? null;
 }
 
+/** Defaults to the company's only active vehicle. */
 export function findSelectedVehicle(db: UserDatabase): Vehicle | null {
   const { selectedVehicleId } = getUserState(db);
-  return listVehicles(db).find(({ id }) => id === selectedVehicleId) ?? null;
+  const vehicles = listVehicles(db);
+  if (vehicles.length === 1) return vehicles[0] ?? null;
+  return vehicles.find(({ id }) => id === selectedVehicleId) ?? null;
 }
 
 export function updateVehicle(db: UserDatabase, vehicleId: string, fields: Partial<Vehicle>): void {

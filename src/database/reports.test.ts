@@ -13,6 +13,7 @@ import {
 } from '@testing/factories';
 import { createTestServices } from '@testing/services';
 
+import { enqueueOperation } from './queue';
 import { findLatestDuty, findLocalReport, listLocalSummaries } from './reports';
 
 function buildClosedReport(date) {
@@ -38,6 +39,16 @@ it('includes an unsent tap in the summary', async () => {
   recordEvent(services, 'arriveLoad');
 
   expect(listLocalSummaries(db)).toMatchObject([{ stopCount: 1, isSynced: false, isOnServer: true }]);
+});
+
+it("summarizes a shift as not synced until its photo's attachment is sent", async () => {
+  const report = buildReport();
+  const { db } = await createTestServices({ reports: [report] });
+  const payload = { inspectionId: report.inspection.id, itemId: 'item', photoKey: 'photo-key' };
+
+  enqueueOperation(db, report.inspection.id, { kind: 'inspection.attachPhoto', payload });
+
+  expect(listLocalSummaries(db)).toMatchObject([{ isSynced: false }]);
 });
 
 it('summarizes a shift with an unsent start as not on the server', async () => {

@@ -7,11 +7,11 @@ import { listCorrections, replaceCorrections } from './corrections';
 import { listEvents, upsertEvent } from './events';
 import { getInspection, upsertInspection } from './inspections';
 import type { UserDatabase } from './local-store';
-import { listUnsentPhotos } from './photos';
 import { listShiftRollCalls, upsertRollCall } from './roll-calls';
-import { queueItemsTable, shiftsTable } from './schema';
+import { shiftsTable } from './schema';
 import { findShift, upsertShift } from './shifts';
 import { insertTrackPoints, listTrackPoints } from './track-points';
+import { getUnsentRecordIds, isReportSynced, listUnsentStartShiftIds } from './unsent-items';
 
 export interface LocalReportSummary extends ReportSummary {
   /** The shift has no unsent item or photo. */
@@ -48,29 +48,19 @@ export function upsertReport(db: UserDatabase, report: Report): void {
 
 /** Newest first. Pruning bounds the list. */
 export function listLocalSummaries(db: UserDatabase): LocalReportSummary[] {
-  const unsentPhotos = listUnsentPhotos(db);
-  const unsentItems = db.sqlite
-    .selectDistinct({ recordId: queueItemsTable.recordId, kind: queueItemsTable.kind })
-    .from(queueItemsTable)
-    .all();
-
+  const unsentRecordIds = getUnsentRecordIds(db);
+  const unsentStartShiftIds = listUnsentStartShiftIds(db);
   return db.sqlite
     .select({ summary: shiftsTable.summary })
     .from(shiftsTable)
     .where(eq(shiftsTable.userId, db.userId))
     .orderBy(desc(shiftsTable.startedAt))
     .all()
-    .map(({ summary }) => {
-      const unsentKinds = unsentItems
-        .filter(({ recordId }) => recordId === summary.id)
-        .map(({ kind }) => kind);
-      const hasUnsentPhoto = unsentPhotos.some(({ inspectionId }) => inspectionId === summary.inspectionId);
-      return {
-        ...summary,
-        isSynced: unsentKinds.length === 0 && !hasUnsentPhoto,
-        isOnServer: !unsentKinds.includes('shift.start'),
-      };
-    });
+    .map(({ summary }) => ({
+      ...summary,
+      isSynced: isReportSynced(summary, unsentRecordIds),
+      isOnServer: !unsentStartShiftIds.includes(summary.id),
+    }));
 }
 
 export function findLastClosedSummary(db: UserDatabase): ReportSummary | null {

@@ -1,4 +1,5 @@
 import { and, asc, between, desc, eq, not, type SQL } from 'drizzle-orm';
+import chunk from 'lodash/chunk';
 
 import type { TrackPoint } from '@/domain/sampling';
 import type { TimeInterval } from '@/domain/time';
@@ -17,12 +18,6 @@ const POINT_COLUMNS = {
   speedKmh: trackPointsTable.speedKmh,
 };
 const IS_NOT_ENQUEUED = not(trackPointsTable.isEnqueued);
-
-function splitIntoBatches(points: TrackPoint[]): TrackPoint[][] {
-  return Array.from({ length: Math.ceil(points.length / MAX_POINTS_PER_BATCH) }, (_, batchIndex) =>
-    points.slice(batchIndex * MAX_POINTS_PER_BATCH, (batchIndex + 1) * MAX_POINTS_PER_BATCH),
-  );
-}
 
 function selectPoints(db: UserDatabase, shiftId: string, condition?: SQL): TrackPoint[] {
   return db.sqlite
@@ -59,7 +54,7 @@ export function insertTrackPoints(
   points: TrackPoint[],
   { isEnqueued }: { isEnqueued: boolean },
 ): void {
-  for (const batch of splitIntoBatches(points)) {
+  for (const batch of chunk(points, MAX_POINTS_PER_BATCH)) {
     const rows = batch.map((point) => ({ ...point, shiftId, isEnqueued }));
     db.sqlite.insert(trackPointsTable).values(rows).onConflictDoNothing().run();
   }
@@ -76,7 +71,7 @@ export function listShiftIdsWithPointsToEnqueue(db: UserDatabase): string[] {
 }
 
 export function enqueueTrackPoints(db: UserDatabase, shiftId: string): void {
-  for (const points of splitIntoBatches(selectPoints(db, shiftId, IS_NOT_ENQUEUED))) {
+  for (const points of chunk(selectPoints(db, shiftId, IS_NOT_ENQUEUED), MAX_POINTS_PER_BATCH)) {
     enqueueOperation(db, shiftId, { kind: 'trackPoints.append', payload: { shiftId, points } });
   }
   db.sqlite

@@ -9,19 +9,16 @@ import type { QueueItem } from './queue';
 import { queueItemsTable } from './schema';
 import { findShift } from './shifts';
 
-export type UnsentItem = QueueItem;
-
 export interface FailedGroup {
   /** `null` for a roll-call or an inspection outside a shift. */
   shift: Shift | null;
   /** The first item's code. The later items usually failed as its consequence. */
   errorCode: AppErrorCode;
-  items: UnsentItem[];
+  items: QueueItem[];
 }
 
 export interface UnsentItems {
-  count: number;
-  waiting: UnsentItem[];
+  waiting: QueueItem[];
   failedGroups: FailedGroup[];
   photos: LabelledPhoto[];
 }
@@ -39,7 +36,6 @@ function groupFailedItems(db: UserDatabase, items: QueueItem[]): FailedGroup[] {
 }
 
 export function getUnsentItems(db: UserDatabase): UnsentItems {
-  const photos = listUnsentPhotos(db);
   const items = db.sqlite
     .select()
     .from(queueItemsTable)
@@ -47,10 +43,9 @@ export function getUnsentItems(db: UserDatabase): UnsentItems {
     .orderBy(asc(queueItemsTable.sequence))
     .all();
   return {
-    count: items.length + photos.length,
     waiting: items.filter(({ errorCode }) => errorCode === null),
     failedGroups: groupFailedItems(db, items),
-    photos,
+    photos: listUnsentPhotos(db),
   };
 }
 
@@ -86,7 +81,24 @@ export function isRecordSent(db: UserDatabase, recordId: string): boolean {
   return row === undefined;
 }
 
-export function isReportSynced(db: UserDatabase, shift: Shift): boolean {
-  const hasUnsentPhoto = listUnsentPhotos(db).some(({ inspectionId }) => inspectionId === shift.inspectionId);
-  return isRecordSent(db, shift.id) && !hasUnsentPhoto;
+/** The ids of the shifts, roll-calls and inspections that have an unsent item or photo. */
+export function getUnsentRecordIds(db: UserDatabase): Set<string> {
+  const rows = db.sqlite.selectDistinct({ recordId: queueItemsTable.recordId }).from(queueItemsTable).all();
+  return new Set([
+    ...rows.map(({ recordId }) => recordId),
+    ...listUnsentPhotos(db).map(({ inspectionId }) => inspectionId),
+  ]);
+}
+
+export function isReportSynced(shift: Shift, unsentRecordIds: Set<string>): boolean {
+  return !unsentRecordIds.has(shift.id) && !unsentRecordIds.has(shift.inspectionId);
+}
+
+export function listUnsentStartShiftIds(db: UserDatabase): string[] {
+  return db.sqlite
+    .select({ recordId: queueItemsTable.recordId })
+    .from(queueItemsTable)
+    .where(eq(queueItemsTable.kind, 'shift.start'))
+    .all()
+    .map(({ recordId }) => recordId);
 }

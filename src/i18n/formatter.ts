@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import type { DateTime } from 'luxon';
 
 import {
   type CalendarDate,
@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   type DateRange,
   getCalendarDate,
+  parseInZone,
 } from '@/domain/calendar';
 import type { Language } from '@/domain/company';
 import { MINUTE_MS, type Timestamp } from '@/domain/time';
@@ -64,10 +65,8 @@ export type Formatter = DateFormatter & QuantityFormatter;
 function createDateFormatter(language: Language, timeZone: string): DateFormatter {
   const t = i18n.getFixedT(language, 'common', 'format');
   const styles = DATE_STYLES[language];
-  const parseTimestamp = (at: Timestamp): DateTime =>
-    DateTime.fromISO(at, { zone: timeZone, locale: 'en-US' });
-  const parseDate = (date: CalendarDate): DateTime =>
-    DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' });
+  const parseTimestamp = (at: Timestamp): DateTime => parseInZone(at, timeZone);
+  const parseDate = (date: CalendarDate): DateTime => parseInZone(date, 'utc');
   const formatTime = (at: Timestamp): string => parseTimestamp(at).toFormat('HH:mm');
 
   function formatShiftTime(startAt: Timestamp, at: Timestamp): string {

@@ -20,7 +20,13 @@ async function launchApp(options?: TestServicesOptions) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('downloads on launch and on foreground', async () => {
+it('downloads on launch', async () => {
+  const { http } = await launchApp();
+
+  expect(http.listRequests('GET /sync/state')).toHaveLength(1);
+});
+
+it('downloads again on foreground', async () => {
   const { http, platform } = await launchApp();
 
   platform.lifecycle.reopenApp();

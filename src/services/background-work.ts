@@ -58,6 +58,8 @@ export function startBackgroundWork(services: AppServices): Unsubscribe {
     startForegroundInterval(services, TRACKING_TICK_INTERVAL_MS, tracking.handleTick),
     startForegroundInterval(services, ALCOHOL_REVIEW_POLL_INTERVAL_MS, () => pollAlcoholReview(services)),
   ];
+  // Android can remount the UI in a running process, after the lifecycle event of that launch.
+  focusManager.setFocused(lifecycle.isForeground());
   sync.setRetryEnabled(true);
   resumeServices(services);
 

@@ -3,9 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { getReport } from '@/api/generated';
 import type { UserDatabase } from '@/database/local-store';
 import { findLocalReport } from '@/database/reports';
-import { isReportSynced } from '@/database/unsent-items';
+import { getUnsentRecordIds, isReportSynced } from '@/database/unsent-items';
 import type { Report } from '@/domain/report';
 
+import { REPORTS_KEY_PREFIX } from './report-queries';
 import { useServices } from './ServicesProvider';
 import { useLocalQuery } from './use-local-query';
 
@@ -21,7 +22,7 @@ export interface ReportQuery {
 
 function readLocalReport(db: UserDatabase, shiftId: string): Pick<ReportQuery, 'report' | 'isSynced'> | null {
   const report = findLocalReport(db, shiftId);
-  return report && { report, isSynced: isReportSynced(db, report.shift) };
+  return report && { report, isSynced: isReportSynced(report.shift, getUnsentRecordIds(db)) };
 }
 
 /** Gives the phone's copy of a report if there is one, and the server's otherwise. */
@@ -29,7 +30,7 @@ export function useReport(shiftId: string): ReportQuery {
   const { api, sync } = useServices();
   const local = useLocalQuery(readLocalReport, shiftId);
   const { data, error, isLoading, refetch } = useQuery({
-    queryKey: ['reports', 'detail', shiftId],
+    queryKey: [REPORTS_KEY_PREFIX, 'detail', shiftId],
     queryFn: async () => (await getReport({ client: api, path: { shift_id: shiftId } })).data,
     enabled: local === null,
   });

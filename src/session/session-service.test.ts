@@ -44,13 +44,20 @@ describe('signIn', () => {
 });
 
 describe('signOut', () => {
-  it('deletes and revokes the token', async () => {
-    const { services, http, platform } = await createTestServices();
+  it('deletes the token', async () => {
+    const { services, platform } = await createTestServices();
+
+    await services.session.signOut();
+
+    expect(await platform.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('revokes the token on the server', async () => {
+    const { services, http } = await createTestServices();
 
     await services.session.signOut();
     await flushPromises();
 
-    expect(await platform.tokenStorage.readToken()).toBeNull();
     expect(http.listRequests('POST /auth/sign-out')[0].headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
   });
 
@@ -98,7 +105,7 @@ describe('renewTokenIfDue', () => {
   });
 });
 
-it('ignores an account response that a newer one overtook', async () => {
+it('ignores an account response that arrives after a newer one', async () => {
   const { services, http } = await createTestServices({ account: 'noCompany' });
   http.stub('GET /me', async () => {
     http.stub('GET /me', buildAccount());
@@ -114,7 +121,7 @@ it('ignores an account response that a newer one overtook', async () => {
 it('deletes the local records of a deleted account', async () => {
   const { services, db } = await createTestServices({ reports: [buildReport()] });
 
-  await services.session.forgetAccount();
+  await services.session.deleteLocalAccount();
 
   expect(findUnclosedShift(db)).toBeNull();
 });

@@ -24,7 +24,7 @@ export interface SessionService extends SessionStore, Pick<ApiAuthentication, 'g
   /** Keeps the user's local records and unsent items. It does not wait for the network. */
   signOut: () => Promise<void>;
   /** Signs out and deletes the user's local records. Call it after the server deleted the account. */
-  forgetAccount: () => Promise<void>;
+  deleteLocalAccount: () => Promise<void>;
 }
 
 interface SessionDependencies extends PlatformServices {
@@ -99,7 +99,7 @@ export function createSessionService(dependencies: SessionDependencies): Session
     void operations.signOut({ client: api, headers, throwOnError: false });
   }
 
-  async function forgetAccount(): Promise<void> {
+  async function deleteLocalAccount(): Promise<void> {
     const db = sessionStore.getUserDatabase();
     await deleteSession();
     writeAndDeleteUnusedPhotos(db, photoStore, () => deleteUser(db));
@@ -114,6 +114,6 @@ export function createSessionService(dependencies: SessionDependencies): Session
     refreshAccount,
     renewTokenIfDue,
     signOut,
-    forgetAccount,
+    deleteLocalAccount,
   };
 }

@@ -14,20 +14,19 @@ import {
   SHIFT_ID,
 } from '@testing/factories';
 import { buildFixes } from '@testing/recordings';
+import { MANUAL_CLOSE } from '@testing/report-factories';
 import { createTestServices } from '@testing/services';
 import { flushPromises, stubDownload, stubUpload } from '@testing/sync-stubs';
 
 const OPEN_REPORT = buildReport();
-const ENDED_AT = buildTime('15:00');
-const MANUAL_CLOSE = {
-  endedAt: ENDED_AT,
-  closedAt: ENDED_AT,
-  reason: 'Abandoned',
-  closedByName: 'Mika Tanaka',
-};
 const CLOSED_REPORT = {
   ...OPEN_REPORT,
-  shift: buildShift({ ...OPEN_REPORT.shift, state: 'closed', endedAt: ENDED_AT, manualClose: MANUAL_CLOSE }),
+  shift: buildShift({
+    ...OPEN_REPORT.shift,
+    state: 'closed',
+    endedAt: MANUAL_CLOSE.endedAt,
+    manualClose: MANUAL_CLOSE,
+  }),
 };
 const OTHER_OPEN_REPORT = buildReport({ shift: buildShift({ id: randomUUID() }) });
 
@@ -92,17 +91,28 @@ it('fetches a shift once for each revision', async () => {
   expect(http.listRequests(`GET /reports/${SHIFT_ID}`)).toHaveLength(2);
 });
 
-it('keeps a shift that has a failed item, but stops tracking when the server closed it', async () => {
-  const { services, http, db, platform } = await createTestServices({ reports: [OPEN_REPORT] });
-  stubUpload(http, () => 'overlapping_breaks');
-  stubDownload(http, { reports: [CLOSED_REPORT] });
-  recordEvent(services, 'breakStart');
+describe('a shift that has a failed item and is closed on the server', () => {
+  async function synchronizeWithFailedItem() {
+    const context = await createTestServices({ reports: [OPEN_REPORT] });
+    stubUpload(context.http, () => 'overlapping_breaks');
+    stubDownload(context.http, { reports: [CLOSED_REPORT] });
+    recordEvent(context.services, 'breakStart');
+    await context.services.sync.synchronize();
+    await flushPromises();
+    return context;
+  }
 
-  await services.sync.synchronize();
-  await flushPromises();
+  it('keeps its local copy', async () => {
+    const { db } = await synchronizeWithFailedItem();
 
-  expect(findShift(db, SHIFT_ID).state).toBe('onBreak');
-  expect(platform.location.isTracking()).toBe(false);
+    expect(findShift(db, SHIFT_ID).state).toBe('onBreak');
+  });
+
+  it('is no longer tracked', async () => {
+    const { platform } = await synchronizeWithFailedItem();
+
+    expect(platform.location.isTracking()).toBe(false);
+  });
 });
 
 it('discards a report during whose request the driver tapped', async () => {

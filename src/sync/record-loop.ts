@@ -40,7 +40,7 @@ export function createRecordLoop(dependencies: SyncDependencies): RecordLoop {
   const { api, session, crashReporter, photoStore, onReportsChanged } = dependencies;
   const status = createStore<SyncStatus>(() => ({ isSyncing: false, errorCode: null }));
   let downloadRequestCount = 0;
-  let servedDownloadRequestCount = 0;
+  let completedDownloadRequestCount = 0;
   let isRequeueRequested = false;
 
   async function uploadQueue(db: UserDatabase): Promise<void> {
@@ -60,10 +60,10 @@ export function createRecordLoop(dependencies: SyncDependencies): RecordLoop {
     if (session.isSignedIn(db.userId) && session.state.getState().status === 'member')
       await downloadChanges(api, db);
     await session.renewTokenIfDue();
-    if (!hasWaitingItems(db)) servedDownloadRequestCount = requestCount;
+    if (!hasWaitingItems(db)) completedDownloadRequestCount = requestCount;
   }
 
-  // Tracking enqueues points every minute. It leaves the last ones behind when the server or a sign-in stops it.
+  // Tracking enqueues points every minute. The last ones remain when the server or a sign-in stops it.
   function enqueueRemainingPoints(db: UserDatabase): void {
     for (const shiftId of listShiftIdsWithPointsToEnqueue(db))
       db.write(() => enqueueTrackPoints(db, shiftId));
@@ -71,9 +71,9 @@ export function createRecordLoop(dependencies: SyncDependencies): RecordLoop {
 
   async function exchangeRecords(db: UserDatabase): Promise<void> {
     await uploadQueue(db);
-    while (session.isSignedIn(db.userId) && servedDownloadRequestCount < downloadRequestCount) {
-      writeAndDeleteUnusedPhotos(db, photoStore, () => deleteExpiredRecords(db));
+    while (session.isSignedIn(db.userId) && completedDownloadRequestCount < downloadRequestCount) {
       enqueueRemainingPoints(db);
+      writeAndDeleteUnusedPhotos(db, photoStore, () => deleteExpiredRecords(db));
       await uploadQueue(db);
       await download(db);
     }

@@ -9,12 +9,14 @@ export interface RetryLoop extends SerialTask {
   setRetryEnabled: (isEnabled: boolean) => void;
 }
 
-const FIRST_DELAY_MS = 2 * SECOND_MS;
-const MAX_DELAY_MS = 5 * MINUTE_MS;
+const SYNC_BACKOFF = { firstDelayMs: 2 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 
-/** The jitter keeps a fleet from retrying in step after an outage. */
-export function computeBackoffMs(previousFailureCount: number): number {
-  return Math.min(FIRST_DELAY_MS * 2 ** previousFailureCount, MAX_DELAY_MS) * (0.5 + Math.random() / 2);
+/** The jitter prevents simultaneous retries by many phones after an outage. */
+export function computeBackoffMs(
+  previousFailureCount: number,
+  { firstDelayMs, maxDelayMs } = SYNC_BACKOFF,
+): number {
+  return Math.min(firstDelayMs * 2 ** previousFailureCount, maxDelayMs) * (0.5 + Math.random() / 2);
 }
 
 export function createRetryLoop(task: () => Promise<void>, crashReporter: CrashReporter): RetryLoop {

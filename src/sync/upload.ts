@@ -7,7 +7,7 @@ import { dequeueItem, listWaitingItems, markItemFailed, type QueueItem } from '@
 import { MAX_POINTS_PER_BATCH } from '@/database/track-points';
 
 /** `errorCode` is `null` when the server accepted the item. */
-type Verdict = Pick<QueueItem, 'clientId' | 'errorCode'>;
+type FinalResult = Pick<QueueItem, 'clientId' | 'errorCode'>;
 
 const MAX_ITEMS_PER_BATCH = 50;
 
@@ -22,30 +22,30 @@ export function selectNextBatch(db: UserDatabase): QueueItem[] {
   return batch;
 }
 
-/** Stops at the first item without a verdict: a later item may have been rejected only for the lack of it. */
-function listVerdicts(batch: QueueItem[], results: SyncResult[]): Verdict[] {
-  const verdicts: Verdict[] = [];
+/** Stops at the first item without a 2xx or 4xx status, because a later rejection can be its consequence. */
+function listFinalResults(batch: QueueItem[], results: SyncResult[]): FinalResult[] {
+  const finalResults: FinalResult[] = [];
   for (const { clientId } of batch) {
     const { status = 0, code } = results.find((result) => result.clientId === clientId) ?? {};
-    if (status >= 200 && status < 300) verdicts.push({ clientId, errorCode: null });
+    if (status >= 200 && status < 300) finalResults.push({ clientId, errorCode: null });
     else if (status >= 400 && status < 500)
-      verdicts.push({ clientId, errorCode: code ?? 'unexpected_response' });
+      finalResults.push({ clientId, errorCode: code ?? 'unexpected_response' });
     else break;
   }
-  return verdicts;
+  return finalResults;
 }
 
 /** Dequeues the accepted items and marks the rejected ones. Throws if any item of `batch` is still waiting. */
 export async function uploadBatch(api: ApiClient, db: UserDatabase, batch: QueueItem[]): Promise<void> {
   const items = batch.map(({ clientId, operation }) => ({ clientId, ...operation }));
   const response = await syncBatch({ client: api, body: { items } });
-  const verdicts = listVerdicts(batch, getVerifiedBody(response, 'results').results);
+  const finalResults = listFinalResults(batch, getVerifiedBody(response, 'results').results);
 
   db.write(() => {
-    for (const { clientId, errorCode } of verdicts) {
+    for (const { clientId, errorCode } of finalResults) {
       if (errorCode === null) dequeueItem(db, clientId);
       else markItemFailed(db, clientId, errorCode);
     }
   });
-  if (verdicts.length < batch.length) throw new ApiError('unexpected_response', response.status);
+  if (finalResults.length < batch.length) throw new ApiError('unexpected_response', response.status);
 }

@@ -32,8 +32,8 @@ function DayIllustration(): ReactNode {
   );
 }
 
-/** `isBrief` omits the summary, which makes room for a notice in the form. */
-export function Introduction({ isBrief }: { isBrief: boolean }): ReactNode {
+/** `isCompact` omits the summary, which makes room for a notice in the form. */
+export function Introduction({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation('auth');
   const { width, height } = useWindowDimensions();
   const isLarge = width >= MIN_LARGE_WINDOW.width && height >= MIN_LARGE_WINDOW.height;
@@ -56,7 +56,7 @@ export function Introduction({ isBrief }: { isBrief: boolean }): ReactNode {
         >
           {t('introduction.headline')}
         </Text>
-        {!isBrief && (
+        {!isCompact && (
           <Text size={16} color="on-fill-muted">
             {t('introduction.summary')}
           </Text>

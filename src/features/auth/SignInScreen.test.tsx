@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildReport, buildShift } from '@testing/factories';
+import { buildReport } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { fillFields, pressButton } from '@testing/screen-actions';
 import { buildAccount, createTestServices, TEST_USER, type TestServicesOptions } from '@testing/services';
@@ -121,7 +121,7 @@ it('fills in the email after a 401', async () => {
 
 it('says that an open shift keeps recording after a 401', async () => {
   await renderAfterTokenExpiry({
-    reports: [buildReport({ shift: buildShift({ state: 'open' }), events: [] })],
+    reports: [buildReport()],
   });
 
   expect(screen.getByText('Your shift is still recording')).toBeOnTheScreen();

@@ -28,7 +28,7 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <Introduction isBrief={session.status === 'signedOut' && session.reason === 'expired'} />
+        <Introduction isCompact={session.status === 'signedOut' && session.reason === 'expired'} />
         <View className="-mt-4 rounded-t-sheet bg-surface" style={{ paddingBottom: bottom }}>
           <CredentialsForm />
         </View>

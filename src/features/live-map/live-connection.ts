@@ -2,6 +2,7 @@ import type { LiveMessage, SocketCredentials } from '@/api/generated';
 import { SECOND_MS } from '@/domain/time';
 import type { PlatformServices } from '@/platform/platform-services';
 import type { Unsubscribe } from '@/platform/subscription';
+import { computeBackoffMs } from '@/sync/retry-loop';
 
 export interface LiveConnectionHandlers {
   onMessage: (message: LiveMessage) => void;
@@ -18,6 +19,7 @@ type ConnectionServices = Pick<
 /** The server sends a heartbeat after 25 s without a message. */
 export const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const RECONNECT_BACKOFF = { firstDelayMs: SECOND_MS, maxDelayMs: MAX_RETRY_DELAY_MS };
 const REFUSAL_CLOSE_CODES = [4401, 4403];
 
 /** Opens one socket. No callback runs after the returned function has closed it. */
@@ -52,11 +54,6 @@ function openSocket(
   };
 }
 
-/** Jitter keeps the maps of a restarted server from reconnecting together. */
-function getRetryDelayMs(failureCount: number): number {
-  return Math.min(MAX_RETRY_DELAY_MS, SECOND_MS * 2 ** failureCount) * (0.5 + Math.random() / 2);
-}
-
 /** Keeps a socket open while the app is in the foreground. Each new socket starts with a snapshot. */
 export function connectLiveUpdates(
   services: ConnectionServices,
@@ -79,7 +76,7 @@ export function connectLiveUpdates(
 
   function handleFailure(isRefusal: boolean): void {
     disconnect();
-    retryTimer = setTimeout(reconnect, getRetryDelayMs(failureCount));
+    retryTimer = setTimeout(reconnect, computeBackoffMs(failureCount, RECONNECT_BACKOFF));
     failureCount += 1;
     if (isRefusal) handlers.onRefusal();
   }

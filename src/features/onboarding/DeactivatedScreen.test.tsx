@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildReport, buildShift } from '@testing/factories';
+import { buildReport } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { pressButton } from '@testing/screen-actions';
 import { buildAccount, createTestServices, type TestServicesOptions } from '@testing/services';
@@ -37,7 +37,7 @@ it('restores a reactivated membership on Check again', async () => {
 it('allows sign-out although a shift is open on the phone', async () => {
   await renderDeactivated({
     member: { active: false },
-    reports: [buildReport({ shift: buildShift({ state: 'open' }), events: [] })],
+    reports: [buildReport()],
   });
 
   await pressButton('Sign out');

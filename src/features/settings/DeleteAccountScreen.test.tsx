@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { savePreRollCall } from '@/commands/save-roll-call';
-import { buildReport, buildRollCallAnswers, buildShift, VEHICLE_ID } from '@testing/factories';
+import { buildReport, buildRollCallAnswers, VEHICLE_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { fillFields, pressButton } from '@testing/screen-actions';
 import { createTestServices, type TestServicesOptions } from '@testing/services';
@@ -62,7 +62,7 @@ it('warns that unsent items would be lost', async () => {
 });
 
 it('offers no deletion while a shift is open', async () => {
-  await renderDeleteAccount({ reports: [buildReport({ shift: buildShift({ state: 'open' }), events: [] })] });
+  await renderDeleteAccount({ reports: [buildReport()] });
 
   expect(screen.getByText('End your shift first')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();

@@ -62,7 +62,7 @@ export function DeleteAccountScreen(): ReactNode {
     });
     if (!isConfirmed) return;
     await deleteMe({ client: api, body });
-    await session.forgetAccount();
+    await session.deleteLocalAccount();
     showToast({ title: t('deleteAccount.deleted') });
   }
 

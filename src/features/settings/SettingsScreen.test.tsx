@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { savePreRollCall } from '@/commands/save-roll-call';
 import { PALETTES } from '@/theme/colors';
-import { buildMember, buildReport, buildRollCallAnswers, buildShift, VEHICLE_ID } from '@testing/factories';
+import { buildMember, buildReport, buildRollCallAnswers, VEHICLE_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { fillFields, pressButton } from '@testing/screen-actions';
 import { buildAccount, createTestServices } from '@testing/services';
@@ -84,7 +84,7 @@ it('warns about unsent items before signing out', async () => {
 
 it('sends a driver with an open shift to Today instead of signing out', async () => {
   const { services } = await createTestServices({
-    reports: [buildReport({ shift: buildShift({ state: 'open' }), events: [] })],
+    reports: [buildReport()],
   });
   const { requestedRoutes } = await renderScreen(<SettingsScreen />, { services });
   await pressButton(/Sign out/);

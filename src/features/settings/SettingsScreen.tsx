@@ -64,6 +64,7 @@ function LocationRows(): ReactNode {
   const { location } = useServices();
   const access = useLocationAccess();
   const openTrackingInfo = (): void => navigation.navigate('TrackingInfo');
+  const openSystemSettings = (): Promise<void> => location.openSettings().catch(showErrorToast);
   return (
     <>
       <ListRow
@@ -71,7 +72,7 @@ function LocationRows(): ReactNode {
         icon="location-outline"
         value={access ? t(`location.access.${access}`) : undefined}
         // The system settings list the permission only after the app has asked, which it does at Start work.
-        onPress={access === 'undetermined' ? openTrackingInfo : location.openSettings}
+        onPress={access === 'undetermined' ? openTrackingInfo : openSystemSettings}
       />
       <ListRow title={t('trackingInfo.title')} icon="shield-checkmark-outline" onPress={openTrackingInfo} />
     </>

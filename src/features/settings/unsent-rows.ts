@@ -1,11 +1,12 @@
 import type { UserDatabase } from '@/database/local-store';
 import type { LabelledPhoto } from '@/database/photos';
-import { type FailedGroup, getUnsentItems, type UnsentItem } from '@/database/unsent-items';
+import type { QueueItem } from '@/database/queue';
+import { type FailedGroup, getUnsentItems } from '@/database/unsent-items';
 
 export interface ItemRow {
   type: 'item';
   key: string;
-  item: UnsentItem;
+  item: QueueItem;
   /** For a route, the points in all of its batches. Otherwise 0. */
   pointCount: number;
 }
@@ -16,7 +17,7 @@ export type UnsentRow =
   | { type: 'photo'; key: string; photo: LabelledPhoto };
 
 /** A shift queues a batch of points every minute, so its batches are merged into one row. */
-function buildItemRows(items: UnsentItem[]): ItemRow[] {
+function buildItemRows(items: QueueItem[]): ItemRow[] {
   const rowsByMergeKey = new Map<string, ItemRow>();
   for (const item of items) {
     const { operation, clientId } = item;
