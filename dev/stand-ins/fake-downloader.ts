@@ -1,11 +1,6 @@
 import axios from 'axios';
 
-import {
-  type CsvDownloadRequest,
-  type Downloader,
-  DownloadError,
-  type ExportFile,
-} from '@/platform/export-files';
+import type { CsvDownloadRequest, Downloader, ExportFile } from '@/platform/export-files';
 import type { Transport } from '@/platform/transport';
 
 import { createInMemoryFile } from './in-memory-export-file';
@@ -20,18 +15,14 @@ export class FakeDownloader implements Downloader {
     signal,
     onProgress,
   }: CsvDownloadRequest): Promise<ExportFile> => {
-    try {
-      const response = await axios.get<ArrayBuffer>(url, {
-        adapter: this.transport.httpAdapter,
-        headers,
-        signal,
-        responseType: 'arraybuffer',
-        onDownloadProgress: ({ loaded }) => onProgress(loaded),
-      });
-      const content = new TextDecoder('utf-8', { ignoreBOM: true }).decode(response.data);
-      return createInMemoryFile(fileName, 'text/csv', content);
-    } catch (error) {
-      throw new DownloadError(error);
-    }
+    const response = await axios.get<ArrayBuffer>(url, {
+      adapter: this.transport.httpAdapter,
+      headers,
+      signal,
+      responseType: 'arraybuffer',
+      onDownloadProgress: ({ loaded }) => onProgress(loaded),
+    });
+    const content = new TextDecoder('utf-8', { ignoreBOM: true }).decode(response.data);
+    return createInMemoryFile(fileName, 'text/csv', content);
   };
 }

@@ -17,14 +17,6 @@ export interface CsvDownloadRequest {
 }
 
 export interface Downloader {
-  /** Streams the response to a file. Rejects with `DownloadError`, also when `signal` aborts. */
+  /** Streams the response to a file. Rejects for an error status, and when `signal` aborts. */
   downloadCsv: (request: CsvDownloadRequest) => Promise<ExportFile>;
-}
-
-export class DownloadError extends Error {
-  override name = 'DownloadError';
-
-  constructor(cause: unknown) {
-    super('The download failed or was aborted', { cause });
-  }
 }

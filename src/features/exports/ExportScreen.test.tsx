@@ -91,6 +91,26 @@ it("shares the server's CSV for the filter", async () => {
   await waitFor(() => expect(platform.shareSheet.getSharedItem()?.content).toBe('2027-01-01,2027-01-31'));
 });
 
+it('gives the cause of a CSV download that the server refused', async () => {
+  const { http } = await renderExportScreen();
+  http.stubError('GET /exports/stops.csv', 403, 'forbidden');
+  http.stubError('GET /reports/totals', 403, 'forbidden');
+
+  await chooseFormat(/Stops/);
+  await pressButton('Export CSV');
+
+  expect(await screen.findByText(describeErrorCode('forbidden'))).toBeOnTheScreen();
+});
+
+it('does not attribute a failed CSV download to the connection while the server answers', async () => {
+  await renderExportScreen();
+
+  await chooseFormat(/Stops/);
+  await pressButton('Export CSV');
+
+  expect(await screen.findByText(/could not be downloaded/)).toBeOnTheScreen();
+});
+
 it('marks each part of a large export once it is created', async () => {
   await renderExportScreen({ shiftCount: 120 });
 

@@ -1,5 +1,5 @@
 import { buildAuthHeaders } from '@/api/api-client';
-import type { ExportCsvData } from '@/api/generated';
+import { type ExportCsvData, getReportTotals } from '@/api/generated';
 import { AppError } from '@/errors';
 import type { ReportFilter } from '@/features/reports/report-filter';
 import { i18n } from '@/i18n/i18n';
@@ -29,8 +29,10 @@ export async function shareCsv(
       signal,
       onProgress: (byteCount) => onProgress({ step: 'downloading', byteCount }),
     })
-    .catch((cause: unknown) => {
-      throw new AppError('network_unavailable', `The download of dataset=${dataset} failed`, { cause });
+    .catch(async (cause: unknown) => {
+      // The native downloader's error has no status. A request with the same access rules throws the actual cause.
+      await getReportTotals({ client: api, query: filter, signal });
+      throw new AppError('download_failed', `The download of dataset=${dataset} failed`, { cause });
     });
   await shareSheet.shareFile(file);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { showErrorToast } from '@/components/overlay/toast';
-import { getErrorCode } from '@/errors';
+import { reportUnexpectedError } from '@/errors';
 import { useServices } from '@/services/ServicesProvider';
 
 export type ExportProgress =
@@ -44,7 +44,7 @@ export function useExportJob(): ExportJob {
       return signal.aborted ? null : result;
     } catch (error) {
       if (signal.aborted) return null;
-      if (getErrorCode(error) === 'unexpected_error') crashReporter.reportError(error);
+      reportUnexpectedError(crashReporter, error);
       showErrorToast(error);
       return null;
     } finally {

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { type Downloader, DownloadError } from '../export-files';
+import type { Downloader } from '../export-files';
 
 // A file system or Android's URI parser refuses most ASCII punctuation.
 const UNSAFE_CHARACTERS = /[^\w .()\u0080-\uffff-]/g;
@@ -22,16 +22,12 @@ export function prepareExportFile(fileName: string): File {
 
 export const downloader: Downloader = {
   async downloadCsv({ url, headers, fileName, signal, onProgress }) {
-    try {
-      const { uri } = await File.downloadFileAsync(url, prepareExportFile(fileName), {
-        headers,
-        signal,
-        idempotent: true,
-        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-      });
-      return { uri, fileName, mimeType: 'text/csv' };
-    } catch (error) {
-      throw new DownloadError(error);
-    }
+    const { uri } = await File.downloadFileAsync(url, prepareExportFile(fileName), {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    return { uri, fileName, mimeType: 'text/csv' };
   },
 };
