@@ -24,7 +24,7 @@ def plan_live_shift(session: DriverSession, started_at: datetime, odometer_km: f
     """Equal arguments give an equal plan, so a restarted server continues the shift."""
     recorder = ShiftRecorder(session, started_at, odometer_km)
     scenario = Scenario(delivery_count=8, handling_minutes=(6, 10), is_location_denied=session.driver == RIKU)
-    ShiftScript(recorder, scenario, Random(session.driver.name)).play_shift()
+    ShiftScript(recorder, scenario, Random(session.driver.name)).record_shift()
     return recorder
 
 
