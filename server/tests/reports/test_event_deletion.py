@@ -9,13 +9,13 @@ async def delete_as_manager(manager_client, shift_id, event_id):
     return await manager_client.post(path, json={"deleteReason": "Added twice"})
 
 
-async def test_deleted_event_is_returned_with_its_reason(on_duty_phone, manager_client):
+async def test_reason_names_the_manager_who_deleted_the_event(on_duty_phone, manager_client):
     event_id = await on_duty_phone.record_event("arriveLoad", "07:00")
 
     response = await delete_as_manager(manager_client, on_duty_phone.shift_id, event_id)
 
     _, event = response.json()["events"]
-    assert (event["deleted"], event["deleteReason"]) == (True, "Added twice")
+    assert (event["deleted"], event["deleteReason"]) == (True, "Added twice (Mika Tanaka)")
 
 
 @pytest.mark.parametrize("event_type", ["end", "breakStart"])

@@ -68,7 +68,7 @@ async def delete_report_event(
 ) -> Report:
     """The event stays in the report with its reason. Deleting a `breakStart` deletes its `breakEnd`."""
     shift = await lock_editable_shift(session, member, shift_id)
-    await apply_online_event_delete(session, shift, event_id, body.delete_reason)
+    await apply_online_event_delete(session, member, shift, event_id, body.delete_reason)
     return await build_report(session, shift)
 
 

@@ -115,11 +115,16 @@ async def _delete_event(session: AsyncSession, shift: Shift, event_id: UUID, rea
     await recompute_shift(session, shift, events)
 
 
-async def apply_online_event_delete(session: AsyncSession, shift: Shift, event_id: UUID, reason: str) -> None:
+async def apply_online_event_delete(
+    session: AsyncSession, member: Member, shift: Shift, event_id: UUID, reason: str
+) -> None:
     """Only the driver's phone may undo End work or change whether the driver is on a break.
 
     Otherwise its queued records would be rejected, and it would resume tracking a driver who is off duty.
     """
+    if member.id != shift.driver_id:
+        # An event stores no author, so the deletion would read as the driver's own.
+        reason = f"{reason} ({member.display_name})"
     previous_state, previous_work_end = shift.state, shift.work_ended_at
     await _delete_event(session, shift, event_id, reason)
     if shift.state != previous_state or shift.work_ended_at != previous_work_end:
