@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware import Middleware
 
 from haulbook.body_limit import BodyLimitMiddleware
+from haulbook.cache_control import CacheControlMiddleware
 from haulbook.database import create_session_factory
 from haulbook.error_handlers import add_error_handlers
 from haulbook.jobs.scheduler import run_scheduler
@@ -39,6 +40,7 @@ def create_api() -> FastAPI:
         middleware=[
             Middleware(CorrelationIdMiddleware),
             Middleware(AccessLogMiddleware),
+            Middleware(CacheControlMiddleware),
             Middleware(BodyLimitMiddleware),
         ],
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
