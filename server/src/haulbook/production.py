@@ -1,3 +1,5 @@
+import gc
+
 from fastapi import FastAPI
 
 from haulbook.app import create_app
@@ -10,6 +12,9 @@ from haulbook.services import Services
 from haulbook.settings import Settings
 from haulbook.shifts.track_point_writer import insert_track_points
 from haulbook.tiles.archive import PmtilesArchive
+
+# Python's default of 700 allocations starts several collections within one batch of points or page of CSV.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_services(settings: Settings) -> Services:
@@ -27,4 +32,9 @@ def create_production_services(settings: Settings) -> Services:
 def create_production_app() -> FastAPI:
     """Each worker of `haulbook serve` calls this."""
     settings = Settings()
-    return create_app(settings, create_production_services(settings))
+    app = create_app(settings, create_production_services(settings))
+    # Modules and schemas live as long as the worker, so a full collection need not traverse them.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

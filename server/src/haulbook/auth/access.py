@@ -23,6 +23,14 @@ SELECT_CALLER = (
     .outerjoin(Company, col(Company.id) == Member.company_id)
     .where(AuthSession.id == bindparam("auth_session_id"))
 )
+# PostgreSQL cannot lock the nullable side of an outer join, so this is a separate statement.
+SELECT_LOCKED_MEMBERSHIP = (
+    select(Member, Company)
+    .join(Company)
+    .join(AuthSession, col(AuthSession.user_id) == Member.user_id)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+    .with_for_update(key_share=True, of=Member)
+)
 
 
 @dataclass(frozen=True)
@@ -48,6 +56,15 @@ async def authenticate_token(session: AsyncSession, token: str, secret_key: Secr
     user_id, member, company = row
     membership = Membership(member, company) if member else None
     return Caller(claims.auth_session_id, claims.expires_at, user_id, membership)
+
+
+async def lock_membership(session: AsyncSession, token: str, secret_key: SecretStr) -> Membership:
+    """Authenticate `token` and lock its member, active or deactivated, in one query."""
+    params = {"auth_session_id": decode_token(token, secret_key).auth_session_id}
+    if row := (await session.exec(SELECT_LOCKED_MEMBERSHIP, params=params)).one_or_none():
+        return Membership(*row)
+    caller = await authenticate_token(session, token, secret_key)
+    raise ApiError(ErrorCode.MEMBERSHIP_REQUIRED, f"user_id={caller.user_id} has no company")
 
 
 def require_membership(caller: Caller) -> Membership:

@@ -4,13 +4,10 @@ import logging
 from collections.abc import Sequence
 from http import HTTPStatus
 
-from sqlalchemy import bindparam
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.auth.access import Membership
 from haulbook.errors import ApiError, ErrorCode
-from haulbook.members.models import Member
 from haulbook.shifts.track_point_buffer import TrackPointBuffer
 from haulbook.shifts.track_point_writer import TrackPointWriter
 from haulbook.sync.items import InvalidItem, SyncItem, TrackPointsItem
@@ -19,14 +16,6 @@ from haulbook.sync.receipts import delete_receipts, insert_new_receipts
 from haulbook.sync.schemas import SyncResult
 
 logger = logging.getLogger(__name__)
-
-# Also reloads the member, who may have been deactivated while the batch waited for the lock.
-SELECT_LOCKED_MEMBER = (
-    select(Member)
-    .where(Member.id == bindparam("member_id"))
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
 
 
 async def _apply_item(
@@ -58,9 +47,8 @@ async def apply_batch(
     items: Sequence[SyncItem | InvalidItem],
     write_points: TrackPointWriter,
 ) -> list[SyncResult]:
+    """`session` must hold the row lock of `membership.member`."""
     member = membership.member
-    # One batch per member runs at a time, so the rules see all that their other phone sent.
-    (await session.exec(SELECT_LOCKED_MEMBER, params={"member_id": member.id})).one()
     client_ids = {item.client_id for item in items if item.client_id}
     unapplied_ids = await insert_new_receipts(session, member, client_ids)
 

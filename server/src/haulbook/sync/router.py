@@ -1,8 +1,12 @@
+from typing import Annotated
+
 from fastapi import APIRouter, Depends
 
-from haulbook.auth.dependencies import ActiveOrDeactivatedMembership, CurrentCompany, CurrentMember
+from haulbook.auth.access import Membership, lock_membership
+from haulbook.auth.dependencies import BearerCredentials, CurrentCompany, CurrentMember
 from haulbook.database import DatabaseSession
 from haulbook.services import AppServices
+from haulbook.settings import AppSettings
 from haulbook.sync.batch import apply_batch
 from haulbook.sync.concurrency_limit import limit_concurrent_batches
 from haulbook.sync.schemas import SyncBatchRequest, SyncBatchResponse, SyncState
@@ -11,10 +15,17 @@ from haulbook.sync.state import build_sync_state
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
+async def get_locked_membership(
+    bearer: BearerCredentials, session: DatabaseSession, settings: AppSettings
+) -> Membership:
+    """One batch per member runs at a time, so the rules see all that their other phone sent."""
+    return await lock_membership(session, bearer.credentials, settings.secret_key)
+
+
 @router.post("/batch", dependencies=[Depends(limit_concurrent_batches, scope="function")])
 async def sync_batch(
     body: SyncBatchRequest,
-    membership: ActiveOrDeactivatedMembership,
+    membership: Annotated[Membership, Depends(get_locked_membership)],
     session: DatabaseSession,
     services: AppServices,
 ) -> SyncBatchResponse:
