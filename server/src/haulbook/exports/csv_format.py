@@ -33,24 +33,27 @@ class CsvFormat:
     time_zone: ZoneInfo
 
     def _format_cell(self, cell: Cell) -> str:
-        match cell:
-            case None:
-                return ""
-            case str():
-                return f"'{cell}" if cell.startswith(FORMULA_PREFIXES) else cell
-            case Label():
-                return cell.ja if self.language == Language.JA else cell.en
-            case bool():
-                return self._format_cell(YES if cell else NO)
-            case datetime():
-                # Excel reads this as a date and time in every locale, but not with a `T` or an offset.
-                return f"{cell.astimezone(self.time_zone):%Y-%m-%d %H:%M:%S}"
-            case list():
-                return "\n".join(map(self._format_cell, cell))
-            case _:
-                return str(cell)
+        # A `match` with class patterns is slower, and a year's export has over 20 million cells.
+        if cell is None or cell == []:
+            return ""
+        if isinstance(cell, str):
+            return f"'{cell}" if cell.startswith(FORMULA_PREFIXES) else cell
+        if isinstance(cell, bool):
+            cell = YES if cell else NO
+        if isinstance(cell, Label):
+            return cell.ja if self.language == Language.JA else cell.en
+        if isinstance(cell, datetime):
+            # Excel reads this as a date and time in every locale, but not with a `T` or an offset.
+            return cell.astimezone(self.time_zone).isoformat(" ")[: len("YYYY-MM-DD hh:mm:ss")]
+        if isinstance(cell, list):
+            return "\n".join(self.format_cells(cell))
+        return str(cell)
 
-    def encode_rows(self, rows: Iterable[Sequence[Cell]]) -> bytes:
-        buffer = io.StringIO()
-        csv.writer(buffer).writerows(map(self._format_cell, row) for row in rows)
-        return buffer.getvalue().encode()
+    def format_cells(self, cells: Iterable[Cell]) -> list[str]:
+        return [self._format_cell(cell) for cell in cells]
+
+
+def encode_rows(rows: Iterable[Sequence[str]]) -> bytes:
+    buffer = io.StringIO()
+    csv.writer(buffer).writerows(rows)
+    return buffer.getvalue().encode()

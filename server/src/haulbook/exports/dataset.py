@@ -1,5 +1,5 @@
 from collections.abc import Awaitable, Callable, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -16,7 +16,7 @@ DetailT = TypeVar("DetailT")
 Columns = Mapping[Label, Callable[[DetailT], Cell]]
 
 # Every CSV starts with these.
-RECORD_COLUMNS: Columns[Shift | RollCall | Inspection] = {
+COMMON_COLUMNS: Columns[Shift | RollCall | Inspection] = {
     Label("Date", "日付"): lambda record: record.date,
     Label("Driver", "運転者"): lambda record: record.driver_name,
     Label("Plate", "車両番号"): lambda record: record.vehicle_plate,
@@ -25,9 +25,12 @@ RECORD_COLUMNS: Columns[Shift | RollCall | Inspection] = {
 
 @dataclass(frozen=True)
 class Dataset(Generic[RecordT, DetailT]):
-    """One CSV. Its rows pair a record of `table` with one of that record's details, such as an event."""
+    """One CSV. Each row has a record of `table` and one of that record's details, such as an event."""
 
     table: type[RecordT]
     sort_fields: SortFields
-    list_rows: Callable[[AsyncSession, Sequence[RecordT]], Awaitable[list[tuple[RecordT, DetailT]]]]
+    # Returns one list of details for each record.
+    list_details: Callable[[AsyncSession, Sequence[RecordT]], Awaitable[list[list[DetailT]]]]
     detail_columns: Columns[DetailT]
+    # These follow `COMMON_COLUMNS` and precede `detail_columns`.
+    record_columns: Columns[RecordT] = field(default_factory=dict)

@@ -10,8 +10,9 @@ from haulbook.corrections.service import list_corrections
 from haulbook.domain.shift_event import ShiftEventType
 from haulbook.exports.csv_format import Label
 from haulbook.exports.dataset import Columns, Dataset
-from haulbook.shifts.models import Shift, ShiftEvent
-from haulbook.shifts.queries import SHIFT_SORT_FIELDS, group_events_by_shift
+from haulbook.exports.event_query import ExportedEvent, group_events_by_shift
+from haulbook.shifts.models import Shift
+from haulbook.shifts.queries import SHIFT_SORT_FIELDS
 
 EVENT_TYPE_LABELS = {
     ShiftEventType.START: Label("Start work", "業務開始"),
@@ -26,18 +27,18 @@ EVENT_TYPE_LABELS = {
     ShiftEventType.BREAK_START: Label("Start break", "休憩開始"),
     ShiftEventType.BREAK_END: Label("End break", "休憩終了"),
     ShiftEventType.REFUEL: Label("Refuel", "給油"),
-    ShiftEventType.INCIDENT: Label("Incident", "事故・トラブル"),
+    ShiftEventType.INCIDENT: Label("Incident", "事故・異常"),
     ShiftEventType.END: Label("End work", "業務終了"),
 }
 CORRECTION_KIND_LABELS = {
-    CorrectionKind.ADD_EVENT: Label("Added later", "後から追加"),
-    CorrectionKind.TIME: Label("Time corrected", "時刻を訂正"),
-    CorrectionKind.LOCATION: Label("Location entered", "場所を入力"),
+    CorrectionKind.ADD_EVENT: Label("Entered later", "後から入力"),
+    CorrectionKind.TIME: Label("Time corrected", "時刻訂正"),
+    CorrectionKind.LOCATION: Label("Location typed", "場所を手入力"),
 }
 
 
 class EventRow(NamedTuple):
-    event: ShiftEvent
+    event: ExportedEvent
     corrections: list[Correction]
 
 
@@ -45,15 +46,14 @@ def _find_original_time(corrections: Sequence[Correction]) -> datetime | None:
     return next((correction.previous_at for correction in corrections if correction.previous_at), None)
 
 
-async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tuple[Shift, EventRow]]:
+async def _list_details(session: AsyncSession, shifts: Sequence[Shift]) -> list[list[EventRow]]:
     events_by_shift_id = await group_events_by_shift(session, shifts)
     corrections_by_event_id = defaultdict(list)
     for correction in await list_corrections(session, shifts):
         corrections_by_event_id[correction.event_id].append(correction)
     return [
-        (shift, EventRow(event, corrections_by_event_id[event.id]))
+        [EventRow(event, corrections_by_event_id[event.id]) for event in events_by_shift_id[shift.id]]
         for shift in shifts
-        for event in events_by_shift_id[shift.id]
     ]
 
 
@@ -79,4 +79,4 @@ COLUMNS: Columns[EventRow] = {
     Label("Report ID", "日報ID"): lambda row: row.event.shift_id,
 }
 
-DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_rows, COLUMNS)
+DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_details, COLUMNS)

@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from typing import NamedTuple
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,26 +14,21 @@ OUTCOME_LABELS = {
 }
 
 
-class ResultRow(NamedTuple):
-    inspection: Inspection
-    item: InspectionResult
-
-
-async def _list_rows(
+async def _list_details(
     _session: AsyncSession, inspections: Sequence[Inspection]
-) -> list[tuple[Inspection, ResultRow]]:
-    return [
-        (inspection, ResultRow(inspection, item)) for inspection in inspections for item in inspection.results
-    ]
+) -> list[list[InspectionResult]]:
+    return [inspection.results for inspection in inspections]
 
 
-COLUMNS: Columns[ResultRow] = {
-    Label("Vehicle", "車両名"): lambda row: row.inspection.vehicle_name,
-    Label("Time", "点検日時"): lambda row: row.inspection.at,
-    Label("Item", "点検項目"): lambda row: row.item.label,
-    Label("Result", "結果"): lambda row: OUTCOME_LABELS[row.item.result],
-    Label("Note", "メモ"): lambda row: row.item.note,
-    Label("Photo", "写真"): lambda row: row.item.photo_key is not None,
+INSPECTION_COLUMNS: Columns[Inspection] = {
+    Label("Vehicle", "車両名"): lambda inspection: inspection.vehicle_name,
+    Label("Time", "点検日時"): lambda inspection: inspection.at,
+}
+ITEM_COLUMNS: Columns[InspectionResult] = {
+    Label("Item", "点検項目"): lambda item: item.label,
+    Label("Result", "判定"): lambda item: OUTCOME_LABELS[item.result],
+    Label("Note", "メモ"): lambda item: item.note,
+    Label("Photo", "写真"): lambda item: item.photo_key is not None,
 }
 
-DATASET = Dataset(Inspection, INSPECTION_SORT_FIELDS, _list_rows, COLUMNS)
+DATASET = Dataset(Inspection, INSPECTION_SORT_FIELDS, _list_details, ITEM_COLUMNS, INSPECTION_COLUMNS)

@@ -20,10 +20,8 @@ METHOD_LABELS = {
 HEALTH_LABELS = {Health.GOOD: Label("Good", "良好"), Health.UNWELL: Label("Unwell", "不良")}
 
 
-async def _list_rows(
-    _session: AsyncSession, roll_calls: Sequence[RollCall]
-) -> list[tuple[RollCall, RollCall]]:
-    return [(roll_call, roll_call) for roll_call in roll_calls]
+async def _list_details(_session: AsyncSession, roll_calls: Sequence[RollCall]) -> list[list[RollCall]]:
+    return [[roll_call] for roll_call in roll_calls]
 
 
 COLUMNS: Columns[RollCall] = {
@@ -40,7 +38,7 @@ COLUMNS: Columns[RollCall] = {
     Label("Instructions", "指示事項"): lambda row: row.instructions,
     Label("Vehicle, road and trip report", "車両・道路・運行の状況"): lambda row: row.duty_report,
     Label("Handover note", "交替運転者への通告"): lambda row: row.handover_note,
-    Label("Flagged", "要確認"): lambda row: row.flagged,
+    Label("Flagged", "要注意"): lambda row: row.flagged,
     Label("Reviewed by", "対応者"): lambda row: row.review.reviewed_by_name if row.review else None,
     Label("Reviewed at", "対応日時"): lambda row: row.review.reviewed_at if row.review else None,
     Label("Review note", "対応内容"): lambda row: row.review.note if row.review else None,
@@ -55,4 +53,4 @@ COLUMNS: Columns[RollCall] = {
     Label("Report ID", "日報ID"): lambda row: row.shift_id,
 }
 
-DATASET = Dataset(RollCall, ROLL_CALL_SORT_FIELDS, _list_rows, COLUMNS)
+DATASET = Dataset(RollCall, ROLL_CALL_SORT_FIELDS, _list_details, COLUMNS)

@@ -26,7 +26,7 @@ def _compute_driving_minutes(shift: Shift) -> int | None:
     return round_to_minutes(TimeInterval(shift.started_at, shift.ended_at).duration) - shift.break_minutes
 
 
-async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tuple[Shift, ShiftRow]]:
+async def _list_details(session: AsyncSession, shifts: Sequence[Shift]) -> list[list[ShiftRow]]:
     await load_current_distances(session, shifts)
     duties_by_driver_id = await group_duties_by_driver(
         session, {shift.driver_id for shift in shifts}, start_date=shifts[0].date, end_date=shifts[-1].date
@@ -34,9 +34,7 @@ async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tup
     duties_by_shift_id = {
         duty.first_shift_id: duty for duties in duties_by_driver_id.values() for duty in duties
     }
-    return [
-        (shift, ShiftRow(shift, duties_by_shift_id.get(shift.id), shift.manual_close)) for shift in shifts
-    ]
+    return [[ShiftRow(shift, duties_by_shift_id.get(shift.id), shift.manual_close)] for shift in shifts]
 
 
 COLUMNS: Columns[ShiftRow] = {
@@ -52,8 +50,8 @@ COLUMNS: Columns[ShiftRow] = {
     Label("Duty end", "拘束終了"): lambda row: row.duty.end_at if row.duty else None,
     Label("Duty span (min)", "拘束時間（分）"): lambda row: row.duty.span_minutes if row.duty else None,
     Label("Stops", "立寄件数"): lambda row: row.shift.stop_count,
-    Label("Start odometer (km)", "開始メーター（km）"): lambda row: row.shift.start_odometer_km,
-    Label("End odometer (km)", "終了メーター（km）"): lambda row: row.shift.end_odometer_km,
+    Label("Start odometer (km)", "出庫メーター（km）"): lambda row: row.shift.start_odometer_km,
+    Label("End odometer (km)", "帰庫メーター（km）"): lambda row: row.shift.end_odometer_km,
     Label("Fuel (L)", "給油量（L）"): lambda row: round(row.shift.fuel_litres, 3),
     Label("Route incomplete", "経路に欠落あり"): lambda row: row.shift.route_incomplete,
     Label("Post-duty roll-call missing", "業務後点呼未実施"): lambda row: row.shift.is_post_roll_call_missing,
@@ -67,4 +65,4 @@ COLUMNS: Columns[ShiftRow] = {
     Label("Report ID", "日報ID"): lambda row: row.shift.id,
 }
 
-DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_rows, COLUMNS)
+DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_details, COLUMNS)

@@ -5,22 +5,23 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from haulbook.domain.stops import LONG_WAIT_MINUTES, Stop, list_stops
 from haulbook.exports.csv_format import Label
 from haulbook.exports.dataset import Columns, Dataset
-from haulbook.shifts.models import Shift, ShiftEvent
-from haulbook.shifts.queries import SHIFT_SORT_FIELDS, group_events_by_shift
+from haulbook.exports.event_query import ExportedEvent, group_events_by_shift
+from haulbook.shifts.models import Shift
+from haulbook.shifts.queries import SHIFT_SORT_FIELDS
 
 STOP_KIND_LABELS = {"load": Label("Loading", "積込"), "delivery": Label("Delivery", "納品")}
 
 
-def _is_long_wait(stop: Stop[ShiftEvent]) -> bool | None:
+def _is_long_wait(stop: Stop[ExportedEvent]) -> bool | None:
     return None if stop.waiting_minutes is None else stop.waiting_minutes >= LONG_WAIT_MINUTES
 
 
-async def _list_rows(session: AsyncSession, shifts: Sequence[Shift]) -> list[tuple[Shift, Stop[ShiftEvent]]]:
+async def _list_details(session: AsyncSession, shifts: Sequence[Shift]) -> list[list[Stop[ExportedEvent]]]:
     events_by_shift_id = await group_events_by_shift(session, shifts)
-    return [(shift, stop) for shift in shifts for stop in list_stops(events_by_shift_id[shift.id])]
+    return [list_stops(events_by_shift_id[shift.id]) for shift in shifts]
 
 
-COLUMNS: Columns[Stop[ShiftEvent]] = {
+COLUMNS: Columns[Stop[ExportedEvent]] = {
     Label("Stop", "区分"): lambda stop: STOP_KIND_LABELS[stop.kind],
     Label("Customer", "荷主・納品先"): lambda stop: stop.arrival.customer,
     Label("Address", "住所"): lambda stop: stop.arrival.address,
@@ -38,4 +39,4 @@ COLUMNS: Columns[Stop[ShiftEvent]] = {
     Label("Report ID", "日報ID"): lambda stop: stop.arrival.shift_id,
 }
 
-DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_rows, COLUMNS)
+DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_details, COLUMNS)

@@ -1,4 +1,3 @@
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
@@ -57,21 +56,6 @@ async def lock_unclosed_shift(session: AsyncSession, driver: Member) -> Shift | 
         Shift.company_id == driver.company_id, Shift.driver_id == driver.id, IS_UNCLOSED
     )
     return (await session.exec(statement)).one_or_none()
-
-
-async def group_events_by_shift(
-    session: AsyncSession, shifts: Sequence[Shift]
-) -> dict[UUID, list[ShiftEvent]]:
-    """Each list is in time order and includes deleted events."""
-    statement = (
-        select(ShiftEvent)
-        .where(col(ShiftEvent.shift_id).in_([shift.id for shift in shifts]))
-        .order_by(col(ShiftEvent.at), col(ShiftEvent.sequence_number))
-    )
-    events_by_shift_id = defaultdict(list)
-    for event in await session.exec(statement):
-        events_by_shift_id[event.shift_id].append(event)
-    return events_by_shift_id
 
 
 async def list_events(session: AsyncSession, shift: Shift) -> list[ShiftEvent]:
