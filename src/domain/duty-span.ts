@@ -41,9 +41,12 @@ const MIN_DUTY_SEPARATION_MS = 9 * HOUR_MS;
 // A later roll-call was saved after the driver went home, and its time cannot be corrected.
 const MAX_POST_ROLL_CALL_DELAY_MS = 3 * HOUR_MS;
 
+export function isPostRollCallLate(endedAt: Timestamp, rollCallAt: Timestamp): boolean {
+  return getElapsedMs(endedAt, rollCallAt) > MAX_POST_ROLL_CALL_DELAY_MS;
+}
+
 function getDutyEnd({ endedAt, postRollCallAt }: DutyTimes): Timestamp {
-  if (postRollCallAt === null || getElapsedMs(endedAt, postRollCallAt) > MAX_POST_ROLL_CALL_DELAY_MS)
-    return endedAt;
+  if (postRollCallAt === null || isPostRollCallLate(endedAt, postRollCallAt)) return endedAt;
   return getLatest(endedAt, postRollCallAt);
 }
 

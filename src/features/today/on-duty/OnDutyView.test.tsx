@@ -212,6 +212,12 @@ describe('between End work and the post-duty roll-call', () => {
     expect(await screen.findByText('Deleted: Another job came in')).toBeOnTheScreen();
   });
 
+  it('advises against inventing the roll-call after 3 hours', async () => {
+    await renderToday('20:01', [buildEvent('end', '17:00')]);
+
+    expect(screen.getByText(/If it did not take place, close the shift without it/)).toBeOnTheScreen();
+  });
+
   it('no longer offers to resume after 60 minutes', async () => {
     await renderToday('18:01', [buildEvent('end', '17:00')]);
 

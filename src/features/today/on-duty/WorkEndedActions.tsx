@@ -7,6 +7,7 @@ import { resumeWork } from '@/commands/edit-event';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { ShiftWithEvents } from '@/database/shifts';
+import { isPostRollCallLate } from '@/domain/duty-span';
 import { canResumeWork } from '@/domain/shift-close';
 import type { ShiftEvent } from '@/domain/shift-event';
 import { CloseShiftSheet } from '@/features/corrections/CloseShiftSheet';
@@ -25,13 +26,19 @@ export function WorkEndedActions({
   const navigation = useNavigation();
   const services = useServices();
   const canResume = useClockValue((now) => canResumeWork(endEvent, now));
+  const isLate = useClockValue((now) => isPostRollCallLate(endEvent.at, now));
   const [openSheet, setOpenSheet] = useState<'resume' | 'close' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <View className="gap-2">
-      <Notice tone="primary" title={t('title')} message={t('message')} />
+      {isLate ? (
+        <Notice tone="warning" title={t('lateTitle')} message={t('lateMessage')} />
+      ) : (
+        <Notice tone="primary" title={t('title')} message={t('message')} />
+      )}
       <Button
+        variant={isLate ? 'outline' : 'primary'}
         label={t('finish')}
         icon="clipboard-outline"
         onPress={() => navigation.navigate('PostRollCall')}
@@ -39,7 +46,11 @@ export function WorkEndedActions({
       {canResume ? (
         <Button variant="outline" label={t('resume')} onPress={() => setOpenSheet('resume')} />
       ) : (
-        <Button variant="outline" label={t('closeWithout')} onPress={() => setOpenSheet('close')} />
+        <Button
+          variant={isLate ? 'primary' : 'outline'}
+          label={t('closeWithout')}
+          onPress={() => setOpenSheet('close')}
+        />
       )}
       {openSheet === 'resume' && (
         <ReasonSheet
