@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listCorrections } from '@/database/corrections';
 import { findShift } from '@/database/shifts';
-import { buildEvent, buildReport, buildTime, SHIFT_ID } from '@testing/factories';
+import { buildEvent, buildReport, buildShift, buildTime, SHIFT_ID } from '@testing/factories';
 import { matchErrorCode } from '@testing/matchers';
 import { createTestServices } from '@testing/services';
 import { listQueuedKinds } from '@testing/sync-stubs';
@@ -67,4 +67,20 @@ it.each([
   const { services } = await createServicesOnDuty();
 
   expect(() => applyChanges(services, change)).toThrow(matchErrorCode(code));
+});
+
+it('refuses a start inside the previous shift', async () => {
+  const previousShift = buildShift({
+    id: randomUUID(),
+    state: 'closed',
+    startedAt: buildTime('01:00'),
+    endedAt: buildTime('05:00'),
+  });
+  const { services } = await createTestServices({
+    reports: [buildReport({ shift: previousShift }), buildReport({ events: [START] })],
+  });
+
+  expect(() => applyChanges(services, { kind: 'time', at: buildTime('04:59') })).toThrow(
+    matchErrorCode('overlapping_shifts'),
+  );
 });

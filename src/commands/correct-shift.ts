@@ -1,6 +1,8 @@
 import { insertCorrection } from '@/database/corrections';
 import { upsertEvent } from '@/database/events';
+import type { UserDatabase } from '@/database/local-store';
 import { enqueueOperation } from '@/database/queue';
+import { listLocalSummaries } from '@/database/reports';
 import { saveShiftWithRoute } from '@/database/shifts';
 import { getCalendarDate } from '@/domain/calendar';
 import {
@@ -11,7 +13,9 @@ import {
   findCorrectionError,
   getWorkStart,
 } from '@/domain/correction';
+import type { Shift } from '@/domain/shift';
 import { listActiveEvents, type ShiftEvent } from '@/domain/shift-event';
+import { deriveShiftProgress } from '@/domain/shift-totals';
 import { INPUT_LIMITS } from '@/domain/typed-input';
 import { AppError } from '@/errors';
 
@@ -52,6 +56,15 @@ function describeChange(
   };
 }
 
+function countOverlappingShifts(db: UserDatabase, shift: Shift): number {
+  return listLocalSummaries(db).filter(
+    (other) =>
+      other.id !== shift.id &&
+      (other.endedAt === null || other.endedAt > shift.startedAt) &&
+      (shift.endedAt === null || other.startedAt < shift.endedAt),
+  ).length;
+}
+
 export function correctShift(services: CommandServices, shiftId: string, request: CorrectionRequest): void {
   const { db, now, author } = getCommandContext(services);
   const { shift, events } = requireShift(db, shiftId);
@@ -62,6 +75,11 @@ export function correctShift(services: CommandServices, shiftId: string, request
 
   const correctedEvents = applyEventChanges(shiftId, events, changes);
   const startedAt = getWorkStart(shift, correctedEvents);
+  const { endedAt } = deriveShiftProgress(shift, correctedEvents);
+  // Shifts from two phones can overlap already, and must stay correctable.
+  if (countOverlappingShifts(db, { ...shift, startedAt, endedAt }) > countOverlappingShifts(db, shift)) {
+    throw new AppError('overlapping_shifts', `shiftId=${shiftId} would overlap another shift`);
+  }
   const header = { shiftId, reason: cleanRequiredText('reason', request.reason), correctedAt: now };
 
   db.write(() => {

@@ -65,6 +65,7 @@ class ErrorCode(StrEnum):
     ALCOHOL_BLOCKED = "alcohol_blocked", 409
     EVENT_OUTSIDE_SHIFT = "event_outside_shift", 409
     OVERLAPPING_BREAKS = "overlapping_breaks", 409
+    OVERLAPPING_SHIFTS = "overlapping_shifts", 409
     BREAK_NOT_STARTED = "break_not_started", 409
     EVENT_DURING_BREAK = "event_during_break", 409
     EVENT_NOT_DELETABLE = "event_not_deletable", 409

@@ -198,3 +198,13 @@ async def test_queued_location_enters_only_the_history_once_the_address_is_found
         "1 Test Street",
         "Pier 4",
     )
+
+
+async def test_start_cannot_move_into_the_previous_shift(phone, correct_as_manager):
+    await phone.work_shift("06:00", "10:00")
+    await phone.start_shift("13:00")
+    event = await phone.fetch_event("start")
+
+    response = await correct_as_manager(build_time_change(event["id"], "09:59"))
+
+    assert response.json()["code"] == "overlapping_shifts"

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlmodel import col, select
+from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.clock import get_current_time
@@ -115,6 +115,17 @@ async def _correct_shift(
     await recompute_shift(session, shift, events)
 
 
+async def _count_overlapping_shifts(session: AsyncSession, shift: Shift) -> int:
+    statement = select(func.count()).where(
+        Shift.driver_id == shift.driver_id,
+        Shift.id != shift.id,
+        or_(col(Shift.ended_at).is_(None), col(Shift.ended_at) > shift.started_at),
+    )
+    if shift.ended_at:
+        statement = statement.where(Shift.started_at < shift.ended_at)
+    return (await session.exec(statement)).one()
+
+
 async def apply_online_correction(
     session: AsyncSession, member: Member, shift: Shift, request: CorrectionRequest
 ) -> None:
@@ -122,7 +133,12 @@ async def apply_online_correction(
     for event in await list_events(session, shift):
         if event.id in located_ids and event.has_recorded_address:
             raise ApiError(ErrorCode.LOCATION_ALREADY_RECORDED, f"event_id={event.id} has a recorded address")
+
+    # Shifts from two phones can overlap already, and must stay correctable.
+    previous_overlap_count = await _count_overlapping_shifts(session, shift)
     await _correct_shift(session, shift, request, corrected_by=member, corrected_at=get_current_time())
+    if await _count_overlapping_shifts(session, shift) > previous_overlap_count:
+        raise ApiError(ErrorCode.OVERLAPPING_SHIFTS, f"shift_id={shift.id} would overlap another shift")
 
 
 async def apply_queued_correction(session: AsyncSession, driver: Member, payload: QueuedCorrection) -> None:
