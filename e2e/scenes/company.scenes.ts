@@ -104,5 +104,6 @@ test('company settings', async ({ openPhone }) => {
 
   await getButton(phone, /^Time zone/).click();
   await expect(phone.page.getByRole('radio', { name: 'Asia/Tokyo' })).toBeVisible();
+  await phone.page.getByRole('textbox', { name: 'Search by city' }).fill('asia/t');
   await captureScene(phone, 'company-time-zone');
 });

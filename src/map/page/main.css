@@ -120,6 +120,29 @@ body,
   transform: translateX(-50%);
 }
 
+.marker-caption[data-side='top'] {
+  top: 1px;
+  transform: translate(-50%, -100%);
+}
+
+.marker-caption[data-side='right'] {
+  top: 50%;
+  left: 100%;
+  transform: translateY(-50%);
+}
+
+.marker-caption[data-side='left'] {
+  top: 50%;
+  left: 0;
+  transform: translate(-100%, -50%);
+}
+
+/* Screen readers still read it. */
+.marker-caption[data-side='none'] {
+  opacity: 0;
+  pointer-events: none;
+}
+
 .marker-title {
   overflow: hidden;
   color: var(--title);

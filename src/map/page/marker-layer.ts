@@ -8,6 +8,7 @@ import {
 import { postPageMessage } from '@/platform/web-view-page';
 
 import type { MapMarker, MapPageEvent } from '../messages';
+import { arrangeCaptions } from './caption-layout';
 import { createCountIcon, createMarkerIcon, createPinGridIcon, PIN_SIZE_PX } from './marker-icons';
 
 export interface MarkerLayer {
@@ -17,7 +18,7 @@ export interface MarkerLayer {
 
 export const CAPTION_PADDING: L.FitBoundsOptions = { paddingTopLeft: [64, 32], paddingBottomRight: [80, 80] };
 
-// A small fleet shows every caption, and clusters only markers that would hide each other.
+// A small fleet arranges its captions, and clusters only markers that would hide each other.
 const MAX_SMALL_FLEET_SIZE = 30;
 const SMALL_FLEET_CLUSTER_RADIUS_PX = 16;
 const LARGE_FLEET_CLUSTER_RADIUS_PX = 72;
@@ -70,9 +71,14 @@ export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): Ma
     group.addLayer(layer);
   }
 
+  function arrangeSmallFleet(): void {
+    if (entriesById.size <= MAX_SMALL_FLEET_SIZE) arrangeCaptions(map.getContainer());
+  }
+
   function updateMarkers(changedMarkers: MapMarker[], removedIds: string[]): void {
     removedIds.forEach(removeMarker);
     changedMarkers.forEach(upsertMarker);
+    arrangeSmallFleet();
     if (isLargeFleet || entriesById.size <= MAX_SMALL_FLEET_SIZE) return;
 
     isLargeFleet = true;
@@ -93,6 +99,8 @@ export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): Ma
   }
 
   captionedGroup.on('clusterclick', (event) => openCluster(event.propagatedFrom));
+  captionedGroup.on('animationend', arrangeSmallFleet);
+  map.on('moveend viewreset', arrangeSmallFleet);
 
   return {
     updateMarkers,

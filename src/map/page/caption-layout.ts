@@ -1,0 +1,26 @@
+import L from 'leaflet';
+
+/** In order of preference. main.css positions a caption by its `data-side`. */
+const SIDES = ['bottom', 'top', 'right', 'left'];
+
+function measureBounds(element: Element): L.Bounds {
+  const { left, top, right, bottom } = element.getBoundingClientRect();
+  return L.bounds([left, top], [right, bottom]);
+}
+
+/** Moves each caption to a side where it covers nothing. One with no such side is hidden until the user zooms in. */
+export function arrangeCaptions(container: HTMLElement): void {
+  const viewBounds = measureBounds(container);
+  const occupiedBounds = Array.from(container.querySelectorAll('.marker-symbol, .cluster'), measureBounds);
+
+  for (const caption of container.querySelectorAll<HTMLElement>('.marker-caption')) {
+    const freePlacements = SIDES.map((side) => {
+      caption.dataset.side = side;
+      return { side, bounds: measureBounds(caption) };
+    }).filter(({ bounds }) => !occupiedBounds.some((occupied) => occupied.overlaps(bounds)));
+
+    const placement = freePlacements.find(({ bounds }) => viewBounds.contains(bounds)) ?? freePlacements[0];
+    caption.dataset.side = placement?.side ?? 'none';
+    if (placement) occupiedBounds.push(placement.bounds);
+  }
+}
