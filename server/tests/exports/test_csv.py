@@ -1,4 +1,5 @@
 import codecs
+from dataclasses import replace
 from zoneinfo import ZoneInfo
 
 import anyio
@@ -76,7 +77,7 @@ async def test_text_with_separators_stays_in_its_cell(on_duty_phone, manager_cli
 
 
 async def test_rows_continue_across_pages_oldest_first(phone, manager_client, monkeypatch):
-    monkeypatch.setattr("haulbook.exports.streaming.RECORDS_PER_PAGE", 2)
+    monkeypatch.setitem(DATASETS, "roll-calls", replace(DATASETS["roll-calls"], records_per_page=2))
     await phone.send_batch(
         [phone.build_roll_call_item(get_local_time("06:00", day)) for day in range(7, 0, -1)]
     )

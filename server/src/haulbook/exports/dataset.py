@@ -34,3 +34,4 @@ class Dataset(Generic[RecordT, DetailT]):
     detail_columns: Columns[DetailT]
     # These follow `COMMON_COLUMNS` and precede `detail_columns`.
     record_columns: Columns[RecordT] = field(default_factory=dict)
+    records_per_page: int = 200

@@ -65,4 +65,5 @@ COLUMNS: Columns[ShiftRow] = {
     Label("Report ID", "日報ID"): lambda row: row.shift.id,
 }
 
-DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_details, COLUMNS)
+# Each page also reads the previous day's shifts, so it should span several days of a large fleet.
+DATASET = Dataset(Shift, SHIFT_SORT_FIELDS, _list_details, COLUMNS, records_per_page=1000)

@@ -9,8 +9,6 @@ from haulbook.exports.csv_format import CsvFormat, encode_rows
 from haulbook.exports.dataset import COMMON_COLUMNS, Columns, Dataset, DetailT, RecordT
 from haulbook.paging import fetch_page
 
-RECORDS_PER_PAGE = 200
-
 
 def _format_rows(
     dataset: Dataset[RecordT, DetailT],
@@ -47,7 +45,7 @@ async def stream_csv(
                     statement,
                     dataset.sort_fields,
                     cursor=cursor,
-                    limit=RECORDS_PER_PAGE,
+                    limit=dataset.records_per_page,
                     oldest_first=True,
                 )
                 details = await dataset.list_details(session, page.items) if page.items else []
