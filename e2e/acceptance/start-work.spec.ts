@@ -2,7 +2,6 @@ import { listRollCalls } from '@/api/generated';
 
 import {
   chooseOption,
-  chooseVehicle,
   getButton,
   getHeading,
   openInspection,
@@ -14,7 +13,6 @@ import { expect, test } from '../support/fixtures';
 
 test('1. Blocked start', async ({ driverPhone: phone }) => {
   const onDutyChip = phone.page.getByText('On duty', { exact: true });
-  await chooseVehicle(phone);
 
   await getButton(phone, 'Start work').click();
   await expect(getHeading(phone, 'Pre-duty roll-call')).toBeVisible();

@@ -58,6 +58,7 @@ test('rejected photo', async ({ driverPhone: phone }) => {
   await getButton(phone, 'Add photo of Tyre pressure').click();
   await getButton(phone, 'Take photo').click();
   await saveInspection(phone);
+  await getButton(phone, 'Acknowledge and start').click();
   await selectTab(phone, 'Settings');
   await expect(getButton(phone, 'Remove photo')).toBeVisible();
   await expect(phone.page.getByRole('status')).toBeHidden();

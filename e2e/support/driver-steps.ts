@@ -51,7 +51,6 @@ export async function saveInspection(phone: Phone) {
 }
 
 export async function openRollCall(phone: Phone) {
-  await chooseVehicle(phone);
   await getButton(phone, 'Start work').click();
 }
 
