@@ -21,6 +21,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       control={
         <View className="px-3">
           <Switch
+            accessible
             // The native Switch does not read `aria-label`.
             accessibilityLabel={rowProps.title}
             value={value}
