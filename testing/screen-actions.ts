@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(screen.getByRole('button', { name }));
@@ -9,4 +9,8 @@ export async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) {
     await fireEvent.changeText(screen.getByLabelText(label), text);
   }
+}
+
+export function chooseOption(groupLabel: string, optionName: string) {
+  return fireEvent.press(within(screen.getByLabelText(groupLabel)).getByRole('radio', { name: optionName }));
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { findShift } from '@/database/shifts';
 import { buildEvent, buildReport, buildTime, SHIFT_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 
 import { AddEventSheet } from './AddEventSheet';
@@ -21,11 +22,11 @@ async function pickTime(label: string, time: string) {
 async function addBreak(startTime: string, endTime: string | null) {
   const context = await createTestServices({ now: buildTime('12:00'), reports: [REPORT] });
   await renderScreen(<AddEventSheet {...REPORT} onClose={jest.fn()} />, context);
-  await fireEvent.press(screen.getByRole('button', { name: 'Break' }));
+  await pressButton('Break');
   await pickTime('Break started', startTime);
   if (endTime) await pickTime('Break ended', endTime);
-  await fireEvent.press(screen.getByRole('button', { name: 'Forgot to tap' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Forgot to tap');
+  await pressButton('Save');
   return context;
 }
 

@@ -5,6 +5,7 @@ import { findLocalReport } from '@/database/reports';
 import type { ShiftEvent } from '@/domain/shift-event';
 import { buildEvent, buildReport, buildTime, SHIFT_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 
 import { EventSheets } from './EventSheets';
@@ -27,7 +28,7 @@ async function openEventMenu(event: ShiftEvent, { isLocal = true } = {}) {
 }
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) await fireEvent.press(screen.getByRole('button', { name: new RegExp(name) }));
+  for (const name of names) await pressButton(new RegExp(name));
 }
 
 async function correctTime(time: string) {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildReport, buildShift, buildVehicle, SHIFT_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 
 import { OdometerSheet } from './OdometerSheet';
@@ -25,7 +26,7 @@ it('sends only the reading that was changed', async () => {
   );
 
   await fireEvent.changeText(screen.getByLabelText('Odometer at end'), '250');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(context.http.listRequests(route).map(({ body }) => body)).toEqual([{ endOdometerKm: 250 }]);
 });

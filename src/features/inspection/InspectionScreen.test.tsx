@@ -3,11 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listRecentInspections } from '@/database/inspections';
 import { getUnsentItems } from '@/database/unsent-items';
 import type { AppServices } from '@/services/app-services';
-import { chooseOption } from '@testing/choose-option';
 import { buildDefect, buildInspectionItem, VEHICLE_ID } from '@testing/factories';
 import { SAMPLE_PHOTO_URI } from '@testing/fake-components';
 import type { FakePlatform } from '@testing/fake-platform';
 import { renderScreen } from '@testing/render-screen';
+import { chooseOption } from '@testing/screen-actions';
 import { createTestServices, launchServices, type TestServicesOptions } from '@testing/services';
 
 import { InspectionScreen } from './InspectionScreen';

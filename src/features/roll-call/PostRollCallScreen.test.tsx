@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findShift } from '@/database/shifts';
-import { chooseOption } from '@testing/choose-option';
 import { buildEvent, buildReport, buildShift, buildTime, SHIFT_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { chooseOption, pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 
 import { PostRollCallScreen } from './PostRollCallScreen';
@@ -19,14 +19,14 @@ async function renderFilledRollCall(reading: string) {
   await chooseOption('Detector used', 'Yes');
   await chooseOption('Health', 'Good');
   await chooseOption('Sleep sufficient', 'Yes');
-  await fireEvent.press(screen.getByRole('button', { name: 'M. Tanaka' }));
+  await pressButton('M. Tanaka');
   return context;
 }
 
 it.each(['0', '0.15'])('closes the shift at the time of End work after a reading of %s', async (reading) => {
   const { db } = await renderFilledRollCall(reading);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(findShift(db, SHIFT_ID)).toMatchObject({ state: 'closed', endedAt: buildTime('17:00') });
 });
@@ -35,7 +35,7 @@ it('saves the end odometer', async () => {
   const { db } = await renderFilledRollCall('0');
 
   await fireEvent.changeText(screen.getByLabelText('Odometer at end'), '128,612');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(findShift(db, SHIFT_ID)?.endOdometerKm).toBe(128_612);
 });

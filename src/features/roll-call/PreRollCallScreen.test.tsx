@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listRecentRollCalls } from '@/database/roll-calls';
-import { chooseOption } from '@testing/choose-option';
 import { buildRollCall, VEHICLE_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { chooseOption, pressButton } from '@testing/screen-actions';
 import { createTestServices, type TestServicesOptions } from '@testing/services';
 
 import { PreRollCallScreen } from './PreRollCallScreen';
@@ -22,10 +22,6 @@ async function fillForm(reading = '0') {
   await fireEvent.changeText(screen.getByLabelText("Checker's name"), 'M. Tanaka');
 }
 
-function pressSave() {
-  return fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-}
-
 it('prefills no measurement and no answer', async () => {
   await renderRollCall({ rollCalls: [buildRollCall()] });
 
@@ -36,7 +32,7 @@ it('prefills no measurement and no answer', async () => {
 it('fills in a recent checker with one tap', async () => {
   await renderRollCall({ rollCalls: [buildRollCall({ checkerName: 'Y. Ito' })] });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Y. Ito' }));
+  await pressButton('Y. Ito');
 
   expect(screen.getByLabelText("Checker's name")).toHaveDisplayValue('Y. Ito');
 });
@@ -57,7 +53,7 @@ it.each([
   const { db } = await renderRollCall();
 
   await fillForm(reading);
-  await pressSave();
+  await pressButton('Save');
 
   expect(listRecentRollCalls(db)).toMatchObject([{ type: 'pre', alcoholMgL: expected }]);
 });
@@ -66,7 +62,7 @@ it.each(['', '2.01', '-0.1'])('refuses the reading %j', async (reading) => {
   await renderRollCall();
 
   await fillForm(reading);
-  await pressSave();
+  await pressButton('Save');
 
   expect(screen.getByText('Enter a reading from 0.00 to 2.00')).toBeOnTheScreen();
 });
@@ -75,7 +71,7 @@ it('requires symptoms when unwell', async () => {
   await renderRollCall();
 
   await chooseOption('Health', 'Unwell');
-  await pressSave();
+  await pressButton('Save');
 
   expect(screen.getByText('Describe your symptoms')).toBeOnTheScreen();
 });
@@ -86,7 +82,7 @@ it('drops the symptoms when health is changed back to good', async () => {
   await fireEvent.changeText(screen.getByLabelText('Symptoms'), 'Headache');
 
   await fillForm();
-  await pressSave();
+  await pressButton('Save');
 
   expect(listRecentRollCalls(db)).toMatchObject([{ health: 'good', symptoms: null }]);
 });
@@ -105,7 +101,7 @@ it('saves the method and the instructions', async () => {
   await fillForm();
   await chooseOption('Method', 'Phone');
   await fireEvent.changeText(screen.getByLabelText("Checker's instructions"), 'Ice on the bridge');
-  await pressSave();
+  await pressButton('Save');
 
   expect(listRecentRollCalls(db)).toMatchObject([{ method: 'phone', instructions: 'Ice on the bridge' }]);
 });

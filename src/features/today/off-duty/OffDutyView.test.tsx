@@ -12,6 +12,7 @@ import {
   VEHICLE_ID,
 } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 import { createTestServices, type TestServicesOptions } from '@testing/services';
 
 import { TodayScreen } from '../TodayScreen';
@@ -23,10 +24,6 @@ async function renderToday(options: TestServicesOptions = {}) {
   return { platform, ...(await renderScreen(<TodayScreen />, { services })) };
 }
 
-function pressStartWork() {
-  return fireEvent.press(screen.getByRole('button', { name: 'Start work' }));
-}
-
 describe('Start work', () => {
   it('opens the vehicle picker when no vehicle is chosen', async () => {
     const { requestedRoutes } = await renderToday({
@@ -34,7 +31,7 @@ describe('Start work', () => {
       selectedVehicleId: null,
     });
 
-    await pressStartWork();
+    await pressButton('Start work');
 
     expect(requestedRoutes).toMatchObject([{ name: 'VehiclePicker' }]);
   });
@@ -42,7 +39,7 @@ describe('Start work', () => {
   it('opens the roll-call when only the inspection is done', async () => {
     const { requestedRoutes } = await renderToday({ inspections: [buildInspection()] });
 
-    await pressStartWork();
+    await pressButton('Start work');
 
     expect(requestedRoutes).toEqual([
       { name: 'PreRollCall', params: { vehicleId: VEHICLE_ID, isStartFlow: true } },
@@ -52,7 +49,7 @@ describe('Start work', () => {
   it('opens the inspection when only the roll-call is done', async () => {
     const { requestedRoutes } = await renderToday({ rollCalls: [buildRollCall()] });
 
-    await pressStartWork();
+    await pressButton('Start work');
 
     expect(requestedRoutes).toMatchObject([{ name: 'InspectionForm' }]);
   });
@@ -60,7 +57,7 @@ describe('Start work', () => {
   it('starts the shift when both checks are done', async () => {
     await renderToday(COMPLETED_CHECKS);
 
-    await pressStartWork();
+    await pressButton('Start work');
 
     expect(await screen.findByText('On duty since 06:00')).toBeOnTheScreen();
   });
@@ -68,7 +65,7 @@ describe('Start work', () => {
   it('starts with an open defect after it is acknowledged', async () => {
     await renderToday({ ...COMPLETED_CHECKS, openDefects: [buildDefect()] });
 
-    await pressStartWork();
+    await pressButton('Start work');
     await fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge and start' }));
 
     expect(await screen.findByText('On duty')).toBeOnTheScreen();
@@ -77,7 +74,7 @@ describe('Start work', () => {
   it('stays off duty when an open defect is not acknowledged', async () => {
     await renderToday({ ...COMPLETED_CHECKS, openDefects: [buildDefect()] });
 
-    await pressStartWork();
+    await pressButton('Start work');
     await fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
 
     expect(await screen.findByText('Off duty')).toBeOnTheScreen();
@@ -87,7 +84,7 @@ describe('Start work', () => {
     const { platform } = await renderToday(COMPLETED_CHECKS);
     platform.location.setAccess('undetermined', 'granted');
 
-    await pressStartWork();
+    await pressButton('Start work');
 
     expect(await screen.findByText('Record your route')).toBeOnTheScreen();
     expect(await platform.location.getAccess()).toBe('undetermined');
@@ -97,7 +94,7 @@ describe('Start work', () => {
     const { platform } = await renderToday(COMPLETED_CHECKS);
     platform.location.setAccess('undetermined');
 
-    await pressStartWork();
+    await pressButton('Start work');
     await fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
 
     expect(await screen.findByText('Location is not set up')).toBeOnTheScreen();

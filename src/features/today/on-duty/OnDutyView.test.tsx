@@ -6,6 +6,7 @@ import { deriveShiftProgress } from '@/domain/shift-totals';
 import { MINUTE_MS } from '@/domain/time';
 import { buildEvent, buildReport, buildShift, buildTime, SHIFT_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
+import { pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 import { stubUpload } from '@testing/sync-stubs';
 
@@ -31,7 +32,7 @@ describe('a tap', () => {
   it('shows its time and "address pending" while offline', async () => {
     await renderToday('07:10');
 
-    await fireEvent.press(getButton('Arrive loading'));
+    await pressButton('Arrive loading');
 
     expect(screen.getByRole('status')).toHaveTextContent(/Arrive loading · 07:10.*address pending/);
   });
@@ -41,7 +42,7 @@ describe('a tap', () => {
     stubUpload(http);
     http.stub('GET /geocode/reverse', { address: '1 Test Street' });
 
-    await fireEvent.press(getButton('Arrive loading'));
+    await pressButton('Arrive loading');
 
     expect(await screen.findByRole('status', { name: /1 Test Street/ })).toBeOnTheScreen();
   });
@@ -52,7 +53,7 @@ describe('a tap', () => {
       throw new Error('database or disk is full');
     });
 
-    await fireEvent.press(getButton('Arrive loading'));
+    await pressButton('Arrive loading');
 
     expect(screen.getByRole('status')).toHaveTextContent(/Not saved/);
   });
@@ -61,7 +62,7 @@ describe('a tap', () => {
     const { http } = await renderToday('07:10');
     stubUpload(http, () => 'shift_already_open');
 
-    await fireEvent.press(getButton('Arrive loading'));
+    await pressButton('Arrive loading');
 
     expect(await screen.findByText(/You have another open shift/)).toBeOnTheScreen();
   });
@@ -121,7 +122,7 @@ describe('the location banner', () => {
     platform.location.setAccess('denied');
     await act(services.tracking.checkAccess);
 
-    await fireEvent.press(getButton('Open settings'));
+    await pressButton('Open settings');
 
     expect(platform.location.openSettings).toHaveBeenCalled();
   });
@@ -141,7 +142,7 @@ describe('at a stop', () => {
   it('switches from waiting to handling in one tap', async () => {
     await renderToday('08:20', [buildEvent('arriveDelivery', '08:00')]);
 
-    await fireEvent.press(getButton('Start unloading'));
+    await pressButton('Start unloading');
 
     expect(screen.getByText('Unloading 0:00')).toBeOnTheScreen();
   });
@@ -179,7 +180,7 @@ describe('hour limits', () => {
   it('cancels the break reminder at Start break', async () => {
     const { platform } = await renderToday('07:00');
 
-    await fireEvent.press(getButton('Start break'));
+    await pressButton('Start break');
 
     expect(platform.notifications.listNotifications()).toMatchObject([{ title: 'Still working?' }]);
   });
@@ -187,7 +188,7 @@ describe('hour limits', () => {
   it('cancels both reminders at End work', async () => {
     const { platform } = await renderToday('07:00');
 
-    await fireEvent.press(getButton('End work'));
+    await pressButton('End work');
 
     expect(platform.notifications.listNotifications()).toEqual([]);
   });
@@ -197,7 +198,7 @@ describe('between End work and the post-duty roll-call', () => {
   it('offers to finish the roll-call', async () => {
     const { requestedRoutes } = await renderToday('17:05', [buildEvent('end', '17:00')]);
 
-    await fireEvent.press(getButton('Finish roll-call'));
+    await pressButton('Finish roll-call');
 
     expect(requestedRoutes).toMatchObject([{ name: 'PostRollCall' }]);
   });
@@ -205,9 +206,9 @@ describe('between End work and the post-duty roll-call', () => {
   it('resumes work with a reason', async () => {
     await renderToday('17:05', [buildEvent('end', '17:00')]);
 
-    await fireEvent.press(getButton('Resume work'));
-    await fireEvent.press(getButton('Another job came in'));
-    await fireEvent.press(getButton('Resume work'));
+    await pressButton('Resume work');
+    await pressButton('Another job came in');
+    await pressButton('Resume work');
 
     expect(await screen.findByText('Deleted: Another job came in')).toBeOnTheScreen();
   });
@@ -228,9 +229,9 @@ describe('between End work and the post-duty roll-call', () => {
 it('records a refuel with its litres', async () => {
   const { db } = await renderToday('07:00');
 
-  await fireEvent.press(getButton('Refuel'));
+  await pressButton('Refuel');
   await fireEvent.changeText(screen.getByLabelText('Fuel added'), '85,5');
-  await fireEvent.press(getButton('Save'));
+  await pressButton('Save');
 
   expect(listEvents(db, SHIFT_ID).at(-1)).toMatchObject({ type: 'refuel', fuelLitres: 85.5 });
 });
