@@ -1,5 +1,12 @@
 import csv
 import io
+from dataclasses import replace
+
+from haulbook.exports.router import DATASETS
+
+
+def set_records_per_page(monkeypatch, dataset, record_count):
+    monkeypatch.setitem(DATASETS, dataset, replace(DATASETS[dataset], records_per_page=record_count))
 
 
 async def fetch_csv_rows(client, dataset, **params):

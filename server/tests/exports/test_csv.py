@@ -1,5 +1,4 @@
 import codecs
-from dataclasses import replace
 from zoneinfo import ZoneInfo
 
 import anyio
@@ -13,7 +12,7 @@ from haulbook.exports.events import EVENT_TYPE_LABELS
 from haulbook.exports.router import DATASETS
 from haulbook.exports.streaming import stream_csv
 from haulbook.shifts.models import Shift
-from tests.exports.csv_files import fetch_csv_rows
+from tests.exports.csv_files import fetch_csv_rows, set_records_per_page
 from tests.factories import update_record
 from tests.phone import build_time_change, get_local_time
 
@@ -77,7 +76,7 @@ async def test_text_with_separators_stays_in_its_cell(on_duty_phone, manager_cli
 
 
 async def test_rows_continue_across_pages_oldest_first(phone, manager_client, monkeypatch):
-    monkeypatch.setitem(DATASETS, "roll-calls", replace(DATASETS["roll-calls"], records_per_page=2))
+    set_records_per_page(monkeypatch, "roll-calls", 2)
     await phone.send_batch(
         [phone.build_roll_call_item(get_local_time("06:00", day)) for day in range(7, 0, -1)]
     )

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.exports.csv_files import fetch_csv_rows
+from tests.exports.csv_files import fetch_csv_rows, set_records_per_page
 from tests.phone import MONTH, get_local_time
 from tests.responses import get_error
 
@@ -118,7 +118,7 @@ async def test_totals_agree_between_the_list_the_summary_and_the_csv(
     phone, other_driver_phone, manager_client, monkeypatch
 ):
     # Pages of two split the duty of day 10 between two pages.
-    monkeypatch.setattr("haulbook.exports.streaming.RECORDS_PER_PAGE", 2)
+    set_records_per_page(monkeypatch, "shifts", 2)
     await work_day(other_driver_phone, 9)
     await work_day(phone, 10)
     await phone.work_shift("22:00", get_local_time("03:00", day=11))
