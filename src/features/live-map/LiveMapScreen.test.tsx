@@ -165,3 +165,13 @@ it('recovers from a failed load when the socket connects', async () => {
   expect(await screen.findByText('1 driver on duty')).toBeVisible();
   expect(screen.getByText('Live')).toBeVisible();
 });
+
+it('renders only the visible rows of 10,000 drivers', async () => {
+  const drivers = Array.from({ length: 10_000 }, (_, index) =>
+    buildLiveDriver({ driverId: `driver-${index}` }),
+  );
+
+  await renderLiveMap(drivers);
+
+  expect(screen.getAllByText('Ken Sato').length).toBeLessThan(30);
+});

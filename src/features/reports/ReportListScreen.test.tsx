@@ -159,3 +159,11 @@ it("opens a calendar day's shifts in a sheet", async () => {
 
   expect(await screen.findByRole('button', { name: /Ken Sato/ })).toBeOnTheScreen();
 });
+
+it('renders only the visible rows of 10,000', async () => {
+  const summaries = Array.from({ length: 10_000 }, () => buildReportSummary());
+
+  await renderScreen(<ReportListScreen />, await createOnlineServices(summaries));
+
+  expect((await screen.findAllByRole('button', { name: /Ken Sato/ })).length).toBeLessThan(30);
+});
