@@ -1,7 +1,7 @@
 import L from 'leaflet';
 
 /** In order of preference. main.css positions a caption by its `data-side`. */
-const SIDES = ['bottom', 'top', 'right', 'left'];
+const SIDES = ['bottom', 'top', 'right', 'left', 'bottom-right', 'top-left'];
 
 function measureBounds(element: Element): L.Bounds {
   const { left, top, right, bottom } = element.getBoundingClientRect();

@@ -137,6 +137,17 @@ body,
   transform: translate(-100%, -50%);
 }
 
+.marker-caption[data-side='bottom-right'] {
+  left: 0;
+  transform: none;
+}
+
+.marker-caption[data-side='top-left'] {
+  top: 1px;
+  left: 100%;
+  transform: translate(-100%, -100%);
+}
+
 /* Screen readers still read it. */
 .marker-caption[data-side='none'] {
   opacity: 0;
