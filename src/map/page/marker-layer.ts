@@ -100,7 +100,8 @@ export function createMarkerLayer(map: L.Map, getClusterLabel: () => string): Ma
 
   captionedGroup.on('clusterclick', (event) => openCluster(event.propagatedFrom));
   captionedGroup.on('animationend', arrangeSmallFleet);
-  map.on('moveend viewreset', arrangeSmallFleet);
+  // The plugin adds the markers of a new view after this listener has run.
+  map.on('moveend', () => requestAnimationFrame(arrangeSmallFleet));
 
   return {
     updateMarkers,
