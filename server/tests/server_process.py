@@ -9,7 +9,7 @@ from tempfile import TemporaryDirectory
 
 import httpx
 
-HAULBOOK_EXECUTABLE = Path(sys.executable).with_name("haulbook")
+SERVE_COMMAND = [sys.executable, "-m", "haulbook", "serve"]
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
 
@@ -38,7 +38,7 @@ class ServerProcess:
         port = find_free_port()
         self.url = f"http://127.0.0.1:{port}"
         self.client = httpx.AsyncClient(base_url=self.url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False)
-        self._command = [HAULBOOK_EXECUTABLE, "serve", f"--port={port}", f"--workers={worker_count}"]
+        self._command = [*SERVE_COMMAND, f"--port={port}", f"--workers={worker_count}"]
         self._environment = os.environ | build_environment(settings)
         self._log_directory = TemporaryDirectory()
         self._log_path = Path(self._log_directory.name, "server.log")
