@@ -80,6 +80,7 @@ def _create_services(settings: DevSettings, mail_sender: FakeMailSender) -> Serv
         job_lock=FakeJobLock(),
         live_broker=InMemoryLiveBroker(),
         mail_sender=mail_sender,
+        sync_fast_path=None,
         tile_source=tile_source,
         track_point_writer=insert_sqlite_track_points,
     )

@@ -16,6 +16,7 @@ from haulbook.members.models import Role
 from haulbook.migrate import upgrade_database
 from haulbook.production import create_production_services
 from haulbook.settings import DatabaseSettings, Settings
+from haulbook.sync.fast_path import PostgresFastPath
 from haulbook.tables import load_metadata
 from tests import factories
 from tests.databases import create_temporary_database
@@ -66,7 +67,12 @@ def settings(database_url, tmp_path):
 
 @pytest.fixture
 def services(settings, engine):
-    return replace(create_production_services(settings), engine=engine, mail_sender=FakeMailSender())
+    return replace(
+        create_production_services(settings),
+        engine=engine,
+        mail_sender=FakeMailSender(),
+        sync_fast_path=PostgresFastPath(engine),
+    )
 
 
 @pytest.fixture

@@ -18,7 +18,7 @@ from haulbook.routes import ROUTERS
 from haulbook.schemas import ErrorResponse
 from haulbook.services import Services
 from haulbook.settings import Settings
-from haulbook.sync.concurrency_limit import create_batch_semaphore
+from haulbook.sync.batch_processor import BatchProcessor
 
 
 @asynccontextmanager
@@ -48,6 +48,8 @@ def create_api() -> FastAPI:
         # The interactive documentation pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        # Otherwise each request looks up three OpenTelemetry providers, which the server never configures.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
     for router in ROUTERS:
@@ -63,6 +65,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = session_factory
-    app.state.batch_semaphore = create_batch_semaphore(settings)
+    app.state.batch_processor = BatchProcessor(settings, services, session_factory)
     app.state.live_hub = LiveHub(session_factory, services.live_broker)
     return app

@@ -11,6 +11,7 @@ from haulbook.mail.sender import SmtpMailSender
 from haulbook.services import Services
 from haulbook.settings import Settings
 from haulbook.shifts.track_point_writer import insert_track_points
+from haulbook.sync.fast_path import PostgresFastPath
 from haulbook.tiles.archive import PmtilesArchive
 
 # Python's default of 700 allocations starts several collections within one batch of points or page of CSV.
@@ -18,12 +19,14 @@ GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_services(settings: Settings) -> Services:
+    engine = create_database_engine(settings)
     return Services(
-        engine=create_database_engine(settings),
+        engine=engine,
         geocoder=DatabaseGeocoder(),
         job_lock=PostgresJobLock(),
         live_broker=PostgresLiveBroker(settings.database_url),
         mail_sender=SmtpMailSender(settings.smtp_url) if settings.smtp_url else None,
+        sync_fast_path=PostgresFastPath(engine),
         tile_source=PmtilesArchive(settings.basemap_path) if settings.basemap_path else None,
         track_point_writer=insert_track_points,
     )

@@ -18,14 +18,16 @@ from haulbook.sync.router import router as sync_router
 from haulbook.tiles.router import router as tiles_router
 from haulbook.vehicles.router import router as vehicles_router
 
+# Routers are matched in order, so the two that every truck calls every minute come first.
 ROUTERS = [
+    sync_router,
+    live_router,
     auth_router,
     accounts_router,
     companies_router,
     members_router,
     vehicles_router,
     inspection_items_router,
-    sync_router,
     reports_router,
     roll_calls_router,
     inspections_router,
@@ -36,6 +38,5 @@ ROUTERS = [
     media_router,
     geocoding_router,
     tiles_router,
-    live_router,
     health_router,
 ]

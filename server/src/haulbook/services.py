@@ -10,6 +10,7 @@ from haulbook.jobs.lock import JobLock
 from haulbook.live.broker import LiveBroker
 from haulbook.mail.sender import MailSender
 from haulbook.shifts.track_point_writer import TrackPointWriter
+from haulbook.sync.fast_path import PostgresFastPath
 from haulbook.tiles.source import TileSource
 
 
@@ -22,6 +23,7 @@ class Services:
     job_lock: JobLock
     live_broker: LiveBroker
     mail_sender: MailSender | None
+    sync_fast_path: PostgresFastPath | None
     tile_source: TileSource | None
     track_point_writer: TrackPointWriter
 

@@ -68,8 +68,8 @@ async def test_two_drivers_who_report_one_item_at_once_share_a_defect(
 
 
 async def test_batch_that_waits_too_long_for_other_batches_gets_503(app, client, driver, monkeypatch):
-    monkeypatch.setattr("haulbook.sync.concurrency_limit.ACQUIRE_TIMEOUT_SECONDS", 0)
-    app.state.batch_semaphore = asyncio.Semaphore(0)
+    monkeypatch.setattr("haulbook.sync.batch_processor.ACQUIRE_TIMEOUT_SECONDS", 0)
+    app.state.batch_processor.semaphore = asyncio.Semaphore(0)
 
     response = await client.post("/sync/batch", json={"items": []}, headers=driver.auth_headers)
 

@@ -4,13 +4,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.auth.models import AuthSession
-from haulbook.auth.tokens import decode_token
+from haulbook.auth.tokens import TokenClaims
 from haulbook.companies.models import Company
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.members.models import Member
@@ -47,8 +46,7 @@ class Caller:
     membership: Membership | None
 
 
-async def authenticate_token(session: AsyncSession, token: str, secret_key: SecretStr) -> Caller:
-    claims = decode_token(token, secret_key)
+async def load_caller(session: AsyncSession, claims: TokenClaims) -> Caller:
     result = await session.exec(SELECT_CALLER, params={"auth_session_id": claims.auth_session_id})
     row = result.one_or_none()
     if row is None:
@@ -58,12 +56,12 @@ async def authenticate_token(session: AsyncSession, token: str, secret_key: Secr
     return Caller(claims.auth_session_id, claims.expires_at, user_id, membership)
 
 
-async def lock_membership(session: AsyncSession, token: str, secret_key: SecretStr) -> Membership:
-    """Authenticate `token` and lock its member, active or deactivated, in one query."""
-    params = {"auth_session_id": decode_token(token, secret_key).auth_session_id}
+async def lock_membership(session: AsyncSession, claims: TokenClaims) -> Membership:
+    """Load and lock the caller's member, active or deactivated, in one query."""
+    params = {"auth_session_id": claims.auth_session_id}
     if row := (await session.exec(SELECT_LOCKED_MEMBERSHIP, params=params)).one_or_none():
         return Membership(*row)
-    caller = await authenticate_token(session, token, secret_key)
+    caller = await load_caller(session, claims)
     raise ApiError(ErrorCode.MEMBERSHIP_REQUIRED, f"user_id={caller.user_id} has no company")
 
 

@@ -2,23 +2,33 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from haulbook.auth import access
 from haulbook.auth.access import Caller
 from haulbook.auth.models import User
+from haulbook.auth.tokens import TokenClaims, decode_token
 from haulbook.companies.models import Company
 from haulbook.database import DatabaseSession
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.members.models import Member
-from haulbook.settings import AppSettings
+from haulbook.settings import get_settings
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-async def get_caller(bearer: BearerCredentials, session: DatabaseSession, settings: AppSettings) -> Caller:
-    return await access.authenticate_token(session, bearer.credentials, settings.secret_key)
+async def get_token_claims(bearer: BearerCredentials, request: Request) -> TokenClaims:
+    settings = await get_settings(request)
+    return decode_token(bearer.credentials, settings.secret_key)
+
+
+# Signed and unexpired, but not yet checked for revocation.
+BearerClaims = Annotated[TokenClaims, Depends(get_token_claims)]
+
+
+async def get_caller(claims: BearerClaims, session: DatabaseSession) -> Caller:
+    return await access.load_caller(session, claims)
 
 
 CurrentCaller = Annotated[Caller, Depends(get_caller)]

@@ -8,7 +8,8 @@ from datetime import datetime
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import SecretStr, ValidationError
 
-from haulbook.auth.access import Caller, authenticate_token, require_manager, require_membership
+from haulbook.auth.access import Caller, load_caller, require_manager, require_membership
+from haulbook.auth.tokens import decode_token
 from haulbook.clock import get_current_time
 from haulbook.errors import ApiError, ErrorCode
 from haulbook.live.hub import LiveHub, SocketCommand, SocketItem, SocketQueue
@@ -61,7 +62,7 @@ class LiveConnection:
 
     async def authenticate_manager(self) -> Caller:
         async with self.hub.session_factory() as session:
-            caller = await authenticate_token(session, self.token, self.secret_key)
+            caller = await load_caller(session, decode_token(self.token, self.secret_key))
         require_manager(caller)
         return caller
 

@@ -24,6 +24,8 @@ from haulbook.record_time import RecordTime, validate_record_time
 from haulbook.schemas import ApiSchema
 from haulbook.shifts.models import AddressState, ManualClose
 
+MAX_ACCURACY_M = 50
+
 
 class ShiftStart(ApiSchema):
     id: UUID
@@ -174,6 +176,10 @@ class TrackPointsAppend(ApiSchema):
             validate_record_time(times[0])
             validate_record_time(times[-1])
         return self
+
+    @property
+    def accurate_points(self) -> list[TrackPointCreate]:
+        return [point for point in self.points if 0 <= point.accuracy_m <= MAX_ACCURACY_M]
 
 
 class TrackPointResponse(ApiSchema):

@@ -11,8 +11,6 @@ from haulbook.shifts.queries import lock_own_shift
 from haulbook.shifts.schemas import TrackPointCreate, TrackPointsAppend
 from haulbook.shifts.track_point_writer import TrackPointWriter
 
-MAX_ACCURACY_M = 50
-
 
 @dataclass
 class PendingPoints:
@@ -33,8 +31,7 @@ class TrackPointBuffer:
         if payload.shift_id not in self._pending_by_shift_id:
             shift = await lock_own_shift(self._session, self._driver, payload.shift_id)
             self._pending_by_shift_id[shift.id] = PendingPoints(shift)
-        accurate_points = [point for point in payload.points if 0 <= point.accuracy_m <= MAX_ACCURACY_M]
-        self._pending_by_shift_id[payload.shift_id].points += accurate_points
+        self._pending_by_shift_id[payload.shift_id].points += payload.accurate_points
 
     async def flush(self) -> None:
         for pending in self._pending_by_shift_id.values():

@@ -12,18 +12,21 @@ TrackPointWriter = Callable[[AsyncSession, UUID, Sequence[TrackPointCreate]], Aw
 
 POINTS_ADAPTER = TypeAdapter(list[TrackPointCreate])
 # The points are one JSON parameter, which costs a worker less to encode than one array per column.
-INSERT_TRACK_POINTS = text("""
+INSERT_POINTS_SQL = """
     INSERT INTO track_point (shift_id, at, lat, lon, accuracy_m, speed_kmh)
     SELECT :shift_id, CAST(to_timestamp(at) AS timestamptz(3)), lat, lon, accuracy_m, speed_kmh
     FROM json_to_recordset(:points)
         AS point (at float8, lat float8, lon float8, accuracy_m float8, speed_kmh float8)
-    ON CONFLICT DO NOTHING
-""")
+"""
+INSERT_TRACK_POINTS = text(f"{INSERT_POINTS_SQL} ON CONFLICT DO NOTHING")
+
+
+def serialize_points(points: Sequence[TrackPointCreate]) -> str:
+    return POINTS_ADAPTER.dump_json(list(points)).decode()
 
 
 async def insert_track_points(
     session: AsyncSession, shift_id: UUID, points: Sequence[TrackPointCreate]
 ) -> None:
-    points_json = POINTS_ADAPTER.dump_json(list(points)).decode()
     connection = await session.connection()
-    await connection.execute(INSERT_TRACK_POINTS, {"shift_id": shift_id, "points": points_json})
+    await connection.execute(INSERT_TRACK_POINTS, {"shift_id": shift_id, "points": serialize_points(points)})

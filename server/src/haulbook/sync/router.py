@@ -1,37 +1,19 @@
-from typing import Annotated
+from fastapi import APIRouter, Request
 
-from fastapi import APIRouter, Depends
-
-from haulbook.auth.access import Membership, lock_membership
-from haulbook.auth.dependencies import BearerCredentials, CurrentCompany, CurrentMember
+from haulbook.auth.dependencies import BearerClaims, CurrentCompany, CurrentMember
 from haulbook.database import DatabaseSession
-from haulbook.services import AppServices
-from haulbook.settings import AppSettings
-from haulbook.sync.batch import apply_batch
-from haulbook.sync.concurrency_limit import limit_concurrent_batches
+from haulbook.sync.batch_processor import BatchProcessor
 from haulbook.sync.schemas import SyncBatchRequest, SyncBatchResponse, SyncState
 from haulbook.sync.state import build_sync_state
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-async def get_locked_membership(
-    bearer: BearerCredentials, session: DatabaseSession, settings: AppSettings
-) -> Membership:
-    """One batch per member runs at a time, so the rules see all that their other phone sent."""
-    return await lock_membership(session, bearer.credentials, settings.secret_key)
-
-
-@router.post("/batch", dependencies=[Depends(limit_concurrent_batches, scope="function")])
-async def sync_batch(
-    body: SyncBatchRequest,
-    membership: Annotated[Membership, Depends(get_locked_membership)],
-    session: DatabaseSession,
-    services: AppServices,
-) -> SyncBatchResponse:
+@router.post("/batch")
+async def sync_batch(claims: BearerClaims, body: SyncBatchRequest, request: Request) -> SyncBatchResponse:
     """Apply the items in order. Each has its own result, and a repeated `clientId` changes nothing."""
-    results = await apply_batch(session, membership, body.items, services.track_point_writer)
-    return SyncBatchResponse(results=results)
+    processor: BatchProcessor = request.app.state.batch_processor
+    return SyncBatchResponse(results=await processor.process_batch(claims, body.items))
 
 
 @router.get("/state")
