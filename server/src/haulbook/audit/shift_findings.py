@@ -11,6 +11,7 @@ from haulbook.shifts.models import LONG_SHIFT_HOURS, Shift
 
 # Drivers round a reading, and move a truck within the yard.
 ODOMETER_TOLERANCE_KM = 1
+LONG_SHIFT_DURATION = timedelta(hours=LONG_SHIFT_HOURS)
 
 
 class ShiftReference(TypedDict):
@@ -34,8 +35,7 @@ def build_shift_reference(shift: Shift) -> ShiftReference:
 
 
 def check_completion(shift: Shift) -> Iterator[IncompleteShiftFinding]:
-    is_overdue = get_current_time() - shift.started_at > timedelta(hours=LONG_SHIFT_HOURS)
-    if shift.state != ShiftState.CLOSED and is_overdue:
+    if shift.state != ShiftState.CLOSED and get_current_time() - shift.started_at > LONG_SHIFT_DURATION:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="unclosedShift")
     if shift.is_post_roll_call_missing:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="missingPostRollCall")

@@ -18,7 +18,7 @@ class TimeInterval:
 
 def round_to_minutes(duration: timedelta) -> int:
     """Round half up, as the app does. The built-in `round` rounds half to even."""
-    return math.floor(duration / timedelta(minutes=1) + 0.5)
+    return math.floor(duration.total_seconds() / 60 + 0.5)
 
 
 def sum_overlap(window: TimeInterval, intervals: Iterable[TimeInterval]) -> timedelta:

@@ -1,15 +1,15 @@
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass, fields
+from dataclasses import dataclass
 from datetime import datetime
 from itertools import starmap
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.domain.shift_event import ShiftEventType
+from haulbook.plain_rows import select_fields
 from haulbook.shifts.models import Shift, ShiftEvent
 
 
@@ -35,7 +35,7 @@ class ExportedEvent:
     delete_reason: str | None
 
 
-SELECT_EVENTS = select(*(getattr(ShiftEvent, field.name) for field in fields(ExportedEvent))).order_by(
+SELECT_EVENTS = select_fields(ShiftEvent, ExportedEvent).order_by(
     col(ShiftEvent.at), col(ShiftEvent.sequence_number)
 )
 

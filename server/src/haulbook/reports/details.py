@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 
-import sqlalchemy
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -8,6 +7,7 @@ from haulbook.corrections.service import list_corrections
 from haulbook.domain.route import RoutePoint, build_route
 from haulbook.domain.shift_totals import ShiftState
 from haulbook.inspections.models import Inspection
+from haulbook.plain_rows import select_fields
 from haulbook.reports.schemas import Report
 from haulbook.roll_calls.models import RollCall
 from haulbook.shifts.changes import build_point_conditions
@@ -15,14 +15,13 @@ from haulbook.shifts.models import Shift, TrackPoint
 from haulbook.shifts.queries import list_events
 from haulbook.shifts.schemas import TrackPointResponse
 
-# Plain rows, because an ORM instance per point costs several times more than the query.
-SELECT_POINT_ROWS = sqlalchemy.select(*sqlalchemy.inspect(TrackPoint).columns).order_by(col(TrackPoint.at))
+SELECT_POINT_ROWS = select_fields(TrackPoint, TrackPointResponse).order_by(col(TrackPoint.at))
 
 
 async def _list_track_points(session: AsyncSession, shift: Shift) -> list[TrackPointResponse]:
     connection = await session.connection()
     rows = await connection.execute(SELECT_POINT_ROWS.where(*build_point_conditions(shift)))
-    return [TrackPointResponse.model_validate(row._asdict()) for row in rows]
+    return [TrackPointResponse(*row) for row in rows.all()]
 
 
 async def _list_roll_calls(session: AsyncSession, shift: Shift) -> Sequence[RollCall]:

@@ -37,8 +37,8 @@ async def group_duties_by_driver(
     )
     connection = await session.connection()
     times_by_driver_id = defaultdict(list)
-    for row in await connection.execute(statement):
-        times_by_driver_id[row.driver_id].append(DutyTimes._make(row[1:]))
+    for driver_id, *times in (await connection.execute(statement)).all():
+        times_by_driver_id[driver_id].append(DutyTimes._make(times))
     return {
         driver_id: [duty for duty in list_duties(times_by_driver_id[driver_id]) if duty.date >= start_date]
         for driver_id in driver_ids
