@@ -28,3 +28,9 @@ async def create_temporary_database():
         yield urlsplit(ADMIN_DATABASE_URL)._replace(path=f"/{name}").geturl()
     finally:
         await execute_as_admin(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+async def has_blocked_query(engine):
+    query = "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    async with engine.connect() as connection:
+        return (await connection.exec_driver_sql(query)).first() is not None

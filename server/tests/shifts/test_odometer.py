@@ -1,3 +1,13 @@
+import asyncio
+from uuid import UUID
+
+from haulbook.shifts.models import Shift
+from haulbook.shifts.odometer import update_odometer
+from haulbook.shifts.schemas import OdometerUpdate
+from tests.databases import has_blocked_query
+from tests.server_process import wait_until
+
+
 async def fetch_last_odometer_km(manager_client):
     [vehicle] = (await manager_client.get("/vehicles")).json()
     return vehicle["lastOdometerKm"]
@@ -48,3 +58,20 @@ async def test_update_clears_a_reading_with_null(phone, manager_client):
     await manager_client.patch(f"/reports/{shift_id}/odometer", json={"startOdometerKm": None})
 
     assert await fetch_last_odometer_km(manager_client) is None
+
+
+async def test_concurrent_reading_of_an_earlier_shift_does_not_replace_the_last_one(
+    session, engine, phone, manager_client
+):
+    earlier_shift_id = await phone.work_shift("01:00", "05:00")
+    last_shift = await session.get_one(Shift, UUID(await phone.start_shift("06:00")))
+    await update_odometer(session, last_shift, OdometerUpdate(start_odometer_km=1000))
+
+    upload = asyncio.create_task(
+        phone.send_operation("shift.update", shiftId=earlier_shift_id, endOdometerKm=990)
+    )
+    await wait_until(lambda: has_blocked_query(engine))
+    await session.commit()
+    await upload
+
+    assert await fetch_last_odometer_km(manager_client) == 1000

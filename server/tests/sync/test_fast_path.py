@@ -1,20 +1,13 @@
 """A batch of one points item takes the fast path, which must accept nothing that `apply_batch` rejects."""
 
 import asyncio
-from unittest.mock import AsyncMock
 from uuid import UUID
 
 from haulbook.shifts.models import Shift
-from haulbook.sync.batch import apply_batch
+from tests.databases import has_blocked_query
 from tests.phone import build_track, expect_rejection, generate_id
 from tests.responses import get_error
 from tests.server_process import wait_until
-
-
-def spy_on_apply_batch(monkeypatch):
-    spy = AsyncMock(wraps=apply_batch)
-    monkeypatch.setattr("haulbook.sync.batch_processor.apply_batch", spy)
-    return spy
 
 
 async def count_points(phone):
@@ -22,11 +15,11 @@ async def count_points(phone):
 
 
 async def test_points_of_an_unclosed_shift_are_stored_without_apply_batch(on_duty_phone, monkeypatch):
-    apply_batch_spy = spy_on_apply_batch(monkeypatch)
+    monkeypatch.delattr("haulbook.sync.batch_processor.apply_batch")
 
     await on_duty_phone.record_track("07:00", 2)
 
-    assert (await count_points(on_duty_phone), apply_batch_spy.called) == (3, False)
+    assert await count_points(on_duty_phone) == 3
 
 
 async def test_repeated_client_id_is_acknowledged_and_stores_no_other_points(on_duty_phone):
@@ -69,12 +62,11 @@ async def test_points_rejected_before_their_shift_exists_are_stored_by_a_retry(p
     assert await count_points(phone) == 3
 
 
-async def test_points_of_a_locked_shift_are_stored_once_it_is_unlocked(session, on_duty_phone, monkeypatch):
-    apply_batch_spy = spy_on_apply_batch(monkeypatch)
+async def test_points_of_a_locked_shift_are_stored_once_it_is_unlocked(session, engine, on_duty_phone):
     await session.get(Shift, UUID(on_duty_phone.shift_id), with_for_update=True)
 
     upload = asyncio.create_task(on_duty_phone.record_track("07:00", 2))
-    await wait_until(AsyncMock(side_effect=lambda: apply_batch_spy.called))
+    await wait_until(lambda: has_blocked_query(engine))
     await session.commit()
     await upload
 
