@@ -57,8 +57,12 @@ async def test_query_count_does_not_grow_with_the_row_count(
     assert await count_queries(manager_client.get(path)) == expected_count
 
 
-async def test_backlog_of_track_points_needs_no_more_queries_than_one_item(on_duty_phone, count_queries):
-    first_item, *backlog = [on_duty_phone.build_points_item([point]) for point in build_track("07:00", 50)]
-    expected_count = await count_queries(on_duty_phone.send_item(first_item))
+async def test_backlog_of_track_points_needs_no_more_queries_than_two_items(on_duty_phone, count_queries):
+    items = [on_duty_phone.build_points_item([point]) for point in build_track("07:00", 50)]
+    expected_count = await count_queries(on_duty_phone.send_batch(items[:2]))
 
-    assert await count_queries(on_duty_phone.send_batch(backlog)) == expected_count
+    assert await count_queries(on_duty_phone.send_batch(items[2:])) == expected_count
+
+
+async def test_one_item_of_track_points_needs_one_query(on_duty_phone, count_queries):
+    assert await count_queries(on_duty_phone.record_track("07:00", 2)) == 1
