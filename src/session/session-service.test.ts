@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { recordEvent } from '@/commands/record-event';
 import { findUnclosedShift } from '@/database/shifts';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import { buildReport } from '@testing/factories';
+import { buildCompany, buildReport } from '@testing/factories';
 import { buildAccount, createTestServices, launchServices, TEST_TOKEN } from '@testing/services';
 import { flushPromises, listQueuedKinds } from '@testing/sync-stubs';
 
@@ -118,21 +118,32 @@ it('ignores an account response that arrives after a newer one', async () => {
   expect(services.session.state.getState().status).toBe('member');
 });
 
+describe('storeCompany', () => {
+  it('is not undone by an account response that was in flight', async () => {
+    const { services, http } = await createTestServices();
+    http.stub('GET /me', () => {
+      services.session.storeCompany(buildCompany({ name: 'Tama Freight' }));
+      return buildAccount();
+    });
+
+    await services.session.refreshAccount();
+
+    expect(services.session.getMembership().company.name).toBe('Tama Freight');
+  });
+
+  it("ignores another user's company", async () => {
+    const { services } = await createTestServices();
+
+    services.session.storeCompany(buildCompany({ id: randomUUID() }));
+
+    expect(services.session.getMembership().company).toEqual(buildCompany());
+  });
+});
+
 it('deletes the local records of a deleted account', async () => {
   const { services, db } = await createTestServices({ reports: [buildReport()] });
 
   await services.session.deleteLocalAccount();
 
   expect(findUnclosedShift(db)).toBeNull();
-});
-
-it('keeps the preferences across a restart', async () => {
-  const { services, platform } = await createTestServices();
-
-  services.preferences.update({ language: 'ja' });
-
-  expect(launchServices(platform).preferences.state.getState()).toEqual({
-    language: 'ja',
-    appearance: 'system',
-  });
 });

@@ -1,10 +1,11 @@
 import { type ApiAuthentication, type ApiClient, buildAuthHeaders } from '@/api/api-client';
 import * as operations from '@/api/generated';
 import { getVerifiedBody } from '@/api/verified-body';
-import { getDeviceState, updateDeviceState } from '@/database/device-state';
+import { type Account, getDeviceState, updateDeviceState } from '@/database/device-state';
 import type { LocalStore } from '@/database/local-store';
 import { writeAndDeleteUnusedPhotos } from '@/database/photos';
 import { deleteUser, insertUser } from '@/database/users';
+import type { Company } from '@/domain/company';
 import { DAY_MS, getElapsedMs } from '@/domain/time';
 import type { PlatformServices } from '@/platform/platform-services';
 
@@ -20,6 +21,8 @@ export interface SessionService extends SessionStore, Pick<ApiAuthentication, 'g
   signUp: (credentials: Credentials) => Promise<void>;
   signInWithToken: (token: string) => Promise<void>;
   refreshAccount: () => Promise<void>;
+  /** Stores the response to a change of the company, which then needs no `refreshAccount`. */
+  storeCompany: (company: Company) => void;
   renewTokenIfDue: () => Promise<void>;
   /** Keeps the user's local records and unsent items. It does not wait for the network. */
   signOut: () => Promise<void>;
@@ -67,12 +70,20 @@ export function createSessionService(dependencies: SessionDependencies): Session
   let accountRequestCount = 0;
   let storedAccountRequestNumber = 0;
 
-  async function refreshAccount(): Promise<void> {
-    const requestNumber = ++accountRequestCount;
-    const account = getVerifiedBody(await operations.getMe({ client: api }), 'user');
+  function storeAccount(account: Account, requestNumber: number): void {
     if (!sessionStore.isSignedIn(account.user.id) || requestNumber < storedAccountRequestNumber) return;
     storedAccountRequestNumber = requestNumber;
     updateStoredSession(store, { account });
+  }
+
+  async function refreshAccount(): Promise<void> {
+    const requestNumber = ++accountRequestCount;
+    storeAccount(getVerifiedBody(await operations.getMe({ client: api }), 'user'), requestNumber);
+  }
+
+  function storeCompany(company: Company): void {
+    const account = getDeviceState(store).session?.account;
+    if (account?.company?.id === company.id) storeAccount({ ...account, company }, ++accountRequestCount);
   }
 
   async function renewTokenIfDue(): Promise<void> {
@@ -112,6 +123,7 @@ export function createSessionService(dependencies: SessionDependencies): Session
     signUp,
     signInWithToken,
     refreshAccount,
+    storeCompany,
     renewTokenIfDue,
     signOut,
     deleteLocalAccount,
