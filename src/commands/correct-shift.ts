@@ -1,9 +1,7 @@
 import { insertCorrection } from '@/database/corrections';
 import { upsertEvent } from '@/database/events';
-import type { UserDatabase } from '@/database/local-store';
 import { enqueueOperation } from '@/database/queue';
-import { listLocalSummaries } from '@/database/reports';
-import { saveShiftWithRoute } from '@/database/shifts';
+import { countOverlappingShifts, saveShiftWithRoute } from '@/database/shifts';
 import { getCalendarDate } from '@/domain/calendar';
 import {
   applyEventChanges,
@@ -13,7 +11,6 @@ import {
   findCorrectionError,
   getWorkStart,
 } from '@/domain/correction';
-import type { Shift } from '@/domain/shift';
 import { listActiveEvents, type ShiftEvent } from '@/domain/shift-event';
 import { deriveShiftProgress } from '@/domain/shift-totals';
 import { INPUT_LIMITS } from '@/domain/typed-input';
@@ -54,15 +51,6 @@ function describeChange(
     at: change.kind === 'location' ? null : change.at,
     address: change.kind === 'location' ? change.address : null,
   };
-}
-
-function countOverlappingShifts(db: UserDatabase, shift: Shift): number {
-  return listLocalSummaries(db).filter(
-    (other) =>
-      other.id !== shift.id &&
-      (other.endedAt === null || other.endedAt > shift.startedAt) &&
-      (shift.endedAt === null || other.startedAt < shift.endedAt),
-  ).length;
 }
 
 export function correctShift(services: CommandServices, shiftId: string, request: CorrectionRequest): void {

@@ -59,6 +59,16 @@ it.each([
   expect(() => startShift(services, { vehicleId: VEHICLE_ID })).toThrow(matchErrorCode(code));
 });
 
+it('stays blocked at the end of the date on which a reading was positive', async () => {
+  const { services } = await createTestServices({
+    ...CHECKS,
+    now: buildTime('23:59'),
+    rollCalls: [buildRollCall({ at: buildTime('00:00'), alcoholMgL: 0.1 }), buildRollCall()],
+  });
+
+  expect(() => startShift(services, { vehicleId: VEHICLE_ID })).toThrow(matchErrorCode('alcohol_blocked'));
+});
+
 it('records the acknowledged defects', async () => {
   const { services } = await createTestServices({
     ...CHECKS,

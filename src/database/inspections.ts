@@ -1,11 +1,11 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import type { Inspection } from '@/domain/inspection';
+import { MAX_CHECK_AGE_MS } from '@/domain/start-checks';
+import { addMs } from '@/domain/time';
 
 import type { UserDatabase } from './local-store';
 import { inspectionsTable } from './schema';
-
-const RECENT_INSPECTION_COUNT = 10;
 
 export function upsertInspection(db: UserDatabase, record: Inspection): void {
   db.sqlite
@@ -25,14 +25,13 @@ export function getInspection(db: UserDatabase, inspectionId: string): Inspectio
   return row.record;
 }
 
-/** Newest first. */
+/** Returns the inspections that are recent enough to serve a start. */
 export function listRecentInspections(db: UserDatabase): Inspection[] {
+  const earliestAt = addMs(db.clock.now(), -MAX_CHECK_AGE_MS);
   return db.sqlite
     .select({ record: inspectionsTable.record })
     .from(inspectionsTable)
-    .where(eq(inspectionsTable.userId, db.userId))
-    .orderBy(desc(inspectionsTable.at))
-    .limit(RECENT_INSPECTION_COUNT)
+    .where(and(eq(inspectionsTable.userId, db.userId), gte(inspectionsTable.at, earliestAt)))
     .all()
     .map(({ record }) => record);
 }

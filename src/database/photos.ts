@@ -1,4 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+import difference from 'lodash/difference';
 
 import type { Timestamp } from '@/domain/time';
 import type { PhotoStore } from '@/platform/photo-store';
@@ -55,7 +56,8 @@ export function deletePhoto(db: UserDatabase, photoId: PhotoId): void {
 }
 
 function listReferencedFileNames(db: UserDatabase): string[] {
-  return [...listPhotos(db).map(({ fileName }) => fileName), ...listDraftPhotoFileNames(db)];
+  const photos = db.sqlite.select({ fileName: photosTable.fileName }).from(photosTable).all();
+  return [...photos.map(({ fileName }) => fileName), ...listDraftPhotoFileNames(db)];
 }
 
 /** Commits `writeRows`, and then deletes each file to which it removed the last reference. */
@@ -66,8 +68,6 @@ export function writeAndDeleteUnusedPhotos(
 ): void {
   const previousFileNames = listReferencedFileNames(db);
   db.write(writeRows);
-  const fileNames = listReferencedFileNames(db);
-  for (const fileName of previousFileNames) {
-    if (!fileNames.includes(fileName)) photoStore.deletePhoto(fileName);
-  }
+  const unusedFileNames = difference(previousFileNames, listReferencedFileNames(db));
+  for (const fileName of unusedFileNames) photoStore.deletePhoto(fileName);
 }

@@ -10,12 +10,10 @@ import {
 } from '@testing/factories';
 import { createTestServices } from '@testing/services';
 
-import { listRecentInspections } from './inspections';
 import { insertPhoto, listUnsentPhotos } from './photos';
 import { deleteExpiredRecords } from './pruning';
 import { findLocalReport } from './reports';
-import { listRecentRollCalls } from './roll-calls';
-import { listTrackPoints } from './track-points';
+import { eventsTable, inspectionsTable, rollCallsTable, shiftsTable, trackPointsTable } from './schema';
 
 const ENDED_AT = buildTime('15:00');
 const CLOSED_REPORT = buildReport({
@@ -33,12 +31,8 @@ it('deletes a synced shift and its records after 90 days', async () => {
 
   deleteExpiredRecords(db);
 
-  expect(findLocalReport(db, SHIFT_ID)).toBeNull();
-  expect([
-    ...listTrackPoints(db, SHIFT_ID),
-    ...listRecentRollCalls(db),
-    ...listRecentInspections(db),
-  ]).toEqual([]);
+  const tables = [shiftsTable, eventsTable, trackPointsTable, rollCallsTable, inspectionsTable];
+  expect(tables.flatMap((table) => db.sqlite.select().from(table).all())).toEqual([]);
 });
 
 it('keeps the checks of a shift that ended 90 days ago', async () => {

@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import type { AppErrorCode } from '@/errors';
 
@@ -8,11 +8,25 @@ import type { SyncOperation } from './sync-operation';
 
 export type QueueItem = typeof queueItemsTable.$inferSelect;
 
+function findGroupKey({ kind, payload }: SyncOperation): string | null {
+  if (kind === 'trackPoints.append') return payload.shiftId;
+  return kind === 'event.create' || kind === 'event.update' ? payload.id : null;
+}
+
 /** Call it in the transaction that writes the record. Within a shift, `recordId` is the shift's id. */
 export function enqueueOperation(db: UserDatabase, recordId: string, operation: SyncOperation): void {
+  const clientId = db.generateId();
   db.sqlite
     .insert(queueItemsTable)
-    .values({ clientId: db.generateId(), userId: db.userId, recordId, operation, createdAt: db.clock.now() })
+    .values({
+      clientId,
+      userId: db.userId,
+      recordId,
+      operation,
+      groupKey: findGroupKey(operation) ?? clientId,
+      pointCount: operation.kind === 'trackPoints.append' ? operation.payload.points.length : 0,
+      createdAt: db.clock.now(),
+    })
     .run();
 }
 
@@ -31,8 +45,8 @@ export function hasWaitingItems(db: UserDatabase): boolean {
   return listWaitingItems(db, 1).length > 0;
 }
 
-export function dequeueItem(db: UserDatabase, clientId: string): void {
-  db.sqlite.delete(queueItemsTable).where(eq(queueItemsTable.clientId, clientId)).run();
+export function dequeueItems(db: UserDatabase, clientIds: string[]): void {
+  db.sqlite.delete(queueItemsTable).where(inArray(queueItemsTable.clientId, clientIds)).run();
 }
 
 export function markItemFailed(db: UserDatabase, clientId: string, errorCode: AppErrorCode): void {

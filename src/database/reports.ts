@@ -1,4 +1,5 @@
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import differenceBy from 'lodash/differenceBy';
 
 import { type Duty, listDuties } from '@/domain/duty-span';
 import type { Report, ReportSummary } from '@/domain/report';
@@ -43,7 +44,9 @@ export function upsertReport(db: UserDatabase, report: Report): void {
   upsertShift(db, shift, events);
   for (const event of events) upsertEvent(db, event);
   replaceCorrections(db, shift.id, report.corrections);
-  insertTrackPoints(db, shift.id, report.trackPoints, { isEnqueued: true });
+  // The phone that recorded the shift has every point, and reading one costs far less than inserting it.
+  const newPoints = differenceBy(report.trackPoints, listTrackPoints(db, shift.id), 'at');
+  insertTrackPoints(db, shift.id, newPoints, { isEnqueued: true });
 }
 
 /** Newest first. Pruning bounds the list. */

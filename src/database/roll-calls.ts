@@ -1,13 +1,15 @@
-import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, or, type SQL } from 'drizzle-orm';
+import uniq from 'lodash/uniq';
 
 import type { RollCall } from '@/domain/roll-call';
 import type { Shift } from '@/domain/shift';
-import { sortByTime } from '@/domain/time';
+import { MAX_CHECK_AGE_MS } from '@/domain/start-checks';
+import { addMs, sortByTime } from '@/domain/time';
 
 import type { UserDatabase } from './local-store';
 import { rollCallsTable } from './schema';
 
-const RECENT_ROLL_CALL_COUNT = 20;
+const SEARCHED_ROLL_CALL_COUNT = 20;
 const RECENT_CHECKER_COUNT = 4;
 
 export function upsertRollCall(db: UserDatabase, record: RollCall): void {
@@ -38,19 +40,20 @@ export function listShiftRollCalls(db: UserDatabase, shift: Shift): RollCall[] {
   return sortByTime(selectRollCalls(db, condition));
 }
 
-/** Newest first. */
+/** Returns the roll-calls that are recent enough to serve or block a start. */
 export function listRecentRollCalls(db: UserDatabase): RollCall[] {
-  return db.sqlite
+  const earliestAt = addMs(db.clock.now(), -MAX_CHECK_AGE_MS);
+  return selectRollCalls(db, and(eq(rollCallsTable.userId, db.userId), gte(rollCallsTable.at, earliestAt)));
+}
+
+/** Most recent first. */
+export function listRecentCheckerNames(db: UserDatabase): string[] {
+  const rows = db.sqlite
     .select({ record: rollCallsTable.record })
     .from(rollCallsTable)
     .where(eq(rollCallsTable.userId, db.userId))
     .orderBy(desc(rollCallsTable.at))
-    .limit(RECENT_ROLL_CALL_COUNT)
-    .all()
-    .map(({ record }) => record);
-}
-
-export function listRecentCheckerNames(db: UserDatabase): string[] {
-  const checkerNames = new Set(listRecentRollCalls(db).map(({ checkerName }) => checkerName));
-  return [...checkerNames].slice(0, RECENT_CHECKER_COUNT);
+    .limit(SEARCHED_ROLL_CALL_COUNT)
+    .all();
+  return uniq(rows.map(({ record }) => record.checkerName)).slice(0, RECENT_CHECKER_COUNT);
 }

@@ -178,6 +178,9 @@ export const queueItemsTable = sqliteTable(
     /** The shift that the operation changes or, outside a shift, its roll-call or inspection. */
     recordId: text('record_id').notNull(),
     operation: text('operation', JSON_MODE).$type<SyncOperation>().notNull(),
+    /** Equal for the items that the user sees as one: a shift's batches of points, or an event and its updates. */
+    groupKey: text('group_key').notNull(),
+    pointCount: integer('point_count').notNull(),
     createdAt: text('created_at').notNull(),
     /** Set when the server rejected the item. */
     errorCode: text('error_code').$type<AppErrorCode>(),
@@ -187,6 +190,8 @@ export const queueItemsTable = sqliteTable(
   },
   (table) => [
     index('queue_items_by_user').on(table.userId, table.errorCode),
-    index('queue_items_by_record').on(table.recordId, table.kind),
+    index('queue_items_by_group').on(table.userId, table.groupKey),
+    index('queue_items_by_record').on(table.recordId, table.errorCode),
+    index('queue_items_by_kind').on(table.kind),
   ],
 );

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNull, lt, ne, or, type SQL } from 'drizzle-orm';
 
 import type { DutyTimes } from '@/domain/duty-span';
 import type { Inspection } from '@/domain/inspection';
@@ -8,6 +8,7 @@ import { buildShiftRoute } from '@/domain/route';
 import type { Shift } from '@/domain/shift';
 import type { ShiftEvent } from '@/domain/shift-event';
 import { deriveShiftProgress, findWorkEnd } from '@/domain/shift-totals';
+import type { Timestamp } from '@/domain/time';
 
 import { listEvents } from './events';
 import { getInspection } from './inspections';
@@ -23,13 +24,17 @@ export interface ShiftWithEvents {
 
 const IS_UNCLOSED = isNull(shiftsTable.endedAt);
 
-function selectShift(db: UserDatabase, ...conditions: SQL[]): Shift | null {
-  const row = db.sqlite
+function selectShifts(db: UserDatabase, ...conditions: (SQL | undefined)[]): Shift[] {
+  return db.sqlite
     .select({ record: shiftsTable.record })
     .from(shiftsTable)
     .where(and(eq(shiftsTable.userId, db.userId), ...conditions))
-    .get();
-  return row?.record ?? null;
+    .all()
+    .map(({ record }) => record);
+}
+
+function selectShift(db: UserDatabase, ...conditions: SQL[]): Shift | null {
+  return selectShifts(db, ...conditions)[0] ?? null;
 }
 
 export function findShift(db: UserDatabase, shiftId: string): Shift | null {
@@ -60,6 +65,20 @@ export function findLatestShift(db: UserDatabase): Shift | null {
     .limit(1)
     .get();
   return row?.record ?? null;
+}
+
+export function listShiftsStartedSince(db: UserDatabase, earliestAt: Timestamp): Shift[] {
+  return selectShifts(db, gte(shiftsTable.startedAt, earliestAt));
+}
+
+/** An unclosed shift overlaps every later one. */
+export function countOverlappingShifts(db: UserDatabase, { id, startedAt, endedAt }: Shift): number {
+  return selectShifts(
+    db,
+    ne(shiftsTable.id, id),
+    or(IS_UNCLOSED, gt(shiftsTable.endedAt, startedAt)),
+    endedAt === null ? undefined : lt(shiftsTable.startedAt, endedAt),
+  ).length;
 }
 
 function buildDutyTimes(shift: Shift, rollCalls: RollCall[], inspection: Inspection): DutyTimes {

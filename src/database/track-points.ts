@@ -19,13 +19,15 @@ const POINT_COLUMNS = {
 };
 const IS_NOT_ENQUEUED = not(trackPointsTable.isEnqueued);
 
+// `.all()` would inspect each column's type again for each of a shift's thousands of points.
 function selectPoints(db: UserDatabase, shiftId: string, condition?: SQL): TrackPoint[] {
   return db.sqlite
     .select(POINT_COLUMNS)
     .from(trackPointsTable)
     .where(and(eq(trackPointsTable.shiftId, shiftId), condition))
     .orderBy(asc(trackPointsTable.at))
-    .all();
+    .values()
+    .map(([at, lat, lon, accuracyM, speedKmh]) => ({ at, lat, lon, accuracyM, speedKmh }));
 }
 
 export function listTrackPoints(db: UserDatabase, shiftId: string, interval?: TimeInterval): TrackPoint[] {

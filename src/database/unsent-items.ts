@@ -1,4 +1,4 @@
-import { and, asc, count, eq, isNotNull } from 'drizzle-orm';
+import { and, asc, countDistinct, eq, getTableColumns, isNotNull, isNull, min, sum } from 'drizzle-orm';
 
 import type { Shift } from '@/domain/shift';
 import type { AppErrorCode } from '@/errors';
@@ -17,6 +17,7 @@ export interface FailedGroup {
   items: QueueItem[];
 }
 
+/** The items of one `groupKey` are merged into the first, whose `pointCount` is their total. */
 export interface UnsentItems {
   waiting: QueueItem[];
   failedGroups: FailedGroup[];
@@ -36,11 +37,15 @@ function groupFailedItems(db: UserDatabase, items: QueueItem[]): FailedGroup[] {
 }
 
 export function getUnsentItems(db: UserDatabase): UnsentItems {
+  // SQLite takes the other columns from the row that `min` selects.
+  const sequence = min(queueItemsTable.sequence).mapWith(Number);
+  const pointCount = sum(queueItemsTable.pointCount).mapWith(Number);
   const items = db.sqlite
-    .select()
+    .select({ ...getTableColumns(queueItemsTable), sequence, pointCount })
     .from(queueItemsTable)
     .where(eq(queueItemsTable.userId, db.userId))
-    .orderBy(asc(queueItemsTable.sequence))
+    .groupBy(queueItemsTable.groupKey, isNull(queueItemsTable.errorCode))
+    .orderBy(sequence)
     .all();
   return {
     waiting: items.filter(({ errorCode }) => errorCode === null),
@@ -51,7 +56,7 @@ export function getUnsentItems(db: UserDatabase): UnsentItems {
 
 export function countUnsentItems(db: UserDatabase): number {
   const row = db.sqlite
-    .select({ itemCount: count() })
+    .select({ itemCount: countDistinct(queueItemsTable.groupKey) })
     .from(queueItemsTable)
     .where(eq(queueItemsTable.userId, db.userId))
     .get();

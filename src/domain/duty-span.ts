@@ -1,14 +1,11 @@
 import type { CalendarDate } from './calendar';
 import {
-  addMs,
-  DAY_MS,
   getDurationMs,
   getEarliest,
   getElapsedMs,
   getLatest,
   HOUR_MS,
   roundToMinutes,
-  sumOverlapMs,
   type TimeInterval,
   type Timestamp,
 } from './time';
@@ -29,11 +26,7 @@ interface DutyInterval extends TimeInterval {
 
 /** One working day, from the first check to the post-duty roll-call. */
 export interface Duty extends DutyInterval {
-  /** Counts toward the monthly limit. */
   spanMinutes: number;
-  /** `spanMinutes` plus the part of later duties within 24 hours of `startAt`. Counts toward the daily limits. */
-  dailySpanMinutes: number;
-  restBeforeMinutes: number | null;
 }
 
 // A shorter interval between two shifts of one date is part of the working day, not a rest period.
@@ -81,17 +74,8 @@ function listDutyIntervals(shiftTimes: DutyTimes[]): DutyInterval[] {
 
 /** `shiftTimes` are one driver's shifts in start order. */
 export function listDuties(shiftTimes: DutyTimes[]): Duty[] {
-  return listDutyIntervals(shiftTimes).map((interval, index, intervals) => {
-    const previous = intervals[index - 1];
-    const dayWindow = { startAt: interval.startAt, endAt: addMs(interval.startAt, DAY_MS) };
-    const spanMs = getDurationMs(interval);
-    return {
-      ...interval,
-      spanMinutes: roundToMinutes(spanMs),
-      dailySpanMinutes: roundToMinutes(spanMs + sumOverlapMs(dayWindow, intervals.slice(index + 1))),
-      restBeforeMinutes: previous
-        ? roundToMinutes(getDurationMs({ startAt: previous.endAt, endAt: interval.startAt }))
-        : null,
-    };
-  });
+  return listDutyIntervals(shiftTimes).map((interval) => ({
+    ...interval,
+    spanMinutes: roundToMinutes(getDurationMs(interval)),
+  }));
 }

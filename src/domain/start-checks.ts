@@ -21,6 +21,9 @@ export interface StartChecks {
   inspection: Inspection | null;
 }
 
+/** The length of the longest date. An older check neither serves nor blocks a start. */
+export const MAX_CHECK_AGE_MS = 25 * HOUR_MS;
+
 const MIN_ALCOHOL_BLOCK_MS = 12 * HOUR_MS;
 
 function getBlockExpiry({ at }: RollCall, timeZone: string): Timestamp {
@@ -57,7 +60,7 @@ function findUsableRollCall(rollCalls: RollCall[], context: StartContext): RollC
   return latestRollCall?.alcoholMgL === 0 ? latestRollCall : null;
 }
 
-/** `rollCalls` and `inspections` are one driver's recent records. */
+/** `rollCalls` and `inspections` are one driver's records of at least the last `MAX_CHECK_AGE_MS`. */
 export function getStartChecks(
   rollCalls: RollCall[],
   inspections: Inspection[],

@@ -3,7 +3,7 @@ import { ApiError } from '@/api/api-error';
 import { syncBatch, type SyncResult } from '@/api/generated';
 import { getVerifiedBody } from '@/api/verified-body';
 import type { UserDatabase } from '@/database/local-store';
-import { dequeueItem, listWaitingItems, markItemFailed, type QueueItem } from '@/database/queue';
+import { dequeueItems, listWaitingItems, markItemFailed, type QueueItem } from '@/database/queue';
 import { MAX_POINTS_PER_BATCH } from '@/database/track-points';
 
 /** `errorCode` is `null` when the server accepted the item. */
@@ -15,7 +15,7 @@ export function selectNextBatch(db: UserDatabase): QueueItem[] {
   const batch: QueueItem[] = [];
   let pointCount = 0;
   for (const item of listWaitingItems(db, MAX_ITEMS_PER_BATCH)) {
-    if (item.operation.kind === 'trackPoints.append') pointCount += item.operation.payload.points.length;
+    pointCount += item.pointCount;
     if (pointCount > MAX_POINTS_PER_BATCH) break;
     batch.push(item);
   }
@@ -40,11 +40,14 @@ export async function uploadBatch(api: ApiClient, db: UserDatabase, batch: Queue
   const items = batch.map(({ clientId, operation }) => ({ clientId, ...operation }));
   const response = await syncBatch({ client: api, body: { items } });
   const finalResults = listFinalResults(batch, getVerifiedBody(response, 'results').results);
+  const acceptedIds = finalResults
+    .filter(({ errorCode }) => errorCode === null)
+    .map(({ clientId }) => clientId);
 
   db.write(() => {
+    dequeueItems(db, acceptedIds);
     for (const { clientId, errorCode } of finalResults) {
-      if (errorCode === null) dequeueItem(db, clientId);
-      else markItemFailed(db, clientId, errorCode);
+      if (errorCode !== null) markItemFailed(db, clientId, errorCode);
     }
   });
   if (finalResults.length < batch.length) throw new ApiError('unexpected_response', response.status);
