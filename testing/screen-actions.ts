@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(screen.getByRole('button', { name }));
@@ -13,4 +14,17 @@ export async function fillFields(textByLabel: Record<string, string>) {
 
 export function chooseOption(groupLabel: string, optionName: string) {
   return fireEvent.press(within(screen.getByLabelText(groupLabel)).getByRole('radio', { name: optionName }));
+}
+
+/** Drags the open sheet's header. The outcome `cancel` is an interruption by the system. */
+export async function dragSheet(
+  release: { translationY: number; velocityY: number },
+  outcome: 'end' | 'cancel' = 'end',
+) {
+  const drag = createGestureController('sheet-drag');
+  await act(() => {
+    drag.begin();
+    drag.activate();
+    drag[outcome](release);
+  });
 }

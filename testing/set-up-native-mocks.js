@@ -13,3 +13,15 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
 }));
+
+// Animations finish at once. An overlay would otherwise unmount from a timer, outside the test's `act`.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  withDelay: (_delayMs, toValue) => toValue,
+  withRepeat: (toValue) => toValue,
+  withTiming(toValue, _config, onFinish) {
+    onFinish?.(true);
+    return toValue;
+  },
+}));

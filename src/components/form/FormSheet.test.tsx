@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { AppError } from '@/errors';
 import { renderScreen } from '@testing/render-screen';
-import { pressButton } from '@testing/screen-actions';
+import { dragSheet, pressButton } from '@testing/screen-actions';
 import { createTestServices } from '@testing/services';
 
 import { requiredText } from './field-rules';
@@ -113,6 +113,16 @@ it('closes without asking when nothing changed', async () => {
   await pressButton('Close');
 
   expect(onClose).toHaveBeenCalled();
+});
+
+it('asks before a drag discards the input', async () => {
+  const { onClose } = await renderFormSheet();
+  await fireEvent.changeText(screen.getByLabelText('Plate'), '12-34');
+
+  await dragSheet({ translationY: 150, velocityY: 0 });
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('keeps the input when the user declines to discard it', async () => {

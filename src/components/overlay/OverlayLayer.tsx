@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,7 +38,6 @@ export function OverlayLayer({
   children,
 }: OverlayLayerProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const progress = useSharedValue(0);
   const layerRef = useRef<ComponentRef<typeof View>>(null);
   useBackButton(isTopmost, onDismiss);
@@ -59,7 +58,7 @@ export function OverlayLayer({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const contentStyle = useAnimatedStyle(() =>
     placement === 'bottom'
-      ? { transform: [{ translateY: (1 - progress.get()) * windowHeight }] }
+      ? { transform: [{ translateY: `${100 * (1 - progress.get())}%` as const }] }
       : { opacity: progress.get(), transform: [{ scale: 0.96 + 0.04 * progress.get() }] },
   );
 
