@@ -1,8 +1,8 @@
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ThemeScope } from '@/theme/ThemeProvider';
 
@@ -10,8 +10,7 @@ import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomableImage } from './ZoomableImage';
 
 interface PhotoViewerProps {
   source: ImageProps['source'];
@@ -32,9 +31,7 @@ export function PhotoViewer({ source, label, onClose }: PhotoViewerProps): React
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
-          <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={{ flex: 1 }}>
-            <Image source={source} accessibilityLabel={label} contentFit="contain" style={{ flex: 1 }} />
-          </ScrollView>
+          <ZoomableImage source={source} label={label} />
         </Screen>
       </ThemeScope>
     </Overlay>
