@@ -3,7 +3,7 @@ import { Pressable, type PressableProps } from 'react-native';
 
 const FEEDBACK_CLASSES = { opacity: 'active:opacity-60', highlight: 'active:bg-muted' };
 
-interface TouchableProps extends Omit<PressableProps, 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   /** Receives no event, so a function with optional parameters, such as `refetch`, can be passed as it is. */
   onPress?: () => void;
   feedback?: keyof typeof FEEDBACK_CLASSES;

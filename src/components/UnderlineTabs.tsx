@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Tab } from './Tab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface UnderlineTabsProps<Value> {
   tabs: readonly { value: Value; label: string }[];
@@ -17,20 +17,21 @@ export function UnderlineTabs<Value extends string>({
 }: UnderlineTabsProps<Value>): ReactNode {
   return (
     <View role="tablist" className="flex-row border-b border-border">
-      {tabs.map((tab) => {
+      {tabs.map((tab, index) => {
         const isSelected = tab.value === value;
         return (
-          <Touchable
+          <Tab
             key={tab.value}
-            role="tab"
-            aria-selected={isSelected}
+            selected={isSelected}
+            index={index}
+            tabCount={tabs.length}
             onPress={() => onChange(tab.value)}
             className={`-mb-px min-h-12 shrink grow justify-center border-b-2 px-2 ${isSelected ? 'border-accent' : 'border-transparent'}`}
           >
             <Text weight="semibold" color={isSelected ? 'accent' : 'secondary'} className="text-center">
               {tab.label}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

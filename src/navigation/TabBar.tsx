@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TabButton } from '@/components/TabButton';
 import { useUnreviewedRollCallCount } from '@/features/roll-call-review/use-unreviewed-roll-call-count';
+
+import { TabButton } from './TabButton';
 
 const TABS = [
   { routeName: 'Today', labelKey: 'tabs.today', icon: 'today' },
@@ -25,13 +26,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       className="flex-row border-t border-border bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
-      {availableTabs.map(({ routeName, labelKey, icon }) => (
+      {availableTabs.map(({ routeName, labelKey, icon }, index) => (
         <TabButton
           key={routeName}
           label={t(labelKey)}
           icon={`${icon}-outline`}
           selectedIcon={icon}
           selected={routeName === selectedRouteName}
+          index={index}
+          tabCount={availableTabs.length}
           badgeCount={routeName === 'Reports' ? unreviewedCount : 0}
           onPress={() => navigation.navigate(routeName)}
         />

@@ -2,20 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from '@/components/Icon';
+import { Tab, type TabProps } from '@/components/Tab';
+import { Text } from '@/components/Text';
 
 const MAX_BADGE_COUNT = 99;
 
-interface TabButtonProps {
+interface TabButtonProps extends TabProps {
   label: string;
   icon: IconName;
   selectedIcon: IconName;
-  selected: boolean;
   /** The number of records to review. 0 hides the badge. */
   badgeCount: number;
-  onPress: () => void;
 }
 
 export function TabButton({
@@ -24,16 +22,18 @@ export function TabButton({
   selectedIcon,
   selected,
   badgeCount,
-  onPress,
+  ...tabProps
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const color = selected ? 'accent' : 'secondary';
   return (
-    <Touchable
-      role="tab"
+    <Tab
+      {...tabProps}
+      selected={selected}
       aria-label={badgeCount > 0 ? t('tabs.withBadge', { label, badgeCount }) : label}
-      aria-selected={selected}
-      onPress={onPress}
+      // The label scales only a little, so iOS enlarges it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       className="h-[62px] flex-1 items-center justify-center gap-0.5"
     >
       <Icon name={selected ? selectedIcon : icon} size={26} color={color} />
@@ -47,6 +47,6 @@ export function TabButton({
           </Text>
         </View>
       )}
-    </Touchable>
+    </Tab>
   );
 }
