@@ -11,7 +11,7 @@ import { openInMemoryDatabase } from '../dev/stand-ins/in-memory-database';
 import { createStandIns } from '../dev/stand-ins/stand-ins';
 
 export interface FakePlatformOptions {
-  /** The clock stands still at this time until a test moves it. */
+  /** The clock is frozen at this time until a test advances it. */
   now?: Timestamp;
   apiUrl?: string;
   /** Answers requests while the phone is online. By default the server is unreachable. */

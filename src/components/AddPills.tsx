@@ -18,7 +18,7 @@ export function AddPills({ actions, className = '' }: AddPillsProps): ReactNode 
         <Touchable
           key={label}
           aria-label={label}
-          onPress={() => onPress()}
+          onPress={onPress}
           className="min-h-12 min-w-[30%] grow justify-center"
         >
           <View className="min-h-9 flex-row items-center justify-center gap-0.5 rounded-full border border-border px-1.5">

@@ -8,17 +8,15 @@ import { Touchable } from './Touchable';
 interface ChipFaceProps {
   label: string;
   selected?: boolean;
-  icon?: IconName;
   trailingIcon?: IconName;
 }
 
-/** A chip without press handling, for a control that brings its own. */
-export function ChipFace({ label, selected, icon, trailingIcon }: ChipFaceProps): ReactNode {
+/** A chip without press handling, for a control that handles presses itself. */
+export function ChipFace({ label, selected, trailingIcon }: ChipFaceProps): ReactNode {
   const color = selected ? 'accent' : 'title';
   const stateClassName = selected ? 'border-primary-tonal bg-primary-tonal' : 'border-border bg-surface';
   return (
     <View className={`min-h-9 flex-row items-center gap-1 rounded-full border px-3 ${stateClassName}`}>
-      {icon && <Icon name={icon} size={16} color={color} />}
       <Text
         size={14}
         weight={selected ? 'semibold' : 'medium'}

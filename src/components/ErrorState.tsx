@@ -13,22 +13,14 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
-  const action = { label: t('retry'), icon: 'refresh', onPress: onRetry } as const;
-  return getErrorCode(error) === 'network_unavailable' ? (
+  const isOffline = getErrorCode(error) === 'network_unavailable';
+  return (
     <EmptyState
-      icon="cloud-offline-outline"
-      tone="warning"
-      title={t('loadState.offline')}
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={t(isOffline ? 'loadState.offline' : 'loadState.failed')}
       message={describeError(error)}
-      action={action}
-    />
-  ) : (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title={t('loadState.failed')}
-      message={describeError(error)}
-      action={action}
+      action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

@@ -18,24 +18,13 @@ interface TagProps {
   /** Marks a live status. */
   dot?: boolean;
   size?: keyof typeof SIZES;
-  className?: string;
 }
 
-export function Tag({
-  label,
-  tone = 'neutral',
-  icon,
-  dot,
-  size = 'small',
-  className = '',
-}: TagProps): ReactNode {
+export function Tag({ label, tone = 'neutral', icon, dot, size = 'small' }: TagProps): ReactNode {
   const { foreground } = TONE_COLORS[tone];
   const { sizeClassName, fontSize } = SIZES[size];
   return (
-    <TintedView
-      tone={tone}
-      className={`max-w-full flex-row items-center rounded-full ${sizeClassName} ${className}`}
-    >
+    <TintedView tone={tone} className={`max-w-full flex-row items-center rounded-full ${sizeClassName}`}>
       {dot && <Icon name="ellipse" size={fontSize - 3} color={foreground} />}
       {icon && <Icon name={icon} size={fontSize + 2} color={foreground} />}
       <Text size={fontSize} weight="bold" color={foreground} numberOfLines={1} className="shrink">

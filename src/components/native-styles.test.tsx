@@ -28,6 +28,8 @@ function applyTheme(appearance: Appearance, element: ReactNode) {
 }
 
 beforeEach(() => {
+  // `setupAllComponents` reads ImageBackground, which logs its deprecation.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   setupAllComponents();
   registerCSS(css, { inlineRem });
 });

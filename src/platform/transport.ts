@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
-/** The way to the server for every request and socket. */
+/** Every HTTP request and WebSocket to the server uses this transport. */
 export interface Transport {
   httpAdapter: AxiosAdapter;
   openWebSocket: (url: string) => WebSocket;

@@ -27,16 +27,14 @@ export function useTheme(): Theme {
 }
 
 interface ThemeScopeProps {
-  /** Defaults to the enclosing scope's scheme. */
-  colorScheme?: ColorScheme;
-  className?: string;
+  colorScheme: ColorScheme;
+  className: string;
   children: ReactNode;
 }
 
 /** Supplies the colours of `useTheme` and of the Tailwind classes to a subtree. */
 export function ThemeScope({ colorScheme, className, children }: ThemeScopeProps): ReactNode {
-  const enclosingTheme = useTheme();
-  const theme = colorScheme ? THEMES[colorScheme] : enclosingTheme;
+  const theme = THEMES[colorScheme];
   return (
     <ThemeContext value={theme}>
       <View className={className} style={theme.cssVariables}>

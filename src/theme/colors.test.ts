@@ -12,7 +12,7 @@ const TEXT_AND_BACKGROUND_TOKENS: [ColorToken, ColorToken][] = [
   ['on-fill', 'danger-fill'],
   ['on-fill', 'toast'],
   ['on-fill-muted', 'primary'],
-  ['plate-ink', 'plate'],
+  ['on-plate', 'plate'],
 ];
 
 /** WCAG 2 relative luminance of `#RRGGBB`. */

@@ -22,7 +22,7 @@ const LIGHT_PALETTE = {
   'on-fill': '#FFFFFF',
   'on-fill-muted': '#E4EBFF',
   plate: '#FFE27A',
-  'plate-ink': '#1A1A1A',
+  'on-plate': '#1A1A1A',
   toast: '#2D2D2D',
   scrim: '#00000080',
 };

@@ -3,11 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import { ChoiceChip } from '../ChoiceChip';
-import { TextField, type TextFieldProps } from './TextField';
-import type { FieldBinding } from './use-zod-form';
-
-type FormSuggestionFieldProps<Input extends FieldValues, Output> = FieldBinding<Input, Output> &
-  Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> & { suggestions: string[] };
+import { FormTextField, type FormTextFieldProps } from './FormTextField';
 
 /** A text field with chips that fill it in one tap. No suggestion is preselected. */
 export function FormSuggestionField<Input extends FieldValues, Output>({
@@ -15,8 +11,8 @@ export function FormSuggestionField<Input extends FieldValues, Output>({
   name,
   suggestions,
   ...fieldProps
-}: FormSuggestionFieldProps<Input, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+}: FormTextFieldProps<Input, Output> & { suggestions: string[] }): ReactNode {
+  const { field } = useController({ control, name });
 
   function applySuggestion(suggestion: string): void {
     Keyboard.dismiss();
@@ -25,12 +21,7 @@ export function FormSuggestionField<Input extends FieldValues, Output>({
 
   return (
     <View className="gap-1">
-      <TextField
-        value={field.value}
-        onChangeText={field.onChange}
-        error={fieldState.error?.message}
-        {...fieldProps}
-      />
+      <FormTextField control={control} name={name} {...fieldProps} />
       {suggestions.length > 0 && (
         <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
           {suggestions.map((suggestion) => (

@@ -29,7 +29,7 @@ const NEXT_FIELD_PROPS: TextInputProps = {
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'onFocus' | 'onBlur'> {
   variant?: keyof typeof VARIANTS;
   unit?: string;
   isPassword?: boolean;
@@ -48,8 +48,6 @@ export function TextField({
   unit,
   isPassword,
   isAlarming,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -75,14 +73,8 @@ export function TextField({
           cursorColor={colors.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 outline-none ${inputClassName} ${inputProps.multiline ? 'h-24 py-3' : 'py-0'} ${isAlarming ? 'text-danger' : 'text-title'}`}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...(isPassword && {
             secureTextEntry: !isPasswordVisible,
             autoCapitalize: 'none',
