@@ -27,7 +27,7 @@ describe('downloadCsv', () => {
 
   beforeEach(() => downloadFileAsync.mockResolvedValue(prepareExportFile('Shifts.csv')));
 
-  it('passes the headers and the abort signal, and overwrites an earlier export', async () => {
+  it.each(['headers', 'signal'] as const)("passes the request's %s", async (optionName) => {
     const request = buildRequest();
 
     await downloader.downloadCsv(request);
@@ -35,8 +35,14 @@ describe('downloadCsv', () => {
     expect(downloadFileAsync).toHaveBeenCalledWith(
       request.url,
       expect.any(File),
-      expect.objectContaining({ headers: request.headers, signal: request.signal, idempotent: true }),
+      expect.objectContaining({ [optionName]: request[optionName] }),
     );
+  });
+
+  it('overwrites an earlier export of the same name', async () => {
+    await downloader.downloadCsv(buildRequest());
+
+    expect(downloadFileAsync.mock.lastCall?.[2]?.idempotent).toBe(true);
   });
 
   it('reports the received size', async () => {
@@ -51,6 +57,6 @@ describe('downloadCsv', () => {
   it('rejects when the server refuses', async () => {
     downloadFileAsync.mockRejectedValue(new Error('response has status: 403'));
 
-    await expect(downloader.downloadCsv(buildRequest())).rejects.toThrow();
+    await expect(downloader.downloadCsv(buildRequest())).rejects.toThrow('403');
   });
 });

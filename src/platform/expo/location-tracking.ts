@@ -1,12 +1,16 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
+import { SECOND_MS } from '@/domain/time';
+
 import { canReadLocation, type FixHandler, type LocationService, type TrackingNotice } from '../location';
 import { getAccess, hasBackgroundAccess } from './location-access';
 import { FIX_OPTIONS, toLocationFix } from './location-fix';
 
 // The system stores this name, so changing it stops the tracking of a shift that is open during an update.
 const LOCATION_TASK_NAME = 'shift-tracking';
+// Shorter than `FIX_OPTIONS.timeInterval`, so that Android defers no fix.
+const MIN_BACKGROUND_TASK_INTERVAL_MS = 3 * SECOND_MS;
 
 type LocationTracking = Pick<LocationService, 'setFixHandler' | 'startTracking' | 'stopTracking'>;
 
@@ -22,6 +26,8 @@ function startBackgroundUpdates({ title, body }: TrackingNotice): Promise<void> 
   return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
     ...FIX_OPTIONS,
     activityType: Location.ActivityType.AutomotiveNavigation,
+    // iOS ignores `timeInterval`, and would otherwise run the task for every fix while the phone is locked.
+    deferredUpdatesInterval: MIN_BACKGROUND_TASK_INTERVAL_MS,
     // iOS does not resume paused updates after a long stop.
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,

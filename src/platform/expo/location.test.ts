@@ -120,22 +120,29 @@ describe('one fix', () => {
 });
 
 describe('tracking', () => {
-  it('requests an unpaused high-accuracy fix every 4 s, with a foreground service', async () => {
-    await setUpLocation().location.startTracking(NOTICE);
-
-    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
-      'shift-tracking',
-      expect.objectContaining({
-        accuracy: Location.Accuracy.High,
-        timeInterval: 4000,
-        distanceInterval: 0,
-        pausesUpdatesAutomatically: false,
+  it.each([
+    [
+      'a high-accuracy fix every 4 s',
+      { accuracy: Location.Accuracy.High, timeInterval: 4000, distanceInterval: 0 },
+    ],
+    ['no automatic pause', { pausesUpdatesAutomatically: false }],
+    ['at most one background task run in 3 s', { deferredUpdatesInterval: 3000 }],
+    [
+      'a foreground service that outlives the activity',
+      {
         foregroundService: {
           notificationTitle: NOTICE.title,
           notificationBody: NOTICE.body,
           killServiceOnDestroy: false,
         },
-      }),
+      },
+    ],
+  ])('requests %s', async (_description, expectedOptions) => {
+    await setUpLocation().location.startTracking(NOTICE);
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
+      'shift-tracking',
+      expect.objectContaining(expectedOptions),
     );
   });
 

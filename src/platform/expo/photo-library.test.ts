@@ -7,10 +7,17 @@ jest.mock('expo-image-picker');
 const PHOTO_URI = 'file:///cache/picked.heic';
 const SELECTION = { canceled: false as const, assets: [{ uri: PHOTO_URI, width: 4032, height: 3024 }] };
 
-it('returns the URI that is picked from the images', async () => {
+it('returns the picked URI', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(SELECTION);
 
   expect(await photoLibrary.pickPhoto()).toBe(PHOTO_URI);
+});
+
+it('offers only images', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue(SELECTION);
+
+  await photoLibrary.pickPhoto();
+
   expect(launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: 'images' });
 });
 
