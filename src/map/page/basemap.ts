@@ -35,7 +35,8 @@ async function fetchIfAvailable(url: string): Promise<Response | null> {
 
 async function fetchMetadata(tilesUrl: string): Promise<TileMetadata | null> {
   const response = await fetchIfAvailable(`${tilesUrl}/metadata`);
-  return response && response.json();
+  // A connection that drops after the headers truncates the body.
+  return response && response.json().catch(() => null);
 }
 
 /** The tile layer reports no failures, so this requests the tile that it draws at the map's centre. */

@@ -5,7 +5,7 @@ import { postPageMessage, subscribeToAppMessages } from '@/platform/web-view-pag
 import type { MapCommand, MapPageEvent, MapSettings } from '../messages';
 import { createBasemap } from './basemap';
 import { CAPTION_PADDING, createMarkerLayer } from './marker-layer';
-import { createViewport } from './viewport';
+import { createViewport, IS_MOTION_ALLOWED } from './viewport';
 
 const ROUTE_PADDING: L.FitBoundsOptions = { padding: [30, 24] };
 
@@ -14,6 +14,7 @@ const map = L.map('map', {
   zoomControl: false,
   minZoom: 2,
   maxZoom: 18,
+  zoomAnimation: IS_MOTION_ALLOWED,
 });
 L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
 

@@ -15,6 +15,9 @@ interface ContentArea {
   padding: L.FitBoundsOptions;
 }
 
+// Unlike its cluster plugin, Leaflet does not read this setting.
+export const IS_MOTION_ALLOWED = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+
 const MAX_FIT_ZOOM = 15;
 const FOCUS_ZOOM = 16;
 
@@ -39,7 +42,7 @@ export function createViewport(map: L.Map, getContentArea: () => ContentArea): V
 
   function focusPosition({ lat, lon }: Coordinates): void {
     isFollowing = false;
-    map.setView([lat, lon], FOCUS_ZOOM);
+    map.setView([lat, lon], FOCUS_ZOOM, IS_MOTION_ALLOWED ? {} : { animate: false });
   }
 
   for (const eventName of ['pointerdown', 'wheel', 'keydown']) {
