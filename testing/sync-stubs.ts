@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { ErrorCode, GetSyncStateResponse } from '@/api/generated';
 import type { UserDatabase } from '@/database/local-store';
+import { listWaitingItems } from '@/database/queue';
 import type { SyncOperation } from '@/database/sync-operation';
-import { getUnsentItems } from '@/database/unsent-items';
 import type { Report } from '@/domain/report';
 
 import { buildVehicle } from './factories';
@@ -18,7 +18,7 @@ export async function flushPromises() {
 }
 
 export function listQueuedOperations(db: UserDatabase) {
-  return getUnsentItems(db).waiting.map(({ operation }) => operation);
+  return listWaitingItems(db, Number.MAX_SAFE_INTEGER).map(({ operation }) => operation);
 }
 
 export function listQueuedKinds(db: UserDatabase) {
