@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildCompany } from '@testing/factories';
 import { renderCompanyScreen } from '@testing/render-company-screen';
 import { pressButton } from '@testing/screen-actions';
-import { buildAccount } from '@testing/services';
 
 it("shares the code in the company's language", async () => {
   const { platform } = await renderCompanyScreen('Members', { company: { language: 'ja' } });
@@ -13,11 +12,10 @@ it("shares the code in the company's language", async () => {
   expect(platform.shareSheet.getSharedItem()?.content).toMatch(/招待コード.*K7M4QX$/);
 });
 
-it('shows the new code after it is regenerated', async () => {
+it('shows a regenerated code although GET /me fails', async () => {
   const { http } = await renderCompanyScreen('Members');
-  const company = buildCompany({ inviteCode: 'P9TW2H' });
-  http.stub('POST /company/invite-code', company);
-  http.stub('GET /me', buildAccount({ company }));
+  http.stub('POST /company/invite-code', buildCompany({ inviteCode: 'P9TW2H' }));
+  http.stubError('GET /me', 500, 'internal_error');
 
   await pressButton('New invite code');
   await pressButton('New code');

@@ -27,6 +27,6 @@ export async function offerNewInviteCode({ api, session }: AppServices, message:
   if (!(await requestConfirmation(confirmation))) return;
 
   const { data: company } = await regenerateInviteCode({ client: api });
-  await session.refreshAccount();
+  session.storeCompany(company);
   showToast({ title: t('done', { code: company.inviteCode }) });
 }

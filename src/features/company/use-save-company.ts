@@ -13,8 +13,8 @@ export function useSaveCompany(): (body: CompanyUpdate) => Promise<void> {
   const navigation = useNavigation();
 
   return async (body) => {
-    await updateCompany({ client: api, body });
-    await session.refreshAccount();
+    const { data: company } = await updateCompany({ client: api, body });
+    session.storeCompany(company);
     // The audit check depends on the hour limits.
     void invalidateReports(queryClient);
     navigation.goBack();
