@@ -17,20 +17,27 @@ import { closeDefect } from './list-requests';
 import { DEFECTS_QUERY_KEY } from './vehicle-queries';
 
 const CLOSED_STATES = ['repaired', 'noRepairNeeded'] as const;
-const SCHEMA = z.object({
+const closeDefectSchema = z.object({
   state: requiredChoice(z.enum(CLOSED_STATES)),
   note: requiredText(INPUT_LIMITS.noteLength, () => i18n.t('company:defects.noteRequired')),
 });
 
-export function CloseDefectSheet({ defect, onClose }: { defect: Defect; onClose: () => void }): ReactNode {
+interface CloseDefectSheetProps {
+  defect: Defect;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function CloseDefectSheet({ defect, onSaved, onClose }: CloseDefectSheetProps): ReactNode {
   const { t } = useTranslation(['company', 'records']);
   const services = useServices();
-  const form = useZodForm(SCHEMA, { state: null, note: '' });
+  const form = useZodForm(closeDefectSchema, { state: null, note: '' });
 
-  async function submitClose(fields: z.output<typeof SCHEMA>): Promise<void> {
+  async function submitClose(fields: z.output<typeof closeDefectSchema>): Promise<void> {
     await closeDefect(services, defect.id, fields);
     await services.queryClient.invalidateQueries({ queryKey: DEFECTS_QUERY_KEY });
     onClose();
+    onSaved();
     showToast({ title: t('defects.closed'), message: defect.label });
   }
 

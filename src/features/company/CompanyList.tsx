@@ -9,7 +9,7 @@ import { usePullToRefresh } from '@/components/use-pull-to-refresh';
 import type { RefetchableQuery } from './company-lists';
 
 export interface CompanyTabProps {
-  /** Scrolls with the list, which leaves room for rows on a small phone. */
+  /** Scrolls with the list, because a fixed header would cover half of a small screen. */
   header: ReactNode;
 }
 

@@ -17,7 +17,7 @@ import { useMembership } from '@/services/session-hooks';
 import { formatTimeZone, TimeZoneSheet } from './TimeZoneSheet';
 import { useSaveCompany } from './use-save-company';
 
-const SCHEMA = z.object({
+const profileSchema = z.object({
   name: requiredText(INPUT_LIMITS.nameLength),
   timeZone: z.string(),
   language: z.enum(['en', 'ja']),
@@ -27,7 +27,7 @@ export function CompanyProfileScreen(): ReactNode {
   const { t } = useTranslation('company');
   const { name, timeZone, language } = useMembership().company;
   const saveCompany = useSaveCompany();
-  const form = useZodForm(SCHEMA, { name, timeZone, language });
+  const form = useZodForm(profileSchema, { name, timeZone, language });
   const { field: timeZoneField } = useController({ control: form.control, name: 'timeZone' });
   const [isTimeZoneSheetOpen, setIsTimeZoneSheetOpen] = useState(false);
 

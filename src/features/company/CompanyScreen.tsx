@@ -63,7 +63,7 @@ export function CompanyScreen(): ReactNode {
         title={company.name}
         trailing={
           <View className="-mr-3">
-            <IconButton icon="options-outline" label={t('settings')} onPress={() => setIsMenuOpen(true)} />
+            <IconButton icon="settings-outline" label={t('settings')} onPress={() => setIsMenuOpen(true)} />
           </View>
         }
       />

@@ -12,9 +12,9 @@ import type { Timestamp } from '@/domain/time';
 import { PhotoThumbnail } from '@/features/reports/detail/PhotoThumbnail';
 import { useFormatter } from '@/i18n/use-formatter';
 
-const STATE_TONES = { open: 'danger', repaired: 'success', noRepairNeeded: 'neutral' } as const;
+const STATE_TONES = { repaired: 'success', noRepairNeeded: 'neutral' } as const;
 const ENTRY_ICONS = {
-  report: { name: 'close-circle-outline', color: 'danger' },
+  occurrence: { name: 'alert-circle-outline', color: 'danger' },
   close: { name: 'checkmark-circle-outline', color: 'success' },
 } as const;
 
@@ -61,10 +61,10 @@ export function DefectCard({
         <Text variant="subheading" className="flex-1">
           {label}
         </Text>
-        <Tag tone={STATE_TONES[state]} label={t(`records:defectState.${state}`)} />
+        {state !== 'open' && <Tag tone={STATE_TONES[state]} label={t(`records:defectState.${state}`)} />}
       </View>
       {occurrences.map(({ inspectionId, at, driverName, note, photoKey }) => (
-        <DefectEntry key={inspectionId} kind="report" at={at} authorName={driverName} note={note}>
+        <DefectEntry key={inspectionId} kind="occurrence" at={at} authorName={driverName} note={note}>
           <PhotoThumbnail photo={{ inspectionId, itemId, photoKey }} label={label} />
         </DefectEntry>
       ))}

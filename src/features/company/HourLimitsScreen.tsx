@@ -13,7 +13,7 @@ import { useMembership } from '@/services/session-hooks';
 
 import {
   HOUR_LIMIT_NAMES,
-  HOUR_LIMITS_SCHEMA,
+  hourLimitsSchema,
   type HourLimitInputs,
   type HourLimitName,
   STANDARD_HOURS,
@@ -67,7 +67,7 @@ export function HourLimitsScreen(): ReactNode {
   const { t } = useTranslation('company');
   const { company } = useMembership();
   const saveCompany = useSaveCompany();
-  const form = useZodForm(HOUR_LIMITS_SCHEMA, toHourLimitInputs(company.hourLimits));
+  const form = useZodForm(hourLimitsSchema, toHourLimitInputs(company.hourLimits));
   const inputs = useWatch({ control: form.control });
   const isStandard = HOUR_LIMIT_NAMES.every((name) => inputs[name] === STANDARD_HOURS[name]);
   const restoreAction = {

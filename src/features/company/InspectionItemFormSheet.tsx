@@ -13,7 +13,7 @@ import { useServices } from '@/services/ServicesProvider';
 
 import { createInspectionItem, updateInspectionItem } from './list-requests';
 
-const SCHEMA = z.object({ label: requiredText(INPUT_LIMITS.nameLength) });
+const itemSchema = z.object({ label: requiredText(INPUT_LIMITS.nameLength) });
 
 interface InspectionItemFormSheetProps {
   /** Omit it to add an item. */
@@ -24,9 +24,9 @@ interface InspectionItemFormSheetProps {
 export function InspectionItemFormSheet({ item, onClose }: InspectionItemFormSheetProps): ReactNode {
   const { t } = useTranslation('company');
   const services = useServices();
-  const form = useZodForm(SCHEMA, { label: item?.label ?? '' });
+  const form = useZodForm(itemSchema, { label: item?.label ?? '' });
 
-  async function submitItem({ label }: z.output<typeof SCHEMA>): Promise<void> {
+  async function submitItem({ label }: z.output<typeof itemSchema>): Promise<void> {
     await (item ? updateInspectionItem(services, item.id, { label }) : createInspectionItem(services, label));
     onClose();
     showToast({ title: t('items.saved'), message: label });

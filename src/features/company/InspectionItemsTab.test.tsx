@@ -49,8 +49,8 @@ it('renames an item', async () => {
 
 it.each([
   ['Lamps', 'First in the list', ['Lamps', 'Brakes', 'Tyres']],
-  ['Brakes', 'After Tyres', ['Tyres', 'Brakes', 'Lamps']],
-  ['Brakes', 'After Lamps', ['Tyres', 'Lamps', 'Brakes']],
+  ['Brakes', 'After “Tyres”', ['Tyres', 'Brakes', 'Lamps']],
+  ['Brakes', 'After “Lamps”', ['Tyres', 'Lamps', 'Brakes']],
 ])('moves %s to "%s"', async (label, position, expectedLabels) => {
   const { expectChecklist } = await renderItems();
 
@@ -59,13 +59,13 @@ it.each([
   await expectChecklist(expectedLabels);
 });
 
-it('keeps the order and shows the cause when a move fails', async () => {
+it('keeps the order when a move fails', async () => {
   const { http, expectChecklist } = await renderItems();
   http.removeStub('PUT /inspection-items/order');
 
   await moveItem('Lamps', 'First in the list');
+  await screen.findByText(describeErrorCode('network_unavailable'));
 
-  expect(await screen.findByText(describeErrorCode('network_unavailable'))).toBeOnTheScreen();
   await expectChecklist(['Brakes', 'Tyres', 'Lamps']);
 });
 

@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { FloatingAddButton } from '@/components/FloatingAddButton';
 import { ListRow } from '@/components/ListRow';
 import { type MenuItem, MenuSheet } from '@/components/overlay/MenuSheet';
-import { showErrorToast } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
 import { listInspectionItems } from '@/database/company-lists';
 import type { InspectionItem } from '@/domain/inspection';
 import { useServices } from '@/services/ServicesProvider';
 import { useLocalQuery } from '@/services/use-local-query';
 
+import { buildArchiveMenuItem } from './archive-menu-item';
 import { useCompanyLists } from './company-lists';
 import { CompanyList, type CompanyTabProps } from './CompanyList';
-import { archiveItem, moveItem, restoreItem } from './inspection-item-actions';
 import { InspectionItemFormSheet } from './InspectionItemFormSheet';
+import { updateInspectionItem } from './list-requests';
 import { MenuButton } from './MenuButton';
+import { MoveItemSheet } from './MoveItemSheet';
 
-type OpenSheet =
-  { kind: 'menu' | 'position'; item: InspectionItem } | { kind: 'form'; item?: InspectionItem };
+type OpenSheet = { kind: 'menu' | 'move'; item: InspectionItem } | { kind: 'form'; item?: InspectionItem };
 
 export function InspectionItemsTab({ header }: CompanyTabProps): ReactNode {
   const { t } = useTranslation('company');
@@ -29,42 +29,26 @@ export function InspectionItemsTab({ header }: CompanyTabProps): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   function listActions(item: InspectionItem): MenuItem[] {
-    if (item.archived) {
-      return [
-        {
-          label: t('archive.restore'),
-          icon: 'arrow-undo-outline',
-          onPress: () => restoreItem(services, item).catch(showErrorToast),
-        },
-      ];
-    }
+    const archiveMenuItem = buildArchiveMenuItem({
+      name: item.label,
+      isArchived: item.archived,
+      consequence: t('items.archiveMessage'),
+      saveArchived: (archived) => updateInspectionItem(services, item.id, { archived }),
+    });
+    if (item.archived) return [archiveMenuItem];
     return [
       { label: t('items.rename'), icon: 'create-outline', onPress: () => setSheet({ kind: 'form', item }) },
       {
         label: t('items.move'),
         icon: 'swap-vertical-outline',
-        onPress: () => setSheet({ kind: 'position', item }),
+        onPress: () => setSheet({ kind: 'move', item }),
       },
-      {
-        label: t('archive.archive'),
-        icon: 'archive-outline',
-        destructive: true,
-        onPress: () => archiveItem(services, item).catch(showErrorToast),
-      },
+      archiveMenuItem,
     ];
   }
 
-  function listPositions(item: InspectionItem): MenuItem[] {
-    const otherItems = activeItems.filter(({ id }) => id !== item.id);
-    const labels = [t('items.first'), ...otherItems.map(({ label }) => t('items.after', { label }))];
-    return labels.map((label, index) => ({
-      label,
-      selected: activeItems[index]?.id === item.id,
-      onPress: () => moveItem(services, item, index).catch(showErrorToast),
-    }));
-  }
-
   function renderItemRow(item: InspectionItem): ReactElement {
+    const openMenu = (): void => setSheet({ kind: 'menu', item });
     return (
       <ListRow
         title={item.label}
@@ -75,7 +59,9 @@ export function InspectionItemsTab({ header }: CompanyTabProps): ReactNode {
             </Text>
           )
         }
-        control={<MenuButton name={item.label} onPress={() => setSheet({ kind: 'menu', item })} />}
+        control={<MenuButton name={item.label} onPress={openMenu} />}
+        hasChevron={false}
+        onPress={openMenu}
       />
     );
   }
@@ -93,12 +79,8 @@ export function InspectionItemsTab({ header }: CompanyTabProps): ReactNode {
       {sheet?.kind === 'menu' && (
         <MenuSheet title={sheet.item.label} items={listActions(sheet.item)} onClose={() => setSheet(null)} />
       )}
-      {sheet?.kind === 'position' && (
-        <MenuSheet
-          title={t('items.moveTitle', { label: sheet.item.label })}
-          items={listPositions(sheet.item)}
-          onClose={() => setSheet(null)}
-        />
+      {sheet?.kind === 'move' && (
+        <MoveItemSheet item={sheet.item} activeItems={activeItems} onClose={() => setSheet(null)} />
       )}
       {sheet?.kind === 'form' && <InspectionItemFormSheet item={sheet.item} onClose={() => setSheet(null)} />}
     </>

@@ -24,6 +24,14 @@ it('makes a driver a manager after a confirmation', async () => {
   expect(http.listRequests(UPDATE_ROUTE)).toMatchObject([{ body: { role: 'manager' } }]);
 });
 
+it("opens a member's menu from their row", async () => {
+  await renderMembers();
+
+  await pressButton(/Aya Mori.*Driver/);
+
+  expect(screen.getByText('Make manager')).toBeOnTheScreen();
+});
+
 it('does not let the only manager become a driver', async () => {
   await renderMembers();
 

@@ -21,13 +21,16 @@ export function MembersTab({ header }: CompanyTabProps): ReactNode {
 
   function renderMemberRow(member: Member): ReactElement {
     const hasAccount = member.userId !== null;
+    const openMenu = (): void => setMenuMember(member);
     return (
       <ListRow
         title={member.displayName}
         subtitle={hasAccount ? t(`records:role.${member.role}`) : t('members.accountDeleted')}
         leading={<Avatar name={member.displayName} tone={member.active ? 'primary' : 'neutral'} />}
         trailing={member.id === ownMemberId && <Tag label={t('members.you')} />}
-        control={hasAccount && <MenuButton name={member.displayName} onPress={() => setMenuMember(member)} />}
+        control={hasAccount && <MenuButton name={member.displayName} onPress={openMenu} />}
+        hasChevron={false}
+        onPress={hasAccount ? openMenu : undefined}
       />
     );
   }

@@ -8,7 +8,12 @@ import type { Defect } from '@/domain/inspection';
 import { CloseDefectSheet } from './CloseDefectSheet';
 import { DefectCard } from './DefectCard';
 
-export function OpenDefectsSection({ defects }: { defects: Defect[] }): ReactNode {
+interface OpenDefectsSectionProps {
+  defects: Defect[];
+  onDefectClosed: () => void;
+}
+
+export function OpenDefectsSection({ defects, onDefectClosed }: OpenDefectsSectionProps): ReactNode {
   const { t } = useTranslation(['company', 'records']);
   const [closingDefect, setClosingDefect] = useState<Defect | null>(null);
 
@@ -22,7 +27,13 @@ export function OpenDefectsSection({ defects }: { defects: Defect[] }): ReactNod
       {defects.map((defect) => (
         <DefectCard key={defect.id} defect={defect} onCloseDefect={() => setClosingDefect(defect)} />
       ))}
-      {closingDefect && <CloseDefectSheet defect={closingDefect} onClose={() => setClosingDefect(null)} />}
+      {closingDefect && (
+        <CloseDefectSheet
+          defect={closingDefect}
+          onSaved={onDefectClosed}
+          onClose={() => setClosingDefect(null)}
+        />
+      )}
     </>
   );
 }

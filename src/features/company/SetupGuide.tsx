@@ -16,7 +16,7 @@ import { useShareInviteCode } from './invite-code-actions';
 import { useMembers } from './use-members';
 import { VehicleFormSheet } from './VehicleFormSheet';
 
-// An owner who drives alone never invites anyone, so that step does not keep the guide open for ever.
+// An owner who drives alone never invites anyone, so the invite step expires.
 const INVITE_REMINDER_DURATION_MS = 7 * DAY_MS;
 
 interface SetupStepProps {

@@ -15,7 +15,7 @@ import { useServices } from '@/services/ServicesProvider';
 
 import { createVehicle, updateVehicle } from './list-requests';
 
-const SCHEMA = z.object({
+const vehicleSchema = z.object({
   plate: requiredText(INPUT_LIMITS.nameLength, () => i18n.t('company:vehicleForm.plateRequired')),
   name: optionalText(INPUT_LIMITS.nameLength).transform((name) => name ?? ''),
 });
@@ -30,9 +30,9 @@ interface VehicleFormSheetProps {
 export function VehicleFormSheet({ vehicle, onClose, onSaved }: VehicleFormSheetProps): ReactNode {
   const { t } = useTranslation('company');
   const services = useServices();
-  const form = useZodForm(SCHEMA, { plate: vehicle?.plate ?? '', name: vehicle?.name ?? '' });
+  const form = useZodForm(vehicleSchema, { plate: vehicle?.plate ?? '', name: vehicle?.name ?? '' });
 
-  async function submitVehicle(fields: z.output<typeof SCHEMA>): Promise<void> {
+  async function submitVehicle(fields: z.output<typeof vehicleSchema>): Promise<void> {
     try {
       const savedVehicle = await (vehicle
         ? updateVehicle(services, vehicle.id, fields)

@@ -20,13 +20,13 @@ import { type HistoryKind, useOpenDefects, useVehicleHistory } from './vehicle-q
 import { VehicleShiftRow } from './VehicleShiftRow';
 import { VehicleSummary } from './VehicleSummary';
 
-const HISTORY_KINDS: HistoryKind[] = ['defects', 'shifts'];
+const HISTORY_KINDS: HistoryKind[] = ['shifts', 'defects'];
 const EMPTY_HISTORY_ICONS = { defects: 'construct-outline', shifts: 'document-text-outline' } as const;
 
 export function VehicleRecords({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation('company');
   const { bottom } = useSafeAreaInsets();
-  const [kind, setKind] = useState<HistoryKind>('defects');
+  const [kind, setKind] = useState<HistoryKind>('shifts');
   const openDefectsQuery = useOpenDefects(vehicle.id);
   const historyQuery = useVehicleHistory(vehicle.id, kind);
   const refetch = (): Promise<unknown> => Promise.all([openDefectsQuery.refetch(), historyQuery.refetch()]);
@@ -40,7 +40,7 @@ export function VehicleRecords({ vehicle }: { vehicle: Vehicle }): ReactNode {
       <QueryBoundary query={{ ...openDefectsQuery, refetch }}>
         {(defects) => (
           <View className={kind === 'defects' ? 'pb-4' : ''}>
-            <OpenDefectsSection defects={defects} />
+            <OpenDefectsSection defects={defects} onDefectClosed={() => setKind('defects')} />
             <SectionBand />
             <SectionTitle title={t('history.title')} />
             <UnderlineTabs tabs={tabs} value={kind} onChange={setKind} />

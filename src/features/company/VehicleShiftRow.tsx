@@ -10,7 +10,7 @@ import type { ReportSummary } from '@/domain/report';
 import { useFormatter } from '@/i18n/use-formatter';
 
 export function VehicleShiftRow({ shift }: { shift: ReportSummary }): ReactNode {
-  const { t } = useTranslation('company');
+  const { t } = useTranslation('reports');
   const { formatFullDay, formatTimeRange, formatDistance } = useFormatter(shift.timeZone);
   const navigation = useNavigation();
 
@@ -23,9 +23,7 @@ export function VehicleShiftRow({ shift }: { shift: ReportSummary }): ReactNode 
           <Text variant="subheading" tabular>
             {formatDistance(shift.distanceKm)}
           </Text>
-          {shift.ngCount > 0 && (
-            <Tag tone="danger" label={t('history.ngCount', { ngCount: shift.ngCount })} />
-          )}
+          {shift.ngCount > 0 && <Tag tone="danger" label={t('ngCount', { ngCount: shift.ngCount })} />}
         </View>
       }
       onPress={() => navigation.navigate('ReportDetail', { shiftId: shift.id })}

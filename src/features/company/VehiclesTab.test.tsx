@@ -56,13 +56,22 @@ it('requires a plate', async () => {
   expect(await screen.findByText('Enter the plate number')).toBeOnTheScreen();
 });
 
-it('names a duplicate plate and keeps the input', async () => {
+it('names a duplicate plate', async () => {
   const { http } = await renderVehicles();
   http.stubError('POST /vehicles', 409, 'duplicate_plate');
 
   await addVehicle(PLATE);
 
   expect(await screen.findByText(new RegExp(`^${PLATE} is already registered`))).toBeOnTheScreen();
+});
+
+it('keeps the plate after a failed save', async () => {
+  const { http } = await renderVehicles();
+  http.stubError('POST /vehicles', 409, 'duplicate_plate');
+
+  await addVehicle(PLATE);
+  await screen.findByText(/already registered/);
+
   expect(screen.getByLabelText('Plate number')).toHaveDisplayValue(PLATE);
 });
 

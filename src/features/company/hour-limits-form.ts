@@ -33,7 +33,7 @@ function isOrdered(lowerMinutes: number | null, upperMinutes: number | null): bo
   return lowerMinutes === null || upperMinutes === null || lowerMinutes <= upperMinutes;
 }
 
-export const HOUR_LIMITS_SCHEMA: z.ZodType<HourLimits, HourLimitInputs> = z
+export const hourLimitsSchema: z.ZodType<HourLimits, HourLimitInputs> = z
   .object({
     dutySpanMinutes: createLimitRule(24),
     maxDutySpanMinutes: createLimitRule(24),

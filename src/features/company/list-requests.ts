@@ -1,9 +1,26 @@
 import * as operations from '@/api/generated';
+import { updateUserState } from '@/database/users';
 import type { Vehicle } from '@/domain/company';
 import type { InspectionItem } from '@/domain/inspection';
 import type { AppServices } from '@/services/app-services';
 
-import { storeListChange, upsertById } from './company-lists';
+import { type CompanyLists, findCompanyLists } from './company-lists';
+
+/** Applies a change that the server has stored, without waiting for the download that follows. */
+function storeListChange(
+  { session, sync }: AppServices,
+  getChangedLists: (lists: CompanyLists) => Partial<CompanyLists>,
+): void {
+  const db = session.getUserDatabase();
+  const lists = findCompanyLists(db);
+  if (lists) db.write(() => updateUserState(db, getChangedLists(lists)));
+  void sync.synchronize();
+}
+
+function upsertById<Item extends { id: string }>(items: Item[], savedItem: Item): Item[] {
+  if (!items.some(({ id }) => id === savedItem.id)) return [...items, savedItem];
+  return items.map((item) => (item.id === savedItem.id ? savedItem : item));
+}
 
 function storeVehicle(services: AppServices, vehicle: Vehicle): Vehicle {
   storeListChange(services, ({ vehicles }) => ({ vehicles: upsertById(vehicles, vehicle) }));

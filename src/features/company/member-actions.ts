@@ -6,7 +6,6 @@ import { i18n } from '@/i18n/i18n';
 import type { AppServices } from '@/services/app-services';
 import { invalidateReports } from '@/services/report-queries';
 
-import { upsertById } from './company-lists';
 import { offerNewInviteCode } from './invite-code-actions';
 import { MEMBERS_QUERY_KEY } from './use-members';
 
@@ -18,9 +17,8 @@ async function saveMember(
   body: MemberUpdate,
 ): Promise<void> {
   const { data: savedMember } = await updateMember({ client: api, path: { member_id: member.id }, body });
-  queryClient.setQueryData<Member[]>(
-    MEMBERS_QUERY_KEY,
-    (members) => members && upsertById(members, savedMember),
+  queryClient.setQueryData<Member[]>(MEMBERS_QUERY_KEY, (members) =>
+    members?.map((cachedMember) => (cachedMember.id === member.id ? savedMember : cachedMember)),
   );
   // A deactivation closes the member's shift, and managers can change their own role.
   void invalidateReports(queryClient);
