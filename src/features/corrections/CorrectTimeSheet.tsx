@@ -18,13 +18,15 @@ const timeSchema = z.object({ at: timeRule, reason: reasonRule });
 
 export function CorrectTimeSheet({ shift, events, event, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation('corrections');
-  const { formatTime } = useFormatter(shift.timeZone);
+  const { formatFullDateTime, formatTime } = useFormatter(shift.timeZone);
   const { generateId } = useServices();
   const { correctEvents } = useShiftEditor(shift.id);
   const form = useZodForm(timeSchema, { at: event.at, reason: '' });
 
   async function saveTime({ at: pickedAt, reason }: z.output<typeof timeSchema>): Promise<void> {
-    if (pickedAt === event.at) return form.setError('at', { message: t('correctTime.unchanged') });
+    // The picker drops the seconds of `event.at`.
+    const isSameMinute = formatFullDateTime(pickedAt) === formatFullDateTime(event.at);
+    if (isSameMinute) return form.setError('at', { message: t('correctTime.unchanged') });
     const at = orderAfterSameMinute(
       pickedAt,
       events.filter((other) => other.at < event.at),
@@ -34,7 +36,13 @@ export function CorrectTimeSheet({ shift, events, event, onClose }: EventSheetPr
   }
 
   return (
-    <FormSheet title={t('correctTime.title')} form={form} onSubmit={saveTime} onClose={onClose}>
+    <FormSheet
+      title={t('correctTime.title')}
+      form={form}
+      errorFields={{ time_in_future: 'at', event_outside_shift: 'at' }}
+      onSubmit={saveTime}
+      onClose={onClose}
+    >
       <FormDateTimeField
         control={form.control}
         name="at"

@@ -36,6 +36,8 @@ export function EnterLocationSheet({ shift, event, onClose }: EventSheetProps): 
         control={form.control}
         name="address"
         label={t('enterLocation.label')}
+        placeholder={t('enterLocation.placeholder')}
+        autoFocus
         returnKeyType="next"
       />
       <ReasonField control={form.control} name="reason" commonReasons={['noSignal', 'forgot']} />

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { findEventRow } from '@/database/events';
 import { findLocalReport } from '@/database/reports';
 import type { ShiftEvent } from '@/domain/shift-event';
+import { addMs, SECOND_MS } from '@/domain/time';
 import { buildEvent, buildReport, buildTime, SHIFT_ID } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { pressButton } from '@testing/screen-actions';
@@ -47,6 +48,14 @@ it('edits a note without a reason', async () => {
   expect(findEventRow(db, ARRIVAL.id)?.record.note).toBe('12 pallets');
 });
 
+it('names the event before it is deleted', async () => {
+  await openEventMenu(ARRIVAL);
+
+  await pressButtons('Delete event');
+
+  expect(screen.getByText(/^“Arrive loading · 09:00” stays in the report/)).toBeOnTheScreen();
+});
+
 it('refuses to delete without a reason', async () => {
   await openEventMenu(ARRIVAL);
 
@@ -77,6 +86,14 @@ it('refuses a future time with its cause', async () => {
   await correctTime('10:30');
 
   expect(screen.getByText(/That time is in the future/)).toBeOnTheScreen();
+});
+
+it('refuses a correction to the same minute', async () => {
+  await openEventMenu({ ...ARRIVAL, at: addMs(ARRIVAL.at, 23 * SECOND_MS) });
+
+  await correctTime('09:00');
+
+  expect(screen.getByText('Choose a different time')).toBeOnTheScreen();
 });
 
 it("sends the correction of another driver's shift to the server", async () => {

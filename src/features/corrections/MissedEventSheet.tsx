@@ -61,7 +61,12 @@ export function MissedEventSheet({
   }
 
   return (
-    <FormSheet title={describeMissedEventType(type)} form={form} onSubmit={addEvent} onClose={onClose}>
+    <FormSheet
+      title={t('addEvent.formTitle', { event: describeMissedEventType(type) })}
+      form={form}
+      onSubmit={addEvent}
+      onClose={onClose}
+    >
       <FormDateTimeField {...timeProps} name="at" label={t(isBreak ? 'addEvent.breakStart' : 'time')} />
       {isBreak && <FormDateTimeField {...timeProps} name="breakEndAt" label={t('addEvent.breakEnd')} />}
       {type === 'refuel' && (

@@ -26,7 +26,7 @@ export function NoteSheet({ event, onClose }: EventSheetProps): ReactNode {
 
   return (
     <FormSheet title={t('editNote.title')} form={form} onSubmit={saveNote} onClose={onClose}>
-      <FormTextField control={form.control} name="note" label={t('note')} multiline />
+      <FormTextField control={form.control} name="note" label={t('note')} multiline autoFocus />
     </FormSheet>
   );
 }
