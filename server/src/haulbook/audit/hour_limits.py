@@ -5,9 +5,9 @@ from typing import NamedTuple
 from uuid import UUID
 
 from haulbook.audit.schemas import HourLimitKind
+from haulbook.audit.shift_query import AuditedShift
 from haulbook.companies.hour_limits import HourLimits
 from haulbook.domain.duty_span import Duty
-from haulbook.shifts.models import Shift
 
 
 class Violation(NamedTuple):
@@ -54,7 +54,7 @@ def check_duties(duties: Sequence[Duty], limits: HourLimits) -> Iterator[Violati
         yield from _check_monthly_span(duties, limits.monthly_duty_span_minutes)
 
 
-def check_continuous_driving(shift: Shift, limits: HourLimits) -> Iterator[Violation]:
+def check_continuous_driving(shift: AuditedShift, limits: HourLimits) -> Iterator[Violation]:
     minutes = shift.max_continuous_driving_minutes
     if limits.continuous_driving_minutes and minutes > limits.continuous_driving_minutes:
         yield Violation(shift.id, "continuousDriving", minutes, limits.continuous_driving_minutes)

@@ -3,8 +3,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy.orm import aliased
-from sqlmodel import col, select, tuple_
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from haulbook.audit import hour_limits, shift_findings
@@ -15,6 +14,7 @@ from haulbook.audit.schemas import (
     UnconfirmedRollCallsFinding,
     UnreviewedRollCallFinding,
 )
+from haulbook.audit.shift_query import AuditedShift, list_shifts_with_previous_odometer
 from haulbook.companies.hour_limits import HourLimits
 from haulbook.companies.models import Company
 from haulbook.defects.models import Defect
@@ -25,32 +25,10 @@ from haulbook.month import MonthQuery
 from haulbook.record_filter import build_filter_conditions
 from haulbook.roll_calls.models import NEEDS_REVIEW, RollCall
 from haulbook.shifts.duties import group_duties_by_driver
-from haulbook.shifts.models import Shift
 
 # A month's first rest can follow a shift of several days. Its last 24-hour window reaches the next day.
 MARGIN_BEFORE_MONTH = timedelta(days=7)
 MARGIN_AFTER_MONTH = timedelta(days=1)
-
-
-async def _list_shifts_with_previous_odometer(
-    session: AsyncSession, manager: Member, query: MonthQuery
-) -> Sequence[tuple[Shift, float | None]]:
-    """Pair each shift with the end reading of its vehicle's previous shift, which can be months older."""
-    previous = aliased(Shift)
-    previous_end_km = (
-        select(previous.end_odometer_km)
-        .where(
-            previous.vehicle_id == Shift.vehicle_id,
-            tuple_(previous.date, previous.started_at) < tuple_(Shift.date, Shift.started_at),
-        )
-        .order_by(col(previous.date).desc(), col(previous.started_at).desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    statement = select(Shift, previous_end_km).where(
-        *build_filter_conditions(Shift, manager, query.record_filter)
-    )
-    return (await session.exec(statement.order_by(col(Shift.started_at)))).all()
 
 
 async def _group_defects_by_vehicle(
@@ -92,7 +70,7 @@ async def _check_roll_calls(session: AsyncSession, manager: Member, query: Month
 
 
 async def _check_hour_limits(
-    session: AsyncSession, query: MonthQuery, shifts: Sequence[Shift], limits: HourLimits
+    session: AsyncSession, query: MonthQuery, shifts: Sequence[AuditedShift], limits: HourLimits
 ) -> list[HourLimitFinding]:
     shifts_by_id = {shift.id: shift for shift in shifts}
     duties_by_driver_id = await group_duties_by_driver(
@@ -122,7 +100,7 @@ async def _check_hour_limits(
 async def run_audit_check(
     session: AsyncSession, manager: Member, company: Company, query: MonthQuery
 ) -> AuditCheck:
-    shift_rows = await _list_shifts_with_previous_odometer(session, manager, query)
+    shift_rows = await list_shifts_with_previous_odometer(session, manager, query)
     defects_by_vehicle_id = await _group_defects_by_vehicle(session, company, query)
 
     findings = await _check_roll_calls(session, manager, query)

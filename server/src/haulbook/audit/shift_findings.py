@@ -4,10 +4,11 @@ from typing import TypedDict
 from uuid import UUID
 
 from haulbook.audit.schemas import IncompleteShiftFinding, OdometerFinding, OpenDefectFinding
+from haulbook.audit.shift_query import AuditedShift
 from haulbook.clock import get_current_time
 from haulbook.defects.models import Defect
 from haulbook.domain.shift_totals import ShiftState
-from haulbook.shifts.models import LONG_SHIFT_HOURS, Shift
+from haulbook.shifts.models import LONG_SHIFT_HOURS
 
 # Drivers round a reading, and move a truck within the yard.
 ODOMETER_TOLERANCE_KM = 1
@@ -23,7 +24,7 @@ class ShiftReference(TypedDict):
     vehicle_plate: str
 
 
-def build_shift_reference(shift: Shift) -> ShiftReference:
+def build_shift_reference(shift: AuditedShift) -> ShiftReference:
     return ShiftReference(
         date=shift.date,
         shift_id=shift.id,
@@ -34,14 +35,14 @@ def build_shift_reference(shift: Shift) -> ShiftReference:
     )
 
 
-def check_completion(shift: Shift) -> Iterator[IncompleteShiftFinding]:
+def check_completion(shift: AuditedShift) -> Iterator[IncompleteShiftFinding]:
     if shift.state != ShiftState.CLOSED and get_current_time() - shift.started_at > LONG_SHIFT_DURATION:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="unclosedShift")
-    if shift.is_post_roll_call_missing:
+    if shift.state == ShiftState.CLOSED and shift.post_roll_call_id is None:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="missingPostRollCall")
 
 
-def check_defects(shift: Shift, vehicle_defects: Sequence[Defect]) -> Iterator[OpenDefectFinding]:
+def check_defects(shift: AuditedShift, vehicle_defects: Sequence[Defect]) -> Iterator[OpenDefectFinding]:
     labels = [
         defect.label
         for defect in vehicle_defects
@@ -57,7 +58,7 @@ def check_defects(shift: Shift, vehicle_defects: Sequence[Defect]) -> Iterator[O
         )
 
 
-def check_odometer(shift: Shift, previous_end_km: float | None) -> Iterator[OdometerFinding]:
+def check_odometer(shift: AuditedShift, previous_end_km: float | None) -> Iterator[OdometerFinding]:
     """Readings are optional, so a missing one is no finding."""
     start_km, end_km = shift.start_odometer_km, shift.end_odometer_km
     if start_km is None:
