@@ -19,7 +19,7 @@ import { type CommandServices, getCommandContext, requireVehicle } from './comma
 import { checkRange } from './input-rules';
 import { updateVehicleUsage } from './vehicle-usage';
 
-export interface ShiftStartInput {
+interface ShiftStartInput {
   vehicleId: string;
   startOdometerKm?: number | null;
   /** The labels of the vehicle's open defects. */

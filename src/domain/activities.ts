@@ -1,17 +1,15 @@
 import { listTravelIntervals } from './continuous-driving';
-import type { Shift } from './shift';
+import type { WorkBounds } from './shift';
 import type { ShiftEvent } from './shift-event';
 import { findWorkEnd, listBreaks } from './shift-totals';
-import { listStops, type Stop } from './stops';
-import { getDurationMs, getEarliest, getLatest, type TimeInterval, type Timestamp } from './time';
+import { getWaitingStart, listStops, type Stop } from './stops';
+import { getEarliest, getLatest, hasDuration, type TimeInterval, type Timestamp } from './time';
 
 /** `atStop` is time at a stop that is recorded as neither waiting nor handling. */
 export const ACTIVITY_KINDS = ['travel', 'handling', 'waiting', 'atStop', 'break'] as const;
 
-export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 export type Activities = Record<ActivityKind, TimeInterval[]>;
-
-type WorkBounds = Pick<Shift, 'startedAt' | 'manualClose'>;
 
 function subtractInterval(intervals: TimeInterval[], removed: TimeInterval): TimeInterval[] {
   return intervals
@@ -26,13 +24,8 @@ function subtractIntervals(intervals: TimeInterval[], removed: TimeInterval[]): 
   return removed.filter(hasDuration).reduce(subtractInterval, intervals.filter(hasDuration));
 }
 
-function hasDuration(interval: TimeInterval): boolean {
-  return getDurationMs(interval) > 0;
-}
-
 function getWaitingIntervals({ arrival, handlingStart }: Stop): TimeInterval[] {
-  const startAt = getLatest(arrival.at, arrival.appointedAt ?? arrival.at);
-  return handlingStart ? [{ startAt, endAt: handlingStart.at }] : [];
+  return handlingStart ? [{ startAt: getWaitingStart(arrival), endAt: handlingStart.at }] : [];
 }
 
 function getHandlingIntervals({ handlingStart, handlingEnd, endAt }: Stop): TimeInterval[] {

@@ -50,11 +50,23 @@ export function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
 }
 
 export function getCalendarMonth(date: CalendarDate): CalendarMonth {
-  return parseCalendarValue(date).toFormat(MONTH_FORMAT);
+  return date.slice(0, MONTH_FORMAT.length);
 }
 
 export function addCalendarMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
   return parseCalendarValue(month).plus({ months: monthCount }).toFormat(MONTH_FORMAT);
+}
+
+export function listMonths({ startDate, endDate }: DateRange): CalendarMonth[] {
+  const months = [];
+  for (
+    let month = getCalendarMonth(startDate);
+    month <= getCalendarMonth(endDate);
+    month = addCalendarMonths(month, 1)
+  ) {
+    months.push(month);
+  }
+  return months;
 }
 
 export function getDateRangeOfMonth(month: CalendarMonth): DateRange {

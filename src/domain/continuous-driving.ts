@@ -1,4 +1,4 @@
-import type { Shift } from './shift';
+import type { WorkBounds } from './shift';
 import type { ShiftEvent } from './shift-event';
 import { findWorkEnd, listBreaks } from './shift-totals';
 import { listStops } from './stops';
@@ -7,21 +7,20 @@ import {
   getEarliest,
   getElapsedMs,
   getLatest,
+  hasDuration,
   MINUTE_MS,
   roundToMinutes,
   type TimeInterval,
   type Timestamp,
 } from './time';
 
-export interface ContinuousDriving {
+interface ContinuousDriving {
   /** Travel time since interruptions last totalled 30 minutes. */
   currentMinutes: number;
   maxMinutes: number;
   /** How much longer the current interruption, or the next one, must last to reset `currentMinutes`. */
   minutesUntilReset: number;
 }
-
-type WorkBounds = Pick<Shift, 'startedAt' | 'manualClose'>;
 
 const MIN_INTERRUPTION_MS = 10 * MINUTE_MS;
 const RESET_INTERRUPTION_MS = 30 * MINUTE_MS;
@@ -40,7 +39,7 @@ export function listTravelIntervals(shift: WorkBounds, events: ShiftEvent[], now
     startAt = getLatest(startAt, interruption.endAt);
   }
   intervals.push({ startAt, endAt: until });
-  return intervals.filter((interval) => getDurationMs(interval) > 0);
+  return intervals.filter(hasDuration);
 }
 
 /** Interruptions of 10 minutes or more accumulate, and reset the count when they total 30 minutes. */

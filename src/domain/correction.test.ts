@@ -1,4 +1,5 @@
 import { buildEvent, buildShift, buildTime, SHIFT_ID } from '@testing/factories';
+import { buildManuallyClosedShift } from '@testing/report-factories';
 
 import { applyEventChanges, type EventChange, findCorrectionError } from './correction';
 import type { ShiftEventType } from './shift-event';
@@ -47,9 +48,14 @@ describe('applyEventChanges', () => {
 
 describe('findCorrectionError', () => {
   it.each([
-    ['a missed break', [buildAddition('breakStart', '09:00'), buildAddition('breakEnd', '09:15')], null],
-    ['an earlier start', [buildTimeChange('start', '05:30')], null],
-    ['a later end', [buildTimeChange('end', '18:00')], null],
+    ['a missed break', [buildAddition('breakStart', '09:00'), buildAddition('breakEnd', '09:15')]],
+    ['an earlier start', [buildTimeChange('start', '05:30')]],
+    ['a later end', [buildTimeChange('end', '18:00')]],
+  ])('accepts %s', (_, changes) => {
+    expect(findCorrectionError(buildShift(), EVENTS, changes, NOW)).toBeNull();
+  });
+
+  it.each([
     [
       'overlapping breaks',
       [buildAddition('breakStart', '12:30'), buildAddition('breakEnd', '13:30')],
@@ -60,25 +66,13 @@ describe('findCorrectionError', () => {
     ['an event after the end', [buildAddition('arriveLoad', '17:01')], 'event_outside_shift'],
     ['a start after another event', [buildTimeChange('start', '14:00')], 'event_outside_shift'],
     ['a future time', [buildTimeChange('end', '20:01')], 'time_in_future'],
-  ])('validates %s', (_, changes, expected) => {
+  ])('rejects %s', (_, changes, expected) => {
     expect(findCorrectionError(buildShift(), EVENTS, changes, NOW)).toBe(expected);
   });
 
-  it('rejects an event after a manual close', () => {
-    const manualClose = {
-      endedAt: buildTime('15:00'),
-      reason: 'Forgot',
-      closedAt: NOW,
-      closedByName: 'Ken Sato',
-    };
+  it('rejects an event after a manual close at 17:00', () => {
+    const changes = [buildAddition('arriveLoad', '17:01')];
 
-    const error = findCorrectionError(
-      buildShift({ manualClose }),
-      [],
-      [buildAddition('arriveLoad', '15:01')],
-      NOW,
-    );
-
-    expect(error).toBe('event_outside_shift');
+    expect(findCorrectionError(buildManuallyClosedShift(), [], changes, NOW)).toBe('event_outside_shift');
   });
 });

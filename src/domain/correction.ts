@@ -31,7 +31,7 @@ export interface Correction {
   address: string | null;
 }
 
-export type CorrectionError = EventOrderError | 'time_in_future';
+type CorrectionError = EventOrderError | 'time_in_future';
 
 function updateEvent(events: ShiftEvent[], eventId: string, fields: Partial<ShiftEvent>): ShiftEvent[] {
   return events.map((event) => (event.id === eventId ? { ...event, ...fields } : event));

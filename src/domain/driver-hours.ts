@@ -11,7 +11,7 @@ export type HourReminderKind = 'continuousDriving' | 'dutySpan';
 /** `null` means that the reminder does not apply now. */
 export type HourReminderTimes = Record<HourReminderKind, Timestamp | null>;
 
-export interface NextStartTimes {
+interface NextStartTimes {
   earliestAt: Timestamp | null;
   recommendedAt: Timestamp | null;
 }

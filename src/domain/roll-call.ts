@@ -14,7 +14,7 @@ export interface RollCallReview {
   retestAllowed: boolean;
 }
 
-export interface RollCallConfirmation {
+interface RollCallConfirmation {
   confirmedAt: Timestamp;
   confirmedByName: string;
 }

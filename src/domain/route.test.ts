@@ -1,9 +1,10 @@
 import { buildEvent, buildShift, buildTime, buildTrackPoint } from '@testing/factories';
+import { METRES_PER_LATITUDE_DEGREE } from '@testing/recordings';
 import { readRuleCases } from '@testing/rule-cases';
 
 import { buildRoute, buildShiftRoute, computeLegDistancesKm } from './route';
 
-const DEGREES_PER_KM = 1 / 111.195;
+const DEGREES_PER_KM = 1000 / METRES_PER_LATITUDE_DEGREE;
 
 /** Consecutive points are 1 km apart. */
 function buildTrack(times: string[]) {

@@ -1,6 +1,6 @@
 import { computeHaversineM } from './geo';
 import type { TrackPoint } from './sampling';
-import type { Shift } from './shift';
+import type { WorkBounds } from './shift';
 import type { ShiftEvent } from './shift-event';
 import { findWorkEnd } from './shift-totals';
 import { getElapsedMs, HOUR_MS, MINUTE_MS, type TimeInterval } from './time';
@@ -70,9 +70,9 @@ function findSpikeIndex(points: TrackPoint[], segmentIndex: number): number | nu
 }
 
 // Skipping the jump is not enough: after a long gap, the segment that leads to a spike has a plausible speed.
-function removeSpikes(points: TrackPoint[]): TrackPoint[] {
+function removeSpikes(points: TrackPoint[], segments: Segment[]): TrackPoint[] {
   const spikeIndexes = new Set(
-    listSegments(points).map((segment, index) => (isJump(segment) ? findSpikeIndex(points, index) : null)),
+    segments.map((segment, index) => (isJump(segment) ? findSpikeIndex(points, index) : null)),
   );
   return points.filter((_, index) => !spikeIndexes.has(index));
 }
@@ -85,17 +85,14 @@ function sumDistanceKm(segments: Segment[]): number {
 
 /** `trackPoints` must be in time order. */
 export function buildRoute(trackPoints: TrackPoint[]): Route {
-  const points = removeSpikes(trackPoints);
-  const segments = listSegments(points);
+  const trackSegments = listSegments(trackPoints);
+  const points = removeSpikes(trackPoints, trackSegments);
+  const segments = points.length < trackPoints.length ? listSegments(points) : trackSegments;
   return { points, distanceKm: sumDistanceKm(segments), hasGap: segments.some(isGap) };
 }
 
 /** Points before the start or after the end of work are neither counted nor drawn. */
-export function buildShiftRoute(
-  shift: Pick<Shift, 'startedAt' | 'manualClose'>,
-  events: ShiftEvent[],
-  trackPoints: TrackPoint[],
-): Route {
+export function buildShiftRoute(shift: WorkBounds, events: ShiftEvent[], trackPoints: TrackPoint[]): Route {
   const workEnd = findWorkEnd(shift, events);
   return buildRoute(
     trackPoints.filter(({ at }) => at >= shift.startedAt && (workEnd === null || at <= workEnd)),

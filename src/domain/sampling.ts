@@ -11,7 +11,7 @@ export interface LocationFix extends Coordinates {
 /** A fix that passed `shouldStoreFix`. */
 export type TrackPoint = LocationFix;
 
-export interface SamplingContext {
+interface SamplingContext {
   startedAt: Timestamp;
   now: Timestamp;
   lastPoint: TrackPoint | null;
@@ -22,14 +22,14 @@ const MAX_CLOCK_LEAD_MS = 60 * SECOND_MS;
 const SAMPLE_INTERVAL_MS = 30 * SECOND_MS;
 const SAMPLE_DISTANCE_M = 100;
 
-export function isAccurateFix(fix: LocationFix): boolean {
-  return hasValidCoordinates(fix) && fix.accuracyM >= 0 && fix.accuracyM <= MAX_ACCURACY_M;
+export function isAccurateFix(fix: LocationFix, maxAccuracyM: number): boolean {
+  return hasValidCoordinates(fix) && fix.accuracyM >= 0 && fix.accuracyM <= maxAccuracyM;
 }
 
 /** Ignores `speedKmh`, because some phones report 0 for a whole drive. */
 export function shouldStoreFix(fix: LocationFix, { startedAt, now, lastPoint }: SamplingContext): boolean {
-  if (!isAccurateFix(fix) || fix.at < startedAt || getElapsedMs(now, fix.at) > MAX_CLOCK_LEAD_MS)
-    return false;
+  if (!isAccurateFix(fix, MAX_ACCURACY_M)) return false;
+  if (fix.at < startedAt || getElapsedMs(now, fix.at) > MAX_CLOCK_LEAD_MS) return false;
   if (lastPoint === null) return true;
   if (fix.at <= lastPoint.at) return false;
   return (

@@ -2,7 +2,7 @@ import type { Shift } from './shift';
 import { listActiveEvents, type ShiftEvent } from './shift-event';
 import { getElapsedMs, HOUR_MS, MINUTE_MS, type Timestamp } from './time';
 
-export type ManualCloseError = 'time_in_future' | 'end_before_last_event';
+type ManualCloseError = 'time_in_future' | 'end_before_last_event';
 
 const RESUME_WINDOW_MS = 60 * MINUTE_MS;
 const LONG_SHIFT_MS = 13 * HOUR_MS;

@@ -16,7 +16,7 @@ export type ShiftEventType =
   | 'incident'
   | 'end';
 
-export type AddressState = 'pending' | 'resolved' | 'failed';
+type AddressState = 'pending' | 'resolved' | 'failed';
 
 /** Set only on `arriveLoad` and `arriveDelivery` events. */
 export interface StopDetails {
@@ -43,7 +43,7 @@ export interface ShiftEvent extends StopDetails {
   deleteReason: string | null;
 }
 
-export type EventLocation =
+type EventLocation =
   | { kind: 'address'; address: string }
   | { kind: 'pending' }
   | { kind: 'coordinates'; lat: number; lon: number }

@@ -1,8 +1,8 @@
-import type { Shift } from './shift';
+import type { Shift, WorkBounds } from './shift';
 import { findEndEvent, listActiveEvents, type ShiftEvent } from './shift-event';
 import { getDurationMs, roundToMinutes, sumOverlapMs, type TimeInterval, type Timestamp } from './time';
 
-export type ShiftProgress = Pick<Shift, 'state' | 'endedAt' | 'breakMinutes'>;
+type ShiftProgress = Pick<Shift, 'state' | 'endedAt' | 'breakMinutes'>;
 
 /** Returns when work ended, also while the shift still waits for its post-duty roll-call. */
 export function findWorkEnd(shift: Pick<Shift, 'manualClose'>, events: ShiftEvent[]): Timestamp | null {
@@ -48,11 +48,7 @@ export function deriveShiftProgress(
 }
 
 /** Time on duty less breaks, so it includes loading and waiting. Unfinished work counts until `now`. */
-export function computeDrivingMinutes(
-  shift: Pick<Shift, 'startedAt' | 'manualClose'>,
-  events: ShiftEvent[],
-  now: Timestamp,
-): number {
+export function computeDrivingMinutes(shift: WorkBounds, events: ShiftEvent[], now: Timestamp): number {
   const work = { startAt: shift.startedAt, endAt: findWorkEnd(shift, events) ?? now };
   return roundToMinutes(getDurationMs(work)) - computeBreakMinutes(work, events);
 }

@@ -40,3 +40,6 @@ export interface Shift {
   acknowledgedDefects: string[];
   manualClose: ManualClose | null;
 }
+
+/** The fields that, with the events, give the start and the end of work. */
+export type WorkBounds = Pick<Shift, 'startedAt' | 'manualClose'>;

@@ -6,17 +6,18 @@ import {
   TEST_TIME_ZONE,
   VEHICLE_ID,
 } from '@testing/factories';
+import { buildReview } from '@testing/report-factories';
 import { readRuleCases } from '@testing/rule-cases';
 
 import { findAlcoholBlock, getStartChecks } from './start-checks';
 
 const CONTEXT = { at: buildTime('06:00'), timeZone: TEST_TIME_ZONE, vehicleId: VEHICLE_ID };
-const RETEST_REVIEW = {
-  reviewedAt: buildTime('05:45'),
-  reviewedByName: 'Mika Tanaka',
-  note: 'Mouthwash',
-  retestAllowed: true,
-};
+const RETEST_REVIEW = buildReview({ retestAllowed: true });
+const REVIEWED_POSITIVE_ROLL_CALL = buildRollCall({
+  at: buildTime('05:40'),
+  alcoholMgL: 0.1,
+  review: RETEST_REVIEW,
+});
 
 function buildCaseRollCall({ retestAllowed = false, ...fields }) {
   return buildRollCall({ ...fields, review: retestAllowed ? RETEST_REVIEW : null });
@@ -56,26 +57,19 @@ describe('getStartChecks', () => {
   });
 
   it('ignores a zero reading from before a positive one', () => {
-    const positiveRollCall = buildRollCall({
-      at: buildTime('05:40'),
-      alcoholMgL: 0.1,
-      review: RETEST_REVIEW,
-    });
-
-    const checks = getStartChecks([buildRollCall({ at: buildTime('05:30') }), positiveRollCall], [], CONTEXT);
+    const checks = getStartChecks(
+      [buildRollCall({ at: buildTime('05:30') }), REVIEWED_POSITIVE_ROLL_CALL],
+      [],
+      CONTEXT,
+    );
 
     expect(checks.preRollCall).toBeNull();
   });
 
   it('uses an allowed re-test', () => {
-    const positiveRollCall = buildRollCall({
-      at: buildTime('05:40'),
-      alcoholMgL: 0.1,
-      review: RETEST_REVIEW,
-    });
     const retest = buildRollCall({ at: buildTime('05:50') });
 
-    expect(getStartChecks([positiveRollCall, retest], [], CONTEXT)).toMatchObject({
+    expect(getStartChecks([REVIEWED_POSITIVE_ROLL_CALL, retest], [], CONTEXT)).toMatchObject({
       alcoholBlock: null,
       preRollCall: retest,
     });

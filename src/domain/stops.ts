@@ -9,7 +9,7 @@ import {
   type Timestamp,
 } from './time';
 
-export type StopKind = 'load' | 'delivery';
+type StopKind = 'load' | 'delivery';
 type StopStep = 'arrival' | 'handlingStart' | 'handlingEnd' | 'departure';
 
 export interface Stop extends TimeInterval {
@@ -67,10 +67,13 @@ function computeMinutesLessBreaks(interval: TimeInterval, events: ShiftEvent[]):
   return roundToMinutes(getDurationMs(interval) - sumOverlapMs(interval, listBreaks(events, interval.endAt)));
 }
 
-/** Waiting runs from the arrival, or from the appointed time if that is later, less breaks. */
+/** Waiting runs from the arrival, or from the appointed time if that is later. */
+export function getWaitingStart({ at, appointedAt }: ShiftEvent): Timestamp {
+  return getLatest(at, appointedAt ?? at);
+}
+
 export function computeWaitingMinutes(arrival: ShiftEvent, until: Timestamp, events: ShiftEvent[]): number {
-  const startAt = getLatest(arrival.at, arrival.appointedAt ?? arrival.at);
-  return computeMinutesLessBreaks({ startAt, endAt: until }, events);
+  return computeMinutesLessBreaks({ startAt: getWaitingStart(arrival), endAt: until }, events);
 }
 
 function buildStop(arrival: ShiftEvent, activeEvents: ShiftEvent[], now: Timestamp | null): Stop {

@@ -40,19 +40,28 @@ export function getDurationMs({ startAt, endAt }: TimeInterval): number {
   return Math.max(0, getElapsedMs(startAt, endAt));
 }
 
+export function hasDuration(interval: TimeInterval): boolean {
+  return getDurationMs(interval) > 0;
+}
+
 /** Rounds down, as a running timer does. */
 export function countWholeMinutes(startAt: Timestamp, endAt: Timestamp): number {
   return Math.floor(getDurationMs({ startAt, endAt }) / MINUTE_MS);
 }
 
-/** Returns how much of `window` the non-overlapping `intervals` cover. */
-export function sumOverlapMs(window: TimeInterval, intervals: TimeInterval[]): number {
+/** Returns the parts of `intervals` that are within `window`. */
+export function clipIntervals(window: TimeInterval, intervals: TimeInterval[]): TimeInterval[] {
   return intervals
     .map(({ startAt, endAt }) => ({
       startAt: getLatest(startAt, window.startAt),
       endAt: getEarliest(endAt, window.endAt),
     }))
-    .reduce((totalMs, overlap) => totalMs + getDurationMs(overlap), 0);
+    .filter(hasDuration);
+}
+
+/** Returns how much of `window` the non-overlapping `intervals` cover. */
+export function sumOverlapMs(window: TimeInterval, intervals: TimeInterval[]): number {
+  return clipIntervals(window, intervals).reduce((totalMs, overlap) => totalMs + getDurationMs(overlap), 0);
 }
 
 /** Stable: records with an equal `at` keep their order. */

@@ -8,11 +8,10 @@ import type { Report } from '@/domain/report';
 import { findWorkEnd } from '@/domain/shift-totals';
 import {
   addMs,
+  clipIntervals,
   DAY_MS,
   getDurationMs,
-  getEarliest,
   getElapsedMs,
-  getLatest,
   HOUR_MS,
   roundToMinutes,
   type TimeInterval,
@@ -45,17 +44,6 @@ function listChartStartTimes(work: TimeInterval, midnightAt: Timestamp): Timesta
   );
 }
 
-/** Returns the parts of `intervals` that are within the chart. */
-function clipIntervals(intervals: TimeInterval[], chartStartAt: Timestamp): TimeInterval[] {
-  const chartEndAt = addMs(chartStartAt, DAY_MS);
-  return intervals
-    .map(({ startAt, endAt }) => ({
-      startAt: getLatest(startAt, chartStartAt),
-      endAt: getEarliest(endAt, chartEndAt),
-    }))
-    .filter((interval) => getDurationMs(interval) > 0);
-}
-
 function convertToWidth(durationMs: number): number {
   return round((durationMs / HOUR_MS) * HOUR_WIDTH, 2);
 }
@@ -75,8 +63,9 @@ function renderBar(interval: TimeInterval, chartStartAt: Timestamp): Html {
 
 function renderChart(activities: Activities, chartStartAt: Timestamp, context: DocumentContext): Html {
   const { t, formatter, company } = context;
+  const chartInterval = { startAt: chartStartAt, endAt: addMs(chartStartAt, DAY_MS) };
   const rows = ACTIVITY_KINDS.map((kind, rowIndex) => {
-    const intervals = clipIntervals(activities[kind], chartStartAt);
+    const intervals = clipIntervals(chartInterval, activities[kind]);
     const total = formatter.formatClockDuration(roundToMinutes(sumBy(intervals, getDurationMs)));
     return html`<g transform="translate(0 ${(rowIndex + 1) * ROW_HEIGHT})">
       <path d="M0 0H${CHART_WIDTH}" class="minor-line" />

@@ -6,13 +6,21 @@ function sendRequest({ api }: TestServices['services']) {
   return listVehicles({ client: api, throwOnError: false });
 }
 
-it('signs out on a 401, and says that the shift still records', async () => {
-  const { services, http, platform } = await createTestServices({ reports: [buildReport()] });
+it('deletes the token on a 401', async () => {
+  const { services, http, platform } = await createTestServices();
   http.stubError('GET /vehicles', 401, 'unauthenticated');
 
   await sendRequest(services);
 
   expect(await platform.tokenStorage.readToken()).toBeNull();
+});
+
+it('is signed out with the shift still recording after a 401', async () => {
+  const { services, http } = await createTestServices({ reports: [buildReport()] });
+  http.stubError('GET /vehicles', 401, 'unauthenticated');
+
+  await sendRequest(services);
+
   expect(services.session.state.getState()).toEqual({
     status: 'signedOut',
     reason: 'expired',

@@ -6,7 +6,7 @@ import { listPendingEventRows, setAddressRefusalCount, updatePendingEvent } from
 import type { UserDatabase } from '@/database/local-store';
 import type { Coordinates } from '@/domain/geo';
 
-export interface AddressLookup {
+interface AddressLookup {
   eventId: string;
   position: Coordinates;
   refusalCount: number;

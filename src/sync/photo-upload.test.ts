@@ -36,14 +36,22 @@ it('sends the inspection while its photo is still uploading', async () => {
   expect(getUnsentItems(db)).toMatchObject({ waiting: [], photos: [{ fileName, errorCode: null }] });
 });
 
-it('keeps a rejected photo, and does not upload it again by itself', async () => {
+it('keeps a rejected photo with its cause', async () => {
   const { services, http, db } = await createTestServices();
+  http.stubError('POST /media', 422, 'invalid_photo');
+
+  await saveInspectionWithPhoto(services);
+
+  expect(getUnsentItems(db).photos).toMatchObject([{ errorCode: 'invalid_photo' }]);
+});
+
+it('does not upload a rejected photo with the next flush', async () => {
+  const { services, http } = await createTestServices();
   http.stubError('POST /media', 422, 'invalid_photo');
   await saveInspectionWithPhoto(services);
 
   await services.sync.flush();
 
-  expect(getUnsentItems(db).photos).toMatchObject([{ errorCode: 'invalid_photo' }]);
   expect(http.listRequests('POST /media')).toHaveLength(1);
 });
 

@@ -20,7 +20,7 @@ export interface SyncStatus {
 }
 
 /** Uploads the queue, and then downloads if that was requested. One loop does both, so they never overlap. */
-export interface RecordLoop extends RetryLoop {
+interface RecordLoop extends RetryLoop {
   status: StoreApi<SyncStatus>;
   requestDownload: () => void;
   /** Takes effect at the start of the next run, so that no rejection is still in flight. */

@@ -3,9 +3,8 @@ import type { UserDatabase } from '@/database/local-store';
 import { findShift } from '@/database/shifts';
 import type { EventUpdate } from '@/database/sync-operation';
 import { findLastTrackPoint, listTrackPoints } from '@/database/track-points';
-import { hasValidCoordinates } from '@/domain/geo';
 import { buildRoute } from '@/domain/route';
-import type { LocationFix } from '@/domain/sampling';
+import { isAccurateFix, type LocationFix } from '@/domain/sampling';
 import { addMs, getElapsedMs, SECOND_MS, type Timestamp } from '@/domain/time';
 import type { LocationService } from '@/platform/location';
 
@@ -17,7 +16,7 @@ const FIX_TIMEOUT_MS = 20 * SECOND_MS;
 const MAX_POSITION_ACCURACY_M = 200;
 
 export function isUsablePosition(fix: LocationFix): boolean {
-  return hasValidCoordinates(fix) && fix.accuracyM >= 0 && fix.accuracyM <= MAX_POSITION_ACCURACY_M;
+  return isAccurateFix(fix, MAX_POSITION_ACCURACY_M);
 }
 
 export function isNearInTime(first: Timestamp, second: Timestamp): boolean {

@@ -45,7 +45,7 @@ it('stops a task that the system left running off duty', async () => {
   expect(platform.location.isTracking()).toBe(false);
 });
 
-it('enqueues a restriction once', async () => {
+it('enqueues one shift update for repeated checks of restricted access', async () => {
   const { services, platform, db } = await createTestServices({ reports: [buildReport()] });
   platform.location.setAccess('foregroundOnly');
 

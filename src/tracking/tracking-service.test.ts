@@ -39,16 +39,26 @@ it('samples the fixes of one delivery against each other', async () => {
   expect(listTrackPoints(db, SHIFT_ID)).toHaveLength(5);
 });
 
-it('sends the live position every 60 seconds, with the running distance', async () => {
+it('sends the live position every 60 seconds', async () => {
   const { platform, http } = await createTestServices({ reports: [buildReport()] });
 
   await replayFixes(platform, TWO_MINUTE_DRIVE);
 
-  expect(http.listRequests('PUT /live-position').map(({ body }) => body)).toMatchObject([
-    { shiftId: SHIFT_ID, sentAt: buildTime('06:00'), status: 'onDuty', distanceKm: 0 },
-    { sentAt: buildTime('06:01'), distanceKm: expect.closeTo(0.9) },
-    { sentAt: buildTime('06:02'), lat: TWO_MINUTE_DRIVE[12].lat },
-  ]);
+  const sentTimes = http.listRequests('PUT /live-position').map(({ body }) => body.sentAt);
+  expect(sentTimes).toEqual([buildTime('06:00'), buildTime('06:01'), buildTime('06:02')]);
+});
+
+it('sends the latest fix with the running distance', async () => {
+  const { platform, http } = await createTestServices({ reports: [buildReport()] });
+
+  await replayFixes(platform, TWO_MINUTE_DRIVE);
+
+  expect(http.listRequests('PUT /live-position').at(-1).body).toMatchObject({
+    shiftId: SHIFT_ID,
+    status: 'onDuty',
+    lat: TWO_MINUTE_DRIVE.at(-1).lat,
+    distanceKm: expect.closeTo(1.8),
+  });
 });
 
 it('sends the live position during a break', async () => {
