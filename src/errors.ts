@@ -2,7 +2,7 @@ import type { ErrorCode } from '@/api/generated';
 import type { CrashReporter } from '@/platform/crash-reporter';
 
 /** Causes that only the phone detects. A rule that the server also enforces uses the server's code. */
-export type LocalErrorCode =
+type LocalErrorCode =
   | 'network_unavailable'
   | 'request_timeout'
   | 'unexpected_response'
@@ -33,7 +33,7 @@ export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unexpected_error';
 }
 
-/** An `AppError` is an expected failure, such as no connection, so it is not reported. */
+/** An `AppError` is an expected failure, such as no connection, except `storage_failed`, which can wrap a bug. */
 export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
-  if (!(error instanceof AppError)) crashReporter.reportError(error);
+  if (!(error instanceof AppError) || error.code === 'storage_failed') crashReporter.reportError(error);
 }

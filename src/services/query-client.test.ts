@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/api-error';
+import { AppError } from '@/errors';
 import { buildAccount, createTestServices } from '@testing/services';
 
 import { REPORTS_KEY_PREFIX } from './report-queries';
@@ -17,6 +18,7 @@ it('discards the cached reports when a manager becomes a driver', async () => {
 
 it.each([
   { error: new TypeError('value is undefined'), reportCount: 1 },
+  { error: new AppError('storage_failed'), reportCount: 1 },
   { error: new ApiError('network_unavailable'), reportCount: 0 },
 ])("sends $reportCount crash reports for a query's $error.name", async ({ error, reportCount }) => {
   const { services, platform } = await createTestServices();

@@ -10,7 +10,7 @@ import { REPORTS_KEY_PREFIX } from './report-queries';
 import { useServices } from './ServicesProvider';
 import { useLocalQuery } from './use-local-query';
 
-export interface ReportQuery {
+interface ReportQuery {
   report: Report | undefined;
   /** The shift is on this phone, so it is changed through commands and not through the API. */
   isLocal: boolean;
