@@ -36,17 +36,27 @@ function groupFailedItems(db: UserDatabase, items: QueueItem[]): FailedGroup[] {
   return [...groupsByRecordId.values()];
 }
 
-export function getUnsentItems(db: UserDatabase): UnsentItems {
-  // SQLite takes the other columns from the row that `min` selects.
-  const sequence = min(queueItemsTable.sequence).mapWith(Number);
-  const pointCount = sum(queueItemsTable.pointCount).mapWith(Number);
-  const items = db.sqlite
-    .select({ ...getTableColumns(queueItemsTable), sequence, pointCount })
+// The subquery keeps the operations, which are large, out of the grouping.
+function listMergedItems(db: UserDatabase): QueueItem[] {
+  const groups = db.sqlite
+    .select({
+      firstSequence: min(queueItemsTable.sequence).as('first_sequence'),
+      pointCount: sum(queueItemsTable.pointCount).mapWith(Number).as('total_point_count'),
+    })
     .from(queueItemsTable)
     .where(eq(queueItemsTable.userId, db.userId))
     .groupBy(queueItemsTable.groupKey, isNull(queueItemsTable.errorCode))
-    .orderBy(sequence)
+    .as('item_groups');
+  return db.sqlite
+    .select({ ...getTableColumns(queueItemsTable), pointCount: groups.pointCount })
+    .from(groups)
+    .innerJoin(queueItemsTable, eq(queueItemsTable.sequence, groups.firstSequence))
+    .orderBy(asc(queueItemsTable.sequence))
     .all();
+}
+
+export function getUnsentItems(db: UserDatabase): UnsentItems {
+  const items = listMergedItems(db);
   return {
     waiting: items.filter(({ errorCode }) => errorCode === null),
     failedGroups: groupFailedItems(db, items),
