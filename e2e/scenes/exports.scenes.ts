@@ -25,11 +25,26 @@ test('export in parts', async ({ openPhone }) => {
   await captureScene(phone, 'export-progress');
 });
 
+test("a driver's CSV export", async ({ openPhone }) => {
+  const phone = await openPhone(await getDemoAccount('ken.sato'));
+  const { page } = phone;
+  await openExportScreen(phone);
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await page.getByRole('radio', { name: 'Shifts' }).click();
+  await expect(page.getByRole('button', { name: 'Export CSV' })).toBeEnabled();
+  await captureScene(phone, 'export-csv');
+
+  await phone.stallRequests('/exports/');
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await expect(page.getByText('Collecting records…')).toBeVisible();
+  await captureScene(phone, 'export-csv-progress');
+});
+
 test('export without shifts', async ({ managerPhone: phone }) => {
   const { page } = phone;
   const showPreviousMonth = () => page.getByRole('button', { name: 'Previous month' }).click();
   await openExportScreen(phone);
-  await expect(page.getByText('No shifts match.')).toBeVisible();
+  await expect(page.getByText('No shifts match')).toBeVisible();
   await captureScene(phone, 'export-empty');
 
   await phone.stallRequests('/reports');

@@ -3,7 +3,14 @@ import sumBy from 'lodash/sumBy';
 import type { Shift } from '@/domain/shift';
 import { createFormatter } from '@/i18n/formatter';
 
-import { buildDocument, describeScope, type DocumentScope, type PdfDocument, renderSheet } from './document';
+import {
+  buildDocument,
+  describeScope,
+  type DocumentScope,
+  listScopeNameParts,
+  type PdfDocument,
+  renderSheet,
+} from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
 import type { Html } from './html';
 import { renderFields, renderTable } from './tables';
@@ -77,7 +84,7 @@ export function buildDailyReportBatch(
   const shifts = reports.map(({ shift }) => shift);
   return buildDocument(
     {
-      nameParts: [context.t('index.title'), scope.startDate, scope.endDate],
+      nameParts: [context.t('index.title'), ...listScopeNameParts(scope)],
       orientation: 'portrait',
       sheets: [renderIndexSheet(shifts, scope, context), ...reports.map(({ sheet }) => sheet)],
     },

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import type { Report } from '@/domain/report';
 import { computeOdometerDistanceKm, findShiftRollCall, sumFuelLitres } from '@/domain/report-figures';
 import type { RollCallType } from '@/domain/roll-call';
@@ -16,9 +18,9 @@ import { type InspectionPhotos, renderInspectionSummary } from './inspection-tab
 import { renderConfirmation } from './roll-call-cells';
 import { renderRollCallTable } from './roll-call-table';
 import { renderRouteDiagram } from './route-diagram';
-import { renderBadge, renderFields } from './tables';
+import { renderBadge, renderFields, renderRemark } from './tables';
 
-export interface DailyReportContent {
+interface DailyReportContent {
   report: Report;
   photos: InspectionPhotos;
   isSynced: boolean;
@@ -86,7 +88,7 @@ function renderRemarks(
     acknowledgedDefects.length > 0 &&
       t('daily.acknowledgedDefects', { labels: acknowledgedDefects.join(' / ') }),
   ];
-  return remarks.filter(Boolean).map((remark) => html`<p class="remark">${remark}</p>`);
+  return compact(remarks).map(renderRemark);
 }
 
 function renderRollCallsAndRoute(report: Report, route: Route, context: DocumentContext): Html {

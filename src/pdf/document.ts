@@ -10,7 +10,7 @@ export interface PdfDocument extends PrintDocument {
 }
 
 export interface DocumentScope extends DateRange {
-  /** The selected driver and vehicle. They are printed, so that an extract is not taken for the full record. */
+  /** The selected driver, vehicle and slice. They are shown, so that an extract is not taken for the full record. */
   filterLabels: string[];
 }
 
@@ -38,6 +38,10 @@ interface SheetContent {
 
 export function describeScope(scope: DocumentScope, { formatter }: DocumentContext): string {
   return [formatter.formatFullDateRange(scope), ...scope.filterLabels].join(' · ');
+}
+
+export function listScopeNameParts({ startDate, endDate, filterLabels }: DocumentScope): string[] {
+  return [startDate, endDate, ...filterLabels];
 }
 
 function renderApprovalBoxes(boxes: ApprovalBox[]): Html {

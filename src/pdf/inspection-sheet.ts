@@ -25,9 +25,9 @@ function renderInspectionFields(inspection: Inspection, { t, formatter }: Docume
   ];
 }
 
-function renderResultTable({ results }: Inspection, context: DocumentContext): Html {
+function renderResultTable({ results }: Inspection, context: DocumentContext): Html[] {
   const { t } = context;
-  const table = renderTable({
+  return renderTable({
     title: t('inspection.items'),
     rows: results,
     columns: [
@@ -47,7 +47,6 @@ function renderResultTable({ results }: Inspection, context: DocumentContext): H
       { header: t('notes'), renderCell: ({ note }) => renderLines([note]) },
     ],
   });
-  return html`<div class="spacious">${table}</div>`;
 }
 
 export function buildInspectionSheet(
@@ -58,6 +57,10 @@ export function buildInspectionSheet(
   const context = createDocumentContext(options);
   const { t, formatter } = context;
   const title = t('inspection.title');
+  const tables = [
+    renderResultTable(inspection, context),
+    renderNgTable(t('inspection.faults'), inspection, photos, context),
+  ];
   const sheet = renderSheet(
     {
       title,
@@ -67,11 +70,7 @@ export function buildInspectionSheet(
         { label: t('approval.operationsManager') },
       ],
       subject: `${formatter.formatFullDate(inspection.date)} · ${inspection.vehiclePlate}`,
-      body: [
-        renderInspectionFields(inspection, context),
-        renderResultTable(inspection, context),
-        renderNgTable(t('inspection.faults'), inspection, photos, context),
-      ],
+      body: [renderInspectionFields(inspection, context), html`<div class="spacious">${tables}</div>`],
     },
     context,
   );

@@ -95,5 +95,8 @@ export function renderInspectionSummary(
       ${chunk(otherResults, GRID_COLUMN_COUNT).map(renderGridRow)}
     </table>
     ${renderLegend(t('inspection.legend'))}`;
-  return [ngTable, otherResults.length > 0 && renderBlock(ngTable.length > 0 ? null : title, grid)];
+  return [
+    ngTable,
+    otherResults.length > 0 && renderBlock(ngTable.length > 0 ? t('inspection.otherItems') : title, grid),
+  ];
 }

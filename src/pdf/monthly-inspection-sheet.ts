@@ -1,27 +1,25 @@
 import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { type CalendarDate, type CalendarMonth, getDateRangeOfMonth, listDates } from '@/domain/calendar';
-import type { Defect, Inspection, InspectionOutcome, InspectionResult } from '@/domain/inspection';
-import { sortByTime } from '@/domain/time';
+import { type CalendarDate, getDateRangeOfMonth, listDates } from '@/domain/calendar';
+import type { Inspection, InspectionOutcome, InspectionResult } from '@/domain/inspection';
 
-import { buildDocument, type PdfDocument, renderSheet } from './document';
+import { renderDefectTable } from './defect-table';
+import {
+  buildDocument,
+  type DocumentScope,
+  listScopeNameParts,
+  type PdfDocument,
+  renderSheet,
+} from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
 import { html, type Html, type HtmlNode } from './html';
 import { renderOutcomeSymbol } from './inspection-tables';
-import { renderAlert, renderBlock, renderLegend, renderLines, renderTable } from './tables';
-
-export interface MonthlyInspectionContent {
-  month: CalendarMonth;
-  /** The month's inspections, of any number of vehicles. */
-  inspections: Inspection[];
-  /** The defects that were open at any time in the month. */
-  defects: Defect[];
-}
+import type { MonthlyInspectionRecords } from './monthly-inspection-records';
+import { renderBlock, renderLegend, renderRemark } from './tables';
 
 // When a vehicle is inspected twice in a day, an NG must not be hidden by the other result.
 const OUTCOMES_BY_PRECEDENCE: InspectionOutcome[] = ['ng', 'ok', 'na'];
@@ -42,15 +40,19 @@ function renderDayOutcome(item: InspectionResult, dayInspections: Inspection[]):
   return outcome && renderOutcomeSymbol(outcome);
 }
 
-function renderResultGrid(
-  month: CalendarMonth,
-  inspections: Inspection[],
-  { t, formatter }: DocumentContext,
-): Html[] {
-  const dates = listDates(getDateRangeOfMonth(month));
+/** A day without a shift is blank. A shift keeps its inspection when a correction moves its start past midnight. */
+function listInspectionsWithShift({ inspections, shifts }: MonthlyInspectionRecords): Inspection[] {
+  return inspections.filter(({ id, date }) =>
+    shifts.some((shift) => shift.date === date || shift.inspectionId === id),
+  );
+}
+
+function renderResultGrid(records: MonthlyInspectionRecords, { t, formatter }: DocumentContext): Html[] {
+  const dates = listDates(getDateRangeOfMonth(records.month));
+  const inspections = listInspectionsWithShift(records);
   const inspectionsByDate: Partial<Record<CalendarDate, Inspection[]>> = groupBy(inspections, 'date');
   const items = uniqBy(
-    inspections.flatMap(({ results }) => results),
+    records.inspections.flatMap(({ results }) => results),
     getItemKey,
   );
   const inspectorNames = uniq(inspections.map(({ driverName }) => driverName));
@@ -95,72 +97,44 @@ function renderResultGrid(
   );
 }
 
-function renderDefectTable(defects: Defect[], { t, formatter }: DocumentContext): HtmlNode {
-  if (defects.length === 0)
-    return renderBlock(t('monthly.defects'), html`<p class="remark">${t('monthly.noDefects')}</p>`);
-
-  function renderState({ state }: Defect): HtmlNode {
-    const label = t(`records:defectState.${state}`);
-    return state === 'open' ? renderAlert(label) : label;
-  }
-
-  return renderTable({
-    title: t('monthly.defects'),
-    rows: sortBy(defects, 'openedAt'),
-    rowsPerBlock: 15,
-    columns: [
-      {
-        header: t('monthly.openedAt'),
-        widthPercent: 9,
-        renderCell: ({ openedAt }) => formatter.formatDateTime(openedAt),
-      },
-      { header: t('inspection.item'), widthPercent: 17, renderCell: ({ label }) => label },
-      {
-        header: t('inspection.fault'),
-        renderCell: ({ occurrences }) => renderLines(uniq(occurrences.map(({ note }) => note))),
-      },
-      { header: t('monthly.state'), widthPercent: 9, align: 'center', renderCell: renderState },
-      { header: t('monthly.action'), renderCell: ({ closeNote }) => renderLines([closeNote]) },
-      {
-        header: t('monthly.closedAt'),
-        widthPercent: 9,
-        renderCell: ({ closedAt }) => closedAt && formatter.formatDateTime(closedAt),
-      },
-      { header: t('monthly.closedBy'), widthPercent: 11, renderCell: ({ closedByName }) => closedByName },
-    ],
-  });
+function renderMonthlySheet(
+  records: MonthlyInspectionRecords,
+  scope: DocumentScope,
+  context: DocumentContext,
+): Html {
+  const { t, formatter } = context;
+  const [inspection] = records.inspections;
+  const vehicleLabels = inspection ? [inspection.vehiclePlate, inspection.vehicleName] : scope.filterLabels;
+  const subject = compact([formatter.formatMonth(records.month), ...vehicleLabels]).join(' · ');
+  return renderSheet(
+    {
+      title: t('monthly.title'),
+      period: subject,
+      approvalBoxes: [
+        { label: t('approval.maintenanceManager') },
+        { label: t('approval.operationsManager') },
+      ],
+      subject,
+      body: inspection
+        ? [renderResultGrid(records, context), renderDefectTable(records, context)]
+        : renderRemark(t('monthly.noInspections')),
+    },
+    context,
+  );
 }
 
-/** One sheet for each vehicle that was inspected in the month. */
 export function buildMonthlyInspectionSheets(
-  { month, inspections, defects }: MonthlyInspectionContent,
+  sheetRecords: MonthlyInspectionRecords[],
+  scope: DocumentScope,
   options: DocumentOptions,
 ): PdfDocument {
   const context = createDocumentContext(options);
-  const { t, formatter } = context;
-  const title = t('monthly.title');
-  const orderedInspections = sortByTime(inspections);
-  const vehicles = sortBy(uniqBy(orderedInspections, 'vehicleId'), 'vehiclePlate');
-
-  const sheets = vehicles.map(({ vehicleId, vehiclePlate, vehicleName }) => {
-    const subject = compact([formatter.formatMonth(month), vehiclePlate, vehicleName]).join(' · ');
-    const isOfVehicle = (record: Inspection | Defect): boolean => record.vehicleId === vehicleId;
-    return renderSheet(
-      {
-        title,
-        period: subject,
-        approvalBoxes: [
-          { label: t('approval.maintenanceManager') },
-          { label: t('approval.operationsManager') },
-        ],
-        subject,
-        body: [
-          renderResultGrid(month, orderedInspections.filter(isOfVehicle), context),
-          renderDefectTable(defects.filter(isOfVehicle), context),
-        ],
-      },
-      context,
-    );
-  });
-  return buildDocument({ nameParts: [title, month], orientation: 'landscape', sheets }, context);
+  return buildDocument(
+    {
+      nameParts: [context.t('monthly.title'), ...listScopeNameParts(scope)],
+      orientation: 'landscape',
+      sheets: sheetRecords.map((records) => renderMonthlySheet(records, scope, context)),
+    },
+    context,
+  );
 }

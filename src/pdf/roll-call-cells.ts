@@ -22,11 +22,10 @@ export function renderConfirmation({ confirmation }: RollCall, { formatter }: Do
 
 export function renderReview({ review }: RollCall, { t, formatter }: DocumentContext): HtmlNode {
   if (!review) return null;
+  const time = html`<span class="nowrap">${formatter.formatDateTime(review.reviewedAt)}</span>`;
   return renderLines([
     review.retestAllowed && renderBadge(t('rollCall.retestAllowed')),
     review.note,
-    html`<span class="muted"
-      >${t('rollCall.reviewedBy', { name: review.reviewedByName, time: formatter.formatDateTime(review.reviewedAt) })}</span
-    >`,
+    html`<span class="muted">${t('rollCall.reviewedBy', { name: review.reviewedByName })} ${time}</span>`,
   ]);
 }

@@ -5,14 +5,21 @@ import { isPostRollCallMissing, type ReportSummary } from '@/domain/report';
 import type { RollCall, RollCallType } from '@/domain/roll-call';
 import { listRetestIds } from '@/domain/roll-call-review';
 
-import { buildDocument, describeScope, type DocumentScope, type PdfDocument, renderSheet } from './document';
+import {
+  buildDocument,
+  describeScope,
+  type DocumentScope,
+  listScopeNameParts,
+  type PdfDocument,
+  renderSheet,
+} from './document';
 import { createDocumentContext, type DocumentContext, type DocumentOptions } from './document-context';
 import { html, type Html, type HtmlNode } from './html';
 import { listRegisterRows, type RegisterRow } from './register-rows';
 import { renderConfirmation, renderReview, renderRollCallField } from './roll-call-cells';
 import { type Column, renderAlert, renderBadge, renderLines, renderTable } from './tables';
 
-export interface RegisterContent {
+interface RegisterContent {
   scope: DocumentScope;
   shifts: ReportSummary[];
   /** The roll-calls of `shifts`, and those in `scope` that have no shift. */
@@ -139,7 +146,7 @@ export function buildRollCallRegister(content: RegisterContent, options: Documen
   );
   return buildDocument(
     {
-      nameParts: [title, content.scope.startDate, content.scope.endDate],
+      nameParts: [title, ...listScopeNameParts(content.scope)],
       orientation: 'landscape',
       sheets: [sheet],
     },

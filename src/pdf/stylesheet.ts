@@ -189,6 +189,9 @@ export const STYLESHEET = html`<style>
     padding: 4pt 5pt;
     font-size: 9pt;
   }
+  .spacious .alert {
+    font-size: inherit;
+  }
 
   .chart {
     font-size: 6.8px;

@@ -20,7 +20,7 @@ interface TableContent<Row> {
   legend?: HtmlNode;
 }
 
-export interface Field {
+interface Field {
   label: string;
   value: HtmlNode;
 }
@@ -100,6 +100,10 @@ export function renderLegend(content: HtmlNode): HtmlNode {
 /** Omits empty lines, and keeps the line breaks that a user typed. */
 export function renderLines(lines: HtmlNode[]): Html[] {
   return lines.filter(Boolean).map((line) => html`<p><span class="multiline">${line}</span></p>`);
+}
+
+export function renderRemark(text: string): Html {
+  return html`<p class="remark">${text}</p>`;
 }
 
 export function renderBadge(label: string): Html {

@@ -15,9 +15,10 @@ interface CsvExportFooterProps {
   dataset: CsvDataset;
   filter: ReportFilter;
   disabled: boolean;
+  loading: boolean;
 }
 
-export function CsvExportFooter({ dataset, filter, disabled }: CsvExportFooterProps): ReactNode {
+export function CsvExportFooter({ dataset, filter, disabled, loading }: CsvExportFooterProps): ReactNode {
   const { t } = useTranslation('exports');
   const services = useServices();
   const { progress, runTask, cancelTask } = useExportJob();
@@ -29,6 +30,7 @@ export function CsvExportFooter({ dataset, filter, disabled }: CsvExportFooterPr
           label: t('exportCsv'),
           icon: 'share-outline',
           disabled,
+          loading,
           onPress: () => runTask((controls) => shareCsv(services, dataset, filter, controls)),
         }}
       >

@@ -58,6 +58,7 @@ export function ExportPartsSheet({
             </>
           }
           hasChevron={false}
+          hasDivider={index < parts.length - 1}
           onPress={() => onSelect(part)}
         />
       ))}

@@ -34,6 +34,7 @@ export function ExportScreen({
   });
   const totals = totalsQuery.data;
   const canExport = totals !== undefined && (totals.shiftCount > 0 || !requiresShifts(format));
+  const footerProps = { filter, disabled: !canExport, loading: totalsQuery.isLoading };
 
   return (
     <Screen>
@@ -56,9 +57,9 @@ export function ExportScreen({
         />
       </ScreenScrollView>
       {isCsvDataset(format) ? (
-        <CsvExportFooter dataset={format} filter={filter} disabled={!canExport} />
+        <CsvExportFooter dataset={format} {...footerProps} />
       ) : (
-        <PdfExportFooter format={format} filter={filter} days={totals?.days ?? []} disabled={!canExport} />
+        <PdfExportFooter format={format} days={totals?.days ?? []} {...footerProps} />
       )}
     </Screen>
   );

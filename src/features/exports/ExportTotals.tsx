@@ -33,7 +33,9 @@ export function ExportTotals({
           action={{ label: t('common:retry'), onPress: query.refetch }}
         />
       )}
-      {query.data?.shiftCount === 0 && <Notice tone="neutral" title={t('noShifts')} />}
+      {query.data?.shiftCount === 0 && (
+        <Notice tone="neutral" title={t('noShifts')} message={t('noShiftsMessage')} />
+      )}
       {!query.error && unsyncedShifts.length > 0 && (
         <Notice
           tone="warning"

@@ -21,9 +21,16 @@ interface PdfExportFooterProps {
   filter: ReportFilter;
   days: ExportVolume['days'];
   disabled: boolean;
+  loading: boolean;
 }
 
-export function PdfExportFooter({ format, filter, days, disabled }: PdfExportFooterProps): ReactNode {
+export function PdfExportFooter({
+  format,
+  filter,
+  days,
+  disabled,
+  loading,
+}: PdfExportFooterProps): ReactNode {
   const { t } = useTranslation(['exports', 'reports', 'common']);
   const services = useServices();
   const vehicles = useCompanyLists().data?.vehicles ?? [];
@@ -74,6 +81,7 @@ export function PdfExportFooter({ format, filter, days, disabled }: PdfExportFoo
           label: t('reports:exportPdf'),
           icon: 'share-outline',
           disabled,
+          loading,
           onPress: () => startExport('shareSheet'),
         }}
         secondary={{

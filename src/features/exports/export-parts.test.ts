@@ -40,14 +40,25 @@ it('plans a register for a range without shifts, which can still have blocked st
   expect(planExportParts('rollCallRegister', buildVolume({}))).toMatchObject([{ range: JANUARY }]);
 });
 
-it('gives monthly inspection sheets one part for each whole month', () => {
-  const volume = buildVolume(
-    { '2026-12-28': 5, '2027-01-04': 5 },
-    { startDate: '2026-12-20', endDate: '2027-01-10' },
-  );
+describe('monthly inspection sheets', () => {
+  const range = { startDate: '2026-11-20', endDate: '2027-01-10' };
 
-  expect(planExportParts('monthlyInspection', volume).map(({ range }) => range)).toEqual([
-    { startDate: '2026-12-01', endDate: '2026-12-31' },
-    JANUARY,
-  ]);
+  it("puts a small fleet's whole months in one part", () => {
+    expect(
+      planExportParts('monthlyInspection', { ...buildVolume({}, range), vehicleCount: 5 }),
+    ).toMatchObject([{ range: { startDate: '2026-11-01', endDate: '2027-01-31' } }]);
+  });
+
+  it('gives 30 vehicles a part for each month, also for one without a shift', () => {
+    const parts = planExportParts(
+      'monthlyInspection',
+      buildVolume({ '2026-11-28': 30, '2027-01-04': 30 }, range),
+    );
+
+    expect(parts).toMatchObject([
+      { range: { startDate: '2026-11-01', endDate: '2026-11-30' } },
+      { range: { startDate: '2026-12-01', endDate: '2026-12-31' } },
+      { range: JANUARY },
+    ]);
+  });
 });

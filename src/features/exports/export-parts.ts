@@ -6,9 +6,10 @@ import {
   addCalendarDays,
   type CalendarDate,
   type DateRange,
-  getCalendarMonth,
   getDateRangeOfMonth,
+  listMonths,
 } from '@/domain/calendar';
+import { getMonthRangeOfDate } from '@/features/reports/report-filter';
 import { REGISTER_ROWS_PER_PAGE } from '@/pdf/roll-call-register';
 
 import type { PdfFormat } from './export-formats';
@@ -27,6 +28,12 @@ export interface ExportVolume {
   vehicleCount: number;
 }
 
+/** The pages of the day or the month that begins on `date`. */
+interface Section {
+  date: CalendarDate;
+  pageCount: number;
+}
+
 interface SizedRange extends DateRange {
   pageCount: number;
 }
@@ -43,14 +50,10 @@ function estimateRegisterPageCount(shiftCount: number): number {
 }
 
 /** The ranges leave no gap, because a day without a shift can still have a roll-call. */
-function packDays(
-  { range: fullRange, days }: ExportVolume,
-  estimatePageCount: (shiftCount: number) => number,
-): SizedRange[] {
+function packSections(fullRange: DateRange, sections: Section[]): SizedRange[] {
   let currentRange = { ...fullRange, pageCount: 0 };
   const ranges = [currentRange];
-  for (const { date, shiftCount } of days) {
-    const pageCount = estimatePageCount(shiftCount);
+  for (const { date, pageCount } of sections) {
     if (currentRange.pageCount > 0 && currentRange.pageCount + pageCount > MAX_PDF_PAGE_COUNT) {
       currentRange.endDate = addCalendarDays(date, -1);
       currentRange = { startDate: date, endDate: fullRange.endDate, pageCount: 0 };
@@ -61,15 +64,23 @@ function packDays(
   return ranges;
 }
 
-function listMonths({ range: fullRange, days, vehicleCount }: ExportVolume): SizedRange[] {
-  if (days.length === 0)
-    return [{ ...getDateRangeOfMonth(getCalendarMonth(fullRange.startDate)), pageCount: 0 }];
-
-  const daysByMonth = groupBy(days, ({ date }) => getCalendarMonth(date));
-  return Object.entries(daysByMonth).map(([month, monthDays]) => ({
-    ...getDateRangeOfMonth(month),
-    pageCount: PAGES_PER_SHEET * Math.min(vehicleCount, sumBy(monthDays, 'shiftCount')),
+function packDays(volume: ExportVolume, estimatePageCount: (shiftCount: number) => number): SizedRange[] {
+  const sections = volume.days.map(({ date, shiftCount }) => ({
+    date,
+    pageCount: estimatePageCount(shiftCount),
   }));
+  return packSections(volume.range, sections);
+}
+
+/** The sheets cover whole months and all drivers, so the filter's shifts say nothing about their count. */
+function packMonths({ range: dateRange, vehicleCount }: ExportVolume): SizedRange[] {
+  const { startDate } = getMonthRangeOfDate(dateRange.startDate);
+  const { endDate } = getMonthRangeOfDate(dateRange.endDate);
+  const sections = listMonths(dateRange).map((month) => ({
+    date: getDateRangeOfMonth(month).startDate,
+    pageCount: PAGES_PER_SHEET * vehicleCount,
+  }));
+  return packSections({ startDate, endDate }, sections);
 }
 
 function listSizedRanges(format: PdfFormat, volume: ExportVolume): SizedRange[] {
@@ -79,7 +90,7 @@ function listSizedRanges(format: PdfFormat, volume: ExportVolume): SizedRange[] 
     case 'rollCallRegister':
       return packDays(volume, estimateRegisterPageCount);
     case 'monthlyInspection':
-      return listMonths(volume);
+      return packMonths(volume);
   }
 }
 

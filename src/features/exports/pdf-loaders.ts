@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { getReport, listDefects, listInspections, listReports, listRollCalls } from '@/api/generated';
 import { fetchAllPages } from '@/api/paging';
-import { getCalendarMonth } from '@/domain/calendar';
+import { listMonths } from '@/domain/calendar';
 import type { Shift } from '@/domain/shift';
 import { getDocumentOptions } from '@/features/reports/deliver-document';
 import { loadInspectionPhotos } from '@/features/reports/inspection-photos';
@@ -11,6 +11,7 @@ import type { ReportFilter } from '@/features/reports/report-filter';
 import { renderDailyReportSheet } from '@/pdf/daily-report';
 import { buildDailyReportBatch, type RenderedReport } from '@/pdf/daily-report-batch';
 import type { DocumentScope, PdfDocument } from '@/pdf/document';
+import { listMonthlyInspectionRecords } from '@/pdf/monthly-inspection-records';
 import { buildMonthlyInspectionSheets } from '@/pdf/monthly-inspection-sheet';
 import { buildRollCallRegister } from '@/pdf/roll-call-register';
 import type { AppServices } from '@/services/app-services';
@@ -86,21 +87,21 @@ async function loadRollCallRegister(request: PdfRequest): Promise<PdfDocument | 
 async function loadMonthlyInspectionSheets(request: PdfRequest): Promise<PdfDocument | null> {
   const { services, filter, part, signal } = request;
   const query = { ...part.range, vehicleId: filter.vehicleId };
-  const [inspections, defects] = await Promise.all([
+  const [inspections, shifts, defects] = await Promise.all([
     fetchAllPages(listInspections, { client: services.api, query, signal }),
+    fetchAllPages(listReports, { client: services.api, query, signal }),
     fetchAllPages(listDefects, { client: services.api, query, signal }),
   ]);
-  const vehicleIds = new Set(takeSlice(uniq(inspections.map(({ vehicleId }) => vehicleId)).sort(), part));
-  if (vehicleIds.size === 0) return null;
-
-  return buildMonthlyInspectionSheets(
-    {
-      month: getCalendarMonth(part.range.startDate),
-      inspections: inspections.filter(({ vehicleId }) => vehicleIds.has(vehicleId)),
-      defects,
-    },
-    getDocumentOptions(services),
+  const options = getDocumentOptions(services);
+  const allRecords = listMonths(part.range).flatMap((month) =>
+    listMonthlyInspectionRecords({ inspections, shifts, defects }, month, options.company.timeZone),
   );
+  const sheetRecords = takeSlice(allRecords, part);
+  const [firstInspection] = sheetRecords.flatMap((records) => records.inspections);
+  if (!firstInspection) return null;
+
+  const scope = buildScope({ ...request, filter: query }, firstInspection);
+  return buildMonthlyInspectionSheets(sheetRecords, scope, options);
 }
 
 /** Each loader resolves to `null` when no record matches. */
