@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { type Tone, TONE_COLORS } from '@/theme/colors';
 
@@ -40,6 +40,12 @@ export function SegmentedChoice<Value extends ChoiceValue>({
   isLabelProminent,
   ...fieldProps
 }: SegmentedChoiceProps<Value>): ReactNode {
+  function selectOption(optionValue: Value): void {
+    // The previous field's keyboard would cover the next choices.
+    Keyboard.dismiss();
+    onChange(optionValue);
+  }
+
   return (
     <FieldFrame {...fieldProps} labelVariant={isLabelProminent ? 'subheading' : 'label'}>
       <View role="radiogroup" aria-label={fieldProps.label} className="flex-row gap-2">
@@ -52,7 +58,7 @@ export function SegmentedChoice<Value extends ChoiceValue>({
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={() => selectOption(option.value)}
               className={`min-h-12 flex-1 flex-row items-center justify-center gap-1 rounded-control border p-1 ${isSelected ? SELECTED_CLASSES[tone] : 'border-border bg-surface'}`}
             >
               {isSelected && option.icon && <Icon name={option.icon} size={18} color={color} />}
