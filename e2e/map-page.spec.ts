@@ -47,6 +47,17 @@ test('the captions of two adjacent markers take different sides', async ({ page 
   await expect(page.locator('[data-side=top]')).toHaveCount(1);
 });
 
+test("a caption avoids the corner of the app's fit button", async ({ page }) => {
+  const marker = buildMarker('Ken Sato', 139.74);
+  await page.setViewportSize({ width: 160, height: 60 });
+  await loadMapPage(page);
+  await sendCommand(page, { type: 'updateMarkers', changedMarkers: [marker], removedIds: [] });
+
+  await sendCommand(page, { type: 'focusPosition', position: marker });
+
+  await expect(page.locator('.marker-caption')).toHaveAttribute('data-side', 'left');
+});
+
 test('with reduced motion, the map centres a position without an animation', async ({ page }) => {
   const marker = buildMarker('Ken Sato', 139.74);
   await loadMapPage(page);

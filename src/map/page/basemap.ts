@@ -41,7 +41,7 @@ async function fetchMetadata(tilesUrl: string): Promise<TileMetadata | null> {
 
 /** The tile layer reports no failures, so this requests the tile that it draws at the map's centre. */
 async function hasCenterTile(map: L.Map, tilesUrl: string, maxDataZoom: number): Promise<boolean> {
-  const zoom = Math.min(map.getZoom() - 1, maxDataZoom);
+  const zoom = Math.min(Math.round(map.getZoom()) - 1, maxDataZoom);
   const { x, y } = map.project(map.getCenter().wrap(), zoom).divideBy(TILE_SIZE_PX).floor();
   return (await fetchIfAvailable(`${tilesUrl}/${zoom}/${x}/${y}.mvt`)) !== null;
 }

@@ -2,6 +2,8 @@ import L from 'leaflet';
 
 /** In order of preference. main.css positions a caption by its `data-side`. */
 const SIDES = ['bottom', 'top', 'right', 'left', 'bottom-right', 'top-left'];
+/** MapView draws its fit button over this square of the top-right corner. */
+const BUTTON_AREA_SIZE_PX = 64;
 
 function measureBounds(element: Element): L.Bounds {
   const { left, top, right, bottom } = element.getBoundingClientRect();
@@ -12,6 +14,8 @@ function measureBounds(element: Element): L.Bounds {
 export function arrangeCaptions(container: HTMLElement): void {
   const viewBounds = measureBounds(container);
   const occupiedBounds = Array.from(container.querySelectorAll('.marker-symbol, .cluster'), measureBounds);
+  const corner = viewBounds.getTopRight();
+  occupiedBounds.push(L.bounds(corner, corner.add([-BUTTON_AREA_SIZE_PX, BUTTON_AREA_SIZE_PX])));
 
   for (const caption of container.querySelectorAll<HTMLElement>('.marker-caption')) {
     const freePlacements = SIDES.map((side) => {

@@ -26,6 +26,11 @@ body,
   text-shadow: none;
 }
 
+/* Hides the seams between tiles at a fractional zoom. Leaflet does this only for image tiles. */
+canvas.leaflet-tile {
+  mix-blend-mode: plus-lighter;
+}
+
 .route-casing {
   stroke: var(--surface);
 }

@@ -7,13 +7,16 @@ import { createBasemap } from './basemap';
 import { CAPTION_PADDING, createMarkerLayer } from './marker-layer';
 import { createViewport, IS_MOTION_ALLOWED } from './viewport';
 
-const ROUTE_PADDING: L.FitBoundsOptions = { padding: [30, 24] };
+// The app draws a button over the top-right corner.
+const ROUTE_PADDING: L.FitBoundsOptions = { paddingTopLeft: [30, 24], paddingBottomRight: [56, 32] };
 
 const map = L.map('map', {
   attributionControl: false,
   zoomControl: false,
   minZoom: 2,
   maxZoom: 18,
+  // With whole zoom levels, fitted content can fill as little as half of the view.
+  zoomSnap: 0.25,
   zoomAnimation: IS_MOTION_ALLOWED,
 });
 L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);

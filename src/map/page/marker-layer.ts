@@ -16,11 +16,11 @@ export interface MarkerLayer {
   listPositions: () => L.LatLng[];
 }
 
-export const CAPTION_PADDING: L.FitBoundsOptions = { paddingTopLeft: [64, 32], paddingBottomRight: [80, 80] };
+export const CAPTION_PADDING: L.FitBoundsOptions = { paddingTopLeft: [64, 66], paddingBottomRight: [80, 80] };
 
 // A small fleet arranges its captions, and clusters only markers that would hide each other.
 const MAX_SMALL_FLEET_SIZE = 30;
-const SMALL_FLEET_CLUSTER_RADIUS_PX = 16;
+const SMALL_FLEET_CLUSTER_RADIUS_PX = 28;
 const LARGE_FLEET_CLUSTER_RADIUS_PX = 72;
 const MIN_SEPARABLE_DISTANCE_M = 60;
 
