@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { SECOND_MS } from '@/domain/time';
 import { pressButton } from '@testing/screen-actions';
 import { buildAccount, createTestServices, type TestServicesOptions } from '@testing/services';
 
@@ -13,6 +14,14 @@ async function renderApp(options?: TestServicesOptions) {
 
 function listTabNames() {
   return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+}
+
+async function selectTab(name: string) {
+  jest.useFakeTimers();
+  await fireEvent.press(screen.getByRole('tab', { name }));
+  // The tab navigator finishes its transition from a timer.
+  await act(() => jest.advanceTimersByTime(SECOND_MS));
+  jest.useRealTimers();
 }
 
 it('opens on sign-in when nobody is signed in', async () => {
@@ -68,7 +77,7 @@ it('explains a deactivation that the server reports', async () => {
 
 it('replaces an open sheet with sign-in after a 401', async () => {
   const { services, http } = await renderApp();
-  await fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await selectTab('Settings');
   await pressButton(/edit name/);
   http.stubError('GET /me', 401, 'unauthenticated');
 
