@@ -56,6 +56,11 @@
   background-color: var(--color-on-fill) !important;
 }
 
+/* A browser would drag the image itself instead of panning a zoomed photo. */
+.preview-phone img {
+  pointer-events: none;
+}
+
 /* Shared by the panel and the system dialogs */
 
 .preview-controls {

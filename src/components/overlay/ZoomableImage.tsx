@@ -74,7 +74,7 @@ export function ZoomableImage({ source, label }: ZoomableImageProps): ReactNode 
             accessibilityLabel={label}
             source={source}
             contentFit="contain"
-            style={{ flex: 1, pointerEvents: 'none' }}
+            style={{ flex: 1 }}
             onLoad={({ source: { width, height } }) => aspectRatio.set(width / height)}
           />
         </Animated.View>
