@@ -16,7 +16,9 @@ export function ChipFace({ label, selected, trailingIcon }: ChipFaceProps): Reac
   const color = selected ? 'accent' : 'title';
   const stateClassName = selected ? 'border-primary-tonal bg-primary-tonal' : 'border-border bg-surface';
   return (
-    <View className={`min-h-9 flex-row items-center gap-1 rounded-full border px-3 ${stateClassName}`}>
+    <View
+      className={`min-h-9 flex-row items-center justify-center gap-0.5 rounded-full border pl-3 ${trailingIcon ? 'pr-2' : 'pr-3'} ${stateClassName}`}
+    >
       <Text
         size={14}
         weight={selected ? 'semibold' : 'medium'}
@@ -26,7 +28,7 @@ export function ChipFace({ label, selected, trailingIcon }: ChipFaceProps): Reac
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </View>
   );
 }

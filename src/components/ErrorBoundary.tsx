@@ -1,6 +1,5 @@
 import { Component, type ReactNode } from 'react';
-
-import { i18n } from '@/i18n/i18n';
+import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 import { FooterAction } from './FooterAction';
@@ -13,6 +12,21 @@ interface ErrorBoundaryProps {
 
 interface ErrorBoundaryState {
   hasError: boolean;
+}
+
+function RecoveryScreen({ onReopen }: { onReopen: () => void }): ReactNode {
+  const { t } = useTranslation('errors');
+  return (
+    <Screen>
+      <EmptyState
+        icon="construct-outline"
+        tone="warning"
+        title={t('crash.title')}
+        message={t('crash.message')}
+      />
+      <FooterAction primary={{ label: t('crash.action'), onPress: onReopen }} />
+    </Screen>
+  );
 }
 
 /** After a rendering error, shows a recovery screen whose button mounts `children` again. */
@@ -29,21 +43,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <Screen>
-        <EmptyState
-          icon="construct-outline"
-          tone="warning"
-          title={i18n.t('errors:crash.title')}
-          message={i18n.t('errors:crash.message')}
-        />
-        <FooterAction
-          primary={{
-            label: i18n.t('errors:crash.action'),
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
-      </Screen>
-    );
+    return <RecoveryScreen onReopen={() => this.setState({ hasError: false })} />;
   }
 }

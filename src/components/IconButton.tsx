@@ -10,7 +10,7 @@ const VARIANTS = {
   plain: { className: '', color: 'title' },
   filled: { className: 'bg-primary', color: 'on-fill' },
   surface: { className: 'bg-surface', color: 'accent' },
-  floating: { className: 'bg-surface', color: 'title' },
+  floating: { className: 'border border-border bg-surface', color: 'title' },
 } as const;
 
 interface IconButtonProps {

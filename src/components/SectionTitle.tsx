@@ -18,7 +18,7 @@ export function SectionTitle({ title, trailing, action }: SectionTitleProps): Re
         {title}
       </Text>
       {trailing}
-      {action && <Button variant="text" size="small" {...action} />}
+      {action && <Button variant="text" size="small" className="items-end" {...action} />}
     </View>
   );
 }

@@ -15,6 +15,8 @@ export function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: UnderlineTabsProps<Value>): ReactNode {
+  // Three equal tabs would wrap a long label.
+  const widthClassName = tabs.length > 2 ? 'shrink grow' : 'flex-1';
   return (
     <View role="tablist" className="flex-row border-b border-border">
       {tabs.map((tab, index) => {
@@ -26,7 +28,7 @@ export function UnderlineTabs<Value extends string>({
             index={index}
             tabCount={tabs.length}
             onPress={() => onChange(tab.value)}
-            className={`-mb-px min-h-12 shrink grow justify-center border-b-2 px-2 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+            className={`-mb-px min-h-12 justify-center border-b-2 px-2 ${widthClassName} ${isSelected ? 'border-accent' : 'border-transparent'}`}
           >
             <Text weight="semibold" color={isSelected ? 'accent' : 'secondary'} className="text-center">
               {tab.label}
