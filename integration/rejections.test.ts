@@ -31,12 +31,19 @@ describe("a shift started while another phone's is unclosed", () => {
     return { scenario, phone, shiftId, otherShiftId };
   }
 
-  it('goes on recording, with the cause of its rejection', async () => {
+  it('has the cause of its rejection', async () => {
     const { phone, shiftId } = await startRejectedShift();
 
     await phone.reopenApp();
 
     expect(findShiftRejection(phone.db, shiftId)).toBe('shift_already_open');
+  });
+
+  it('goes on recording', async () => {
+    const { phone, shiftId } = await startRejectedShift();
+
+    await phone.reopenApp();
+
     expect(listEventTypes(phone.getLocalReport(shiftId))).toEqual(['start', 'arriveLoad']);
     expect(phone.platform.location.isTracking()).toBe(true);
   });
