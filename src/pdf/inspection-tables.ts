@@ -55,7 +55,7 @@ export function renderNgTable(
       { header: t('inspection.item'), widthPercent: 27, renderCell: ({ label }) => html`<b>${label}</b>` },
       {
         header: t('inspection.result'),
-        widthPercent: 8,
+        widthPercent: 10,
         align: 'center',
         renderCell: ({ result }) => renderOutcome(result, context),
       },

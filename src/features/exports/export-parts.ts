@@ -1,6 +1,4 @@
-import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
 
 import {
   addCalendarDays,
