@@ -13,7 +13,8 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 type ViewInstance = ComponentRef<typeof View>;
 
-const SCROLL_MARGIN = 16;
+/** Keeps in view the title above a field whose own label is hidden. */
+const SCROLL_MARGIN = 96;
 
 interface InvalidField {
   view: ViewInstance;
