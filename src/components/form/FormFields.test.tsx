@@ -35,7 +35,7 @@ afterEach(() => {
 });
 
 it('scrolls to the topmost invalid field', async () => {
-  const { scrollTo } = await renderSubmittedFields({ Checker: 516, Health: 196 });
+  const { scrollTo } = await renderSubmittedFields({ Checker: 516, Health: 204 });
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 100 });
 });
@@ -43,13 +43,13 @@ it('scrolls to the topmost invalid field', async () => {
 it('does not scroll while the keyboard is closing', async () => {
   jest.mocked(KeyboardController.dismiss).mockReturnValueOnce(new Promise(() => {}));
 
-  const { scrollTo } = await renderSubmittedFields({ Health: 196 });
+  const { scrollTo } = await renderSubmittedFields({ Health: 204 });
 
   expect(scrollTo).not.toHaveBeenCalled();
 });
 
 it('announces only the topmost error', async () => {
-  await renderSubmittedFields({ Checker: 516, Health: 196 });
+  await renderSubmittedFields({ Checker: 516, Health: 204 });
 
   expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([['Health: Required']]);
 });

@@ -14,7 +14,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 type ViewInstance = ComponentRef<typeof View>;
 
 /** Keeps in view the title above a field whose own label is hidden. */
-const SCROLL_MARGIN = 96;
+const SCROLL_MARGIN = 104;
 
 interface InvalidField {
   view: ViewInstance;
