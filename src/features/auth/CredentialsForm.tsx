@@ -20,7 +20,7 @@ import { SessionExpiredNotice } from './SessionExpiredNotice';
 const MODES = ['signIn', 'signUp'] as const;
 type Mode = (typeof MODES)[number];
 
-const SCHEMAS = {
+const schemasByMode = {
   signIn: z.object({ email: emailRule, password: currentPasswordRule }),
   signUp: z.object({ email: emailRule, password: newPasswordRule }),
 };
@@ -32,7 +32,7 @@ export function CredentialsForm(): ReactNode {
   const sessionState = useSession();
   const [mode, setMode] = useState<Mode>('signIn');
   const lastEmail = sessionState.status === 'signedOut' ? sessionState.email : null;
-  const form = useZodForm(SCHEMAS[mode], { email: lastEmail ?? '', password: '' });
+  const form = useZodForm(schemasByMode[mode], { email: lastEmail ?? '', password: '' });
   const { submit, isSubmitting, errorMessage, clearErrors } = useFormSubmit({
     form,
     onSubmit: (credentials) =>
@@ -46,7 +46,7 @@ export function CredentialsForm(): ReactNode {
   }
 
   return (
-    <View className="gap-5 px-4 pb-4 pt-2">
+    <View className="gap-4 px-4 pb-4 pt-2">
       <UnderlineTabs
         tabs={MODES.map((value) => ({ value, label: t(`${value}.tab`) }))}
         value={mode}
@@ -62,6 +62,8 @@ export function CredentialsForm(): ReactNode {
         isNew={mode === 'signUp'}
         returnKeyType="go"
         onSubmitEditing={submit}
+        // Gives both modes the same height, so that the tabs do not move when pressed.
+        className={mode === 'signUp' ? 'mb-2' : undefined}
       />
       {mode === 'signIn' && (
         <Button
@@ -69,7 +71,7 @@ export function CredentialsForm(): ReactNode {
           size="small"
           label={t('forgotPassword.link')}
           onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-          className="-mb-4 -mt-5 self-end"
+          className="-my-4 self-end"
         />
       )}
       {errorMessage !== null && <Notice tone="danger" title={errorMessage} />}

@@ -11,15 +11,15 @@ import { emailRule } from './credential-rules';
 import { EmailField } from './EmailField';
 import { useResetCodeRequest } from './use-reset-code-request';
 
-const SCHEMA = z.object({ email: emailRule });
+const emailSchema = z.object({ email: emailRule });
 
 export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: string }>): ReactNode {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const requestResetCode = useResetCodeRequest();
-  const form = useZodForm(SCHEMA, { email: route.params.email });
+  const form = useZodForm(emailSchema, { email: route.params.email });
 
-  async function sendCode({ email }: z.output<typeof SCHEMA>): Promise<void> {
+  async function sendCode({ email }: z.output<typeof emailSchema>): Promise<void> {
     await requestResetCode(email);
     navigation.navigate('ResetPassword', { email });
   }

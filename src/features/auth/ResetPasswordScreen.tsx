@@ -18,7 +18,7 @@ import { createCodeRule, newPasswordRule } from './credential-rules';
 import { PasswordField } from './PasswordField';
 import { useResetCodeRequest } from './use-reset-code-request';
 
-const SCHEMA = z.object({
+const passwordResetSchema = z.object({
   code: createCodeRule(/^\d{6}$/, () => i18n.t('auth:resetPassword.codeInvalid')),
   newPassword: newPasswordRule,
 });
@@ -27,14 +27,14 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
   const { email } = route.params;
   const { t } = useTranslation('auth');
   const { api, session } = useServices();
-  const form = useZodForm(SCHEMA, { code: '', newPassword: '' });
+  const form = useZodForm(passwordResetSchema, { code: '', newPassword: '' });
   const resendMutation = useMutation({
     mutationFn: useResetCodeRequest(),
     onSuccess: () => showToast({ title: t('resetPassword.codeResent') }),
     onError: showErrorToast,
   });
 
-  async function resetPassword(values: z.output<typeof SCHEMA>): Promise<void> {
+  async function resetPassword(values: z.output<typeof passwordResetSchema>): Promise<void> {
     const { data } = await confirmPasswordReset({ client: api, body: { email, ...values } });
     showToast({ title: t('password.changed'), message: t('password.otherPhonesSignedOut') });
     await session.signInWithToken(data.token);
@@ -57,6 +57,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
         inputMode="numeric"
         autoComplete="one-time-code"
         returnKeyType="next"
+        autoFocus
       />
       <PasswordField
         control={form.control}

@@ -43,15 +43,20 @@ it('signs in with an email and a password', async () => {
   expect(services.session.state.getState().status).toBe('member');
 });
 
-it('normalizes the email and sends the password as typed', async () => {
+it('normalizes the email', async () => {
   const { http } = await renderSignIn();
 
-  await signIn({ Email: ' Ｋｅｎ＠Example.com ', Password: ' Correct horse ' });
+  await signIn({ ...CREDENTIALS, Email: ' Ｋｅｎ＠Example.com ' });
 
-  expect(http.listRequests('POST /auth/sign-in')[0]?.body).toEqual({
-    email: 'ken@example.com',
-    password: ' Correct horse ',
-  });
+  expect(http.listRequests('POST /auth/sign-in')[0]?.body.email).toBe('ken@example.com');
+});
+
+it('sends the password as typed', async () => {
+  const { http } = await renderSignIn();
+
+  await signIn({ ...CREDENTIALS, Password: ' Correct horse ' });
+
+  expect(http.listRequests('POST /auth/sign-in')[0]?.body.password).toBe(' Correct horse ');
 });
 
 it('refuses a malformed email', async () => {
@@ -120,9 +125,7 @@ it('fills in the email after a 401', async () => {
 });
 
 it('says that an open shift keeps recording after a 401', async () => {
-  await renderAfterTokenExpiry({
-    reports: [buildReport()],
-  });
+  await renderAfterTokenExpiry({ reports: [buildReport()] });
 
   expect(screen.getByText('Your shift is still recording')).toBeOnTheScreen();
 });

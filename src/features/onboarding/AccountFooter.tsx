@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { useSignOut } from '@/features/settings/use-sign-out';
+import { useSignOutAction } from '@/features/settings/use-sign-out-action';
 import { useSession } from '@/services/session-hooks';
 
 /** The account actions for a user who has no Settings tab. */
@@ -13,7 +13,7 @@ export function AccountFooter(): ReactNode {
   const { t } = useTranslation(['onboarding', 'settings']);
   const navigation = useNavigation();
   const session = useSession();
-  const signOutAction = useSignOut();
+  const signOutAction = useSignOutAction();
   if (session.status === 'signedOut') return null;
   return (
     <View className="items-center px-4 py-2">

@@ -19,7 +19,7 @@ import { useServices } from '@/services/ServicesProvider';
 import { DisplayNameField, displayNameRule } from './DisplayNameField';
 import { enterCompany } from './enter-company';
 
-const SCHEMA = z.object({
+const newCompanySchema = z.object({
   name: requiredText(INPUT_LIMITS.nameLength, () => i18n.t('onboarding:create.nameRequired')),
   displayName: displayNameRule,
   language: z.enum(['en', 'ja']),
@@ -29,7 +29,7 @@ export function CreateCompanyScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const { api, session, device } = useServices();
   const timeZone = device.getTimeZone();
-  const form = useZodForm(SCHEMA, { name: '', displayName: '', language: useLanguage() });
+  const form = useZodForm(newCompanySchema, { name: '', displayName: '', language: useLanguage() });
   return (
     <FormScreen
       title={t('create.title')}

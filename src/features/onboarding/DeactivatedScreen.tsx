@@ -38,7 +38,7 @@ export function DeactivatedScreen(): ReactNode {
           <Notice
             tone="warning"
             icon="cloud-upload-outline"
-            title={t('settings:signOut.unsentTitle', { count: unsentCount })}
+            title={t('settings:unsent.itemCount', { count: unsentCount })}
             message={t('deactivated.unsentMessage')}
             onPress={() => navigation.navigate('UnsentItems')}
             className="mx-4 mt-4"

@@ -13,7 +13,7 @@ export const displayNameRule = requiredText(INPUT_LIMITS.nameLength, () =>
 );
 
 export function DisplayNameField<Input extends FieldValues, Output>(
-  binding: FieldBinding<Input, Output>,
+  props: FieldBinding<Input, Output> & { autoFocus?: boolean },
 ): ReactNode {
   const { t } = useTranslation('onboarding');
   return (
@@ -23,7 +23,7 @@ export function DisplayNameField<Input extends FieldValues, Output>(
       autoComplete="name"
       autoCapitalize="words"
       returnKeyType="done"
-      {...binding}
+      {...props}
     />
   );
 }

@@ -16,7 +16,7 @@ import { useServices } from '@/services/ServicesProvider';
 import { DisplayNameField, displayNameRule } from './DisplayNameField';
 import { enterCompany } from './enter-company';
 
-const SCHEMA = z.object({
+const joinRequestSchema = z.object({
   inviteCode: createCodeRule(/^[A-Z\d]{6}$/, () => i18n.t('onboarding:join.codeInvalid')),
   displayName: displayNameRule,
 });
@@ -25,7 +25,7 @@ export function JoinCompanyScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const { api, session } = useServices();
-  const form = useZodForm(SCHEMA, { inviteCode: '', displayName: '' });
+  const form = useZodForm(joinRequestSchema, { inviteCode: '', displayName: '' });
   return (
     <FormScreen
       title={t('join.title')}
@@ -45,6 +45,7 @@ export function JoinCompanyScreen(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="next"
+        autoFocus
       />
       <DisplayNameField control={form.control} name="displayName" />
       <Notice

@@ -6,12 +6,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconCircle } from '@/components/IconCircle';
-import { Screen } from '@/components/Screen';
-import { ScreenIntro } from '@/components/ScreenIntro';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { BrandMark } from '@/features/auth/BrandMark';
+import { HeroScreen } from '@/features/auth/HeroScreen';
 
 import { AccountFooter } from './AccountFooter';
 
@@ -44,22 +41,16 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   return (
-    <Screen>
-      <ScreenScrollView hasBottomInset>
-        <View className="grow gap-3 px-4 py-8">
-          <View className="mb-4">
-            <BrandMark />
-          </View>
-          <ScreenIntro title={t('welcome.heading')} message={t('welcome.message')} />
-          <OptionCard option="join" icon="key-outline" onPress={() => navigation.navigate('JoinCompany')} />
-          <OptionCard
-            option="create"
-            icon="business-outline"
-            onPress={() => navigation.navigate('CreateCompany')}
-          />
-        </View>
-        <AccountFooter />
-      </ScreenScrollView>
-    </Screen>
+    <HeroScreen headline={t('welcome.heading')} summary={t('welcome.message')}>
+      <View className="gap-3 p-4">
+        <OptionCard option="join" icon="key-outline" onPress={() => navigation.navigate('JoinCompany')} />
+        <OptionCard
+          option="create"
+          icon="business-outline"
+          onPress={() => navigation.navigate('CreateCompany')}
+        />
+      </View>
+      <AccountFooter />
+    </HeroScreen>
   );
 }

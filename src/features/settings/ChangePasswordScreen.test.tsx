@@ -6,26 +6,36 @@ import { createTestServices } from '@testing/services';
 
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 
+async function renderChangePassword() {
+  const { services, http } = await createTestServices();
+  http.stub('POST /me/password', null, { status: 204 });
+  return { http, ...(await renderScreen(<ChangePasswordScreen />, { services })) };
+}
+
 async function submitPasswords() {
   await fillFields({ 'Current password': 'correct horse', 'New password': 'battery staple' });
   await pressButton('Save');
 }
 
-it('confirms the change and goes back', async () => {
-  const { services, http } = await createTestServices();
-  http.stub('POST /me/password', null, { status: 204 });
-  const { hasGoneBack } = await renderScreen(<ChangePasswordScreen />, { services });
+it('confirms the change', async () => {
+  await renderChangePassword();
 
   await submitPasswords();
 
   expect(screen.getByText('Password changed')).toBeOnTheScreen();
+});
+
+it('goes back after the change', async () => {
+  const { hasGoneBack } = await renderChangePassword();
+
+  await submitPasswords();
+
   expect(hasGoneBack()).toBe(true);
 });
 
 it('says when the current password is wrong', async () => {
-  const { services, http } = await createTestServices();
+  const { http } = await renderChangePassword();
   http.stubError('POST /me/password', 403, 'wrong_password');
-  await renderScreen(<ChangePasswordScreen />, { services });
 
   await submitPasswords();
 

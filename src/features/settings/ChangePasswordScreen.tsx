@@ -12,15 +12,15 @@ import { currentPasswordRule, newPasswordRule } from '@/features/auth/credential
 import { PasswordField } from '@/features/auth/PasswordField';
 import { useServices } from '@/services/ServicesProvider';
 
-const SCHEMA = z.object({ currentPassword: currentPasswordRule, newPassword: newPasswordRule });
+const passwordChangeSchema = z.object({ currentPassword: currentPasswordRule, newPassword: newPasswordRule });
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
   const navigation = useNavigation();
   const { api } = useServices();
-  const form = useZodForm(SCHEMA, { currentPassword: '', newPassword: '' });
+  const form = useZodForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
 
-  async function savePassword(body: z.output<typeof SCHEMA>): Promise<void> {
+  async function savePassword(body: z.output<typeof passwordChangeSchema>): Promise<void> {
     await changePassword({ client: api, body });
     showToast({ title: t('auth:password.changed'), message: t('auth:password.otherPhonesSignedOut') });
     navigation.goBack();

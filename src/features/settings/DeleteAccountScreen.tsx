@@ -22,7 +22,7 @@ import { useLocalQuery } from '@/services/use-local-query';
 
 import { useHasShiftToEnd } from './use-has-shift-to-end';
 
-const SCHEMA = z.object({ password: currentPasswordRule });
+const passwordSchema = z.object({ password: currentPasswordRule });
 
 function OpenShiftState(): ReactNode {
   const { t } = useTranslation('settings');
@@ -33,10 +33,10 @@ function OpenShiftState(): ReactNode {
       <EmptyState
         icon="flag-outline"
         tone="warning"
-        title={t('signOut.openShiftTitle')}
-        message={t('signOut.openShiftMessage')}
+        title={t('openShift.title')}
+        message={t('openShift.message')}
         action={{
-          label: t('signOut.goToToday'),
+          label: t('openShift.goToToday'),
           onPress: () => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
         }}
       />
@@ -51,9 +51,9 @@ export function DeleteAccountScreen(): ReactNode {
   const sessionState = useSession();
   const hasShiftToEnd = useHasShiftToEnd();
   const unsentCount = useLocalQuery(countUnsentItems);
-  const form = useZodForm(SCHEMA, { password: '' });
+  const form = useZodForm(passwordSchema, { password: '' });
 
-  async function deleteAccount(body: z.output<typeof SCHEMA>): Promise<void> {
+  async function deleteAccount(body: z.output<typeof passwordSchema>): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('deleteAccount.confirmTitle'),
       message: t(unsentCount > 0 ? 'deleteAccount.confirmUnsentMessage' : 'deleteAccount.confirmMessage'),
@@ -89,7 +89,7 @@ export function DeleteAccountScreen(): ReactNode {
       {unsentCount > 0 && (
         <Notice
           tone="danger"
-          title={t('signOut.unsentTitle', { count: unsentCount })}
+          title={t('unsent.itemCount', { count: unsentCount })}
           message={t('deleteAccount.unsentMessage')}
           onPress={() => navigation.navigate('UnsentItems')}
         />

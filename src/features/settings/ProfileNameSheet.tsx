@@ -8,7 +8,7 @@ import { useZodForm } from '@/components/form/use-zod-form';
 import { DisplayNameField, displayNameRule } from '@/features/onboarding/DisplayNameField';
 import { useServices } from '@/services/ServicesProvider';
 
-const SCHEMA = z.object({ displayName: displayNameRule });
+const profileSchema = z.object({ displayName: displayNameRule });
 
 interface ProfileNameSheetProps {
   displayName: string;
@@ -18,9 +18,9 @@ interface ProfileNameSheetProps {
 export function ProfileNameSheet({ displayName, onClose }: ProfileNameSheetProps): ReactNode {
   const { t } = useTranslation('settings');
   const { api, session } = useServices();
-  const form = useZodForm(SCHEMA, { displayName });
+  const form = useZodForm(profileSchema, { displayName });
 
-  async function saveName(body: z.output<typeof SCHEMA>): Promise<void> {
+  async function saveName(body: z.output<typeof profileSchema>): Promise<void> {
     await updateMe({ client: api, body });
     await session.refreshAccount();
     onClose();
@@ -28,7 +28,7 @@ export function ProfileNameSheet({ displayName, onClose }: ProfileNameSheetProps
 
   return (
     <FormSheet title={t('profile.title')} form={form} onSubmit={saveName} onClose={onClose}>
-      <DisplayNameField control={form.control} name="displayName" />
+      <DisplayNameField control={form.control} name="displayName" autoFocus />
     </FormSheet>
   );
 }

@@ -18,7 +18,7 @@ import { useLocationAccess } from '@/services/status-hooks';
 import { PreferenceRow } from './PreferenceRow';
 import { ProfileCard } from './ProfileCard';
 import { UnsentItemsSection } from './UnsentItemsSection';
-import { useSignOut } from './use-sign-out';
+import { useSignOutAction } from './use-sign-out-action';
 
 function DisplayRows(): ReactNode {
   const { t } = useTranslation('settings');
@@ -82,7 +82,7 @@ function LocationRows(): ReactNode {
 function AccountRows(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const signOutAction = useSignOut();
+  const signOutAction = useSignOutAction();
   return (
     <>
       <ListRow
@@ -114,7 +114,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common:tabs.settings')} />
-      <ScreenScrollView onRefresh={() => sync.synchronize()}>
+      <ScreenScrollView onRefresh={sync.synchronize}>
         <ProfileCard />
         <SectionBand />
         <UnsentItemsSection />

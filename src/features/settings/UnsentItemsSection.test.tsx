@@ -114,7 +114,7 @@ it('links to the full list when there are many items', async () => {
 it("groups a rejected shift's items under the first cause", async () => {
   await renderRejectedShift();
 
-  expect(screen.getByText('Not accepted: shift of Fri, 22 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('Could not send the shift of Fri, 22 Jan')).toBeOnTheScreen();
   expect(screen.getByText(/You have another open shift/)).toBeOnTheScreen();
 });
 

@@ -11,13 +11,14 @@ import { requestConfirmation } from '@/components/overlay/confirmation';
 import { showErrorToast } from '@/components/overlay/toast';
 import { Tag } from '@/components/Tag';
 import type { LabelledPhoto } from '@/database/photos';
+import type { QueueItem } from '@/database/queue';
 import type { FailedGroup } from '@/database/unsent-items';
 import { describeErrorCode } from '@/i18n/describe-error';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useServices } from '@/services/ServicesProvider';
 
 import { describeOperation } from './describe-operation';
-import type { ItemRow, UnsentRow } from './unsent-rows';
+import type { UnsentRow } from './unsent-rows';
 import { useSendAction } from './use-send-action';
 
 interface StatusRowProps {
@@ -45,11 +46,11 @@ function StatusRow({ icon, isFailed, ...rowProps }: StatusRowProps): ReactNode {
   );
 }
 
-function QueueItemRow({ row: { item, pointCount } }: { row: ItemRow }): ReactNode {
+function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation('settings');
   const { formatDateTime } = useFormatter();
   const time = formatDateTime(item.createdAt);
-  const subtitle = pointCount > 0 ? `${time} · ${t('unsent.points', { count: pointCount })}` : time;
+  const subtitle = item.pointCount > 0 ? `${time} · ${t('unsent.points', { count: item.pointCount })}` : time;
   return (
     <StatusRow
       {...describeOperation(item.operation)}
@@ -115,7 +116,7 @@ export function UnsentRowView({ row }: { row: UnsentRow }): ReactNode {
     case 'failure':
       return <FailureNotice group={row.group} />;
     case 'item':
-      return <QueueItemRow row={row} />;
+      return <QueueItemRow item={row.item} />;
     case 'photo':
       return <PhotoRow photo={row.photo} />;
   }

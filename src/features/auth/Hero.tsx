@@ -1,5 +1,5 @@
+import { Image } from 'expo-image';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Gradient } from '@/components/Gradient';
@@ -7,10 +7,14 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { EVENT_ICONS } from '@/features/timeline/event-icons';
 
-import { BrandMark } from './BrandMark';
-
 const MIN_LARGE_WINDOW = { width: 375, height: 760 };
+const LOGO_STYLE = { width: 44, height: 44, borderRadius: 12 };
 const ILLUSTRATED_EVENT_TYPES = ['start', 'loadDone', 'arriveDelivery', 'end'] as const;
+
+export interface HeroProps {
+  headline: string;
+  summary?: string;
+}
 
 /** A day's events on a line that ends in the report. */
 function DayIllustration(): ReactNode {
@@ -32,9 +36,7 @@ function DayIllustration(): ReactNode {
   );
 }
 
-/** `isCompact` omits the summary, which makes room for a notice in the form. */
-export function Introduction({ isCompact }: { isCompact: boolean }): ReactNode {
-  const { t } = useTranslation('auth');
+export function Hero({ headline, summary }: HeroProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const isLarge = width >= MIN_LARGE_WINDOW.width && height >= MIN_LARGE_WINDOW.height;
   return (
@@ -43,7 +45,12 @@ export function Introduction({ isCompact }: { isCompact: boolean }): ReactNode {
       isVertical
       className={`grow px-4 ${isLarge ? 'gap-6 pb-12 pt-6' : 'gap-4 pb-9 pt-5'}`}
     >
-      <BrandMark color="on-fill" />
+      <View className="flex-row items-center gap-2.5">
+        <Image source={require('../../../assets/logo.png')} accessibilityLabel="" style={LOGO_STYLE} />
+        <Text variant="title" weight="heavy" color="on-fill">
+          Haulbook
+        </Text>
+      </View>
       <View className="mt-auto gap-3">
         <Text
           role="heading"
@@ -54,11 +61,11 @@ export function Introduction({ isCompact }: { isCompact: boolean }): ReactNode {
           numberOfLines={2}
           adjustsFontSizeToFit
         >
-          {t('introduction.headline')}
+          {headline}
         </Text>
-        {!isCompact && (
+        {summary !== undefined && (
           <Text size={16} color="on-fill-muted">
-            {t('introduction.summary')}
+            {summary}
           </Text>
         )}
       </View>

@@ -12,8 +12,8 @@ import { useLocalQuery } from '@/services/use-local-query';
 import { useHasShiftToEnd } from './use-has-shift-to-end';
 
 /** The action sends a driver with an open shift to Today, and warns about unsent items. */
-export function useSignOut(): Action {
-  const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
+export function useSignOutAction(): Action {
+  const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { session } = useServices();
   const hasShiftToEnd = useHasShiftToEnd();
@@ -22,25 +22,25 @@ export function useSignOut(): Action {
 
   async function offerToEndShift(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('openShiftTitle'),
-      message: t('openShiftMessage'),
-      confirmLabel: t('goToToday'),
+      title: t('openShift.title'),
+      message: t('openShift.message'),
+      confirmLabel: t('openShift.goToToday'),
     });
     if (isConfirmed) navigation.navigate('Tabs', { screen: 'Today' });
   }
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: unsentCount > 0 ? t('unsentTitle', { count: unsentCount }) : t('title'),
-      message: unsentCount > 0 ? t('unsentMessage') : t('message'),
-      confirmLabel: t('action'),
+      title: unsentCount > 0 ? t('unsent.itemCount', { count: unsentCount }) : t('signOut.title'),
+      message: unsentCount > 0 ? t('signOut.unsentMessage') : t('signOut.message'),
+      confirmLabel: t('signOut.action'),
       destructive: true,
     });
     if (isConfirmed) signOutMutation.mutate();
   }
 
   return {
-    label: t('action'),
+    label: t('signOut.action'),
     onPress: hasShiftToEnd ? offerToEndShift : confirmSignOut,
     loading: signOutMutation.isPending,
   };
