@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Overlay } from '@/components/overlay/Overlay';
+import { showErrorToast } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Touchable } from '@/components/Touchable';
@@ -40,6 +41,12 @@ export function CameraOverlay({ title, onSaved, onClose }: CameraOverlayProps): 
     );
   }, [camera]);
 
+  // Access is read on mount, so the overlay closes to pick up a permission granted in the settings.
+  function openSettings(): void {
+    onClose();
+    device.openAppSettings().catch(showErrorToast);
+  }
+
   return (
     <Overlay label={title} placement="fill" onDismiss={onClose}>
       <ThemeScope colorScheme="dark" className="flex-1">
@@ -60,9 +67,7 @@ export function CameraOverlay({ title, onSaved, onClose }: CameraOverlayProps): 
                 title={t(`camera.${state}.title`)}
                 message={t(`camera.${state}.message`)}
                 action={
-                  state === 'denied'
-                    ? { label: t('common:openSettings'), onPress: device.openAppSettings }
-                    : undefined
+                  state === 'denied' ? { label: t('common:openSettings'), onPress: openSettings } : undefined
                 }
               />
             )}

@@ -3,11 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listRecentInspections } from '@/database/inspections';
 import { getUnsentItems } from '@/database/unsent-items';
 import type { AppServices } from '@/services/app-services';
-import { buildDefect, buildInspectionItem, VEHICLE_ID } from '@testing/factories';
+import { buildDefect, buildInspectionItem, buildRollCall, buildTime, VEHICLE_ID } from '@testing/factories';
 import { SAMPLE_PHOTO_URI } from '@testing/fake-components';
 import type { FakePlatform } from '@testing/fake-platform';
 import { renderScreen } from '@testing/render-screen';
-import { chooseOption } from '@testing/screen-actions';
+import { chooseOption, pressButton } from '@testing/screen-actions';
 import { createTestServices, launchServices, type TestServicesOptions } from '@testing/services';
 
 import { InspectionScreen } from './InspectionScreen';
@@ -28,10 +28,6 @@ async function renderChecklist(options: TestServicesOptions = {}) {
 async function restartApp(platform: FakePlatform) {
   await screen.unmount();
   await openChecklist(launchServices(platform));
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function markTyresNg() {
@@ -112,6 +108,33 @@ it('explains a denied camera', async () => {
   await pressButton('Add photo of Tyres');
 
   expect(await screen.findByText('Camera is not allowed')).toBeOnTheScreen();
+});
+
+it('opens the camera after access is granted in the settings', async () => {
+  const { platform } = await renderChecklist();
+  platform.camera.requestAccess.mockResolvedValueOnce(false);
+  await markTyresNg();
+  await pressButton('Add photo of Tyres');
+
+  await pressButton('Open settings');
+  await pressButton('Add photo of Tyres');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+it('returns to Today when the roll-call expired during the inspection', async () => {
+  const { services } = await createTestServices({
+    now: buildTime('00:05'),
+    inspectionItems: [TYRES],
+    rollCalls: [buildRollCall({ date: '2027-01-21', at: buildTime('23:55', '2027-01-21') })],
+  });
+  const route = { params: { vehicleId: VEHICLE_ID, isStartFlow: true } };
+  const { hasGoneBack } = await renderScreen(<InspectionScreen route={route} />, { services });
+
+  await chooseOption('Tyres', 'OK');
+  await pressButton('Save');
+
+  expect(hasGoneBack()).toBe(true);
 });
 
 it('restores the answers after the app was killed', async () => {

@@ -7,7 +7,8 @@ import { saveInspection } from '@/commands/save-inspection';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Notice } from '@/components/Notice';
 import { Tag } from '@/components/Tag';
-import { type StartStepParams, useStartFlow } from '@/features/start-work/use-start-flow';
+import type { StartStepParams } from '@/features/start-work/start-step';
+import { useStartFlow } from '@/features/start-work/use-start-flow';
 import { listVehicleDefects } from '@/features/vehicles/vehicle-defects';
 import { useServices } from '@/services/ServicesProvider';
 import { useLocalQuery } from '@/services/use-local-query';
@@ -25,7 +26,7 @@ export function InspectionScreen({
   const { t } = useTranslation(['inspection', 'records']);
   const navigation = useNavigation();
   const services = useServices();
-  const { continueStartFlow } = useStartFlow();
+  const { finishStartFlow } = useStartFlow();
   const { items, form } = useInspectionForm(vehicleId);
   const openDefects = useLocalQuery(listVehicleDefects, vehicleId);
   const cameraItemId = useWatch({ control: form.control, name: 'cameraItemId' });
@@ -52,7 +53,7 @@ export function InspectionScreen({
       return answer ? { itemId: id, label, ...answer } : [];
     });
     saveInspection(services, { vehicleId, results });
-    if (isStartFlow) continueStartFlow();
+    if (isStartFlow) finishStartFlow();
     else navigation.goBack();
   }
 

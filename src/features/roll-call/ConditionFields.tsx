@@ -12,11 +12,11 @@ import type { RollCallControl } from './use-roll-call-form';
 export function ConditionFields({ control }: { control: RollCallControl }): ReactNode {
   const { t } = useTranslation(['records', 'rollCall']);
   const [detectorUsed, health, sleepOk] = useWatch({ control, name: ['detectorUsed', 'health', 'sleepOk'] });
-  const flagLabels = listRollCallFlags({
+  const flags = listRollCallFlags({
     detectorUsed: detectorUsed ?? undefined,
     health: health ?? undefined,
     sleepOk: sleepOk ?? undefined,
-  }).map((flag) => t(`rollCallFlag.${flag}`));
+  });
 
   const yesNoOptions = [
     { value: true, label: t('answer.yes') },
@@ -50,12 +50,8 @@ export function ConditionFields({ control }: { control: RollCallControl }): Reac
         label={t('rollCallField.sleepOk')}
         options={yesNoOptions}
       />
-      {flagLabels.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('rollCall:flagged.title')}
-          message={t('rollCall:flagged.message', { flags: flagLabels.join(' · ') })}
-        />
+      {flags.length > 0 && (
+        <Notice tone="warning" title={t('rollCall:flagged.title')} message={t('rollCall:flagged.message')} />
       )}
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { savePostRollCall } from '@/commands/save-roll-call';
 import { FormScreen } from '@/components/form/FormScreen';
+import { FormTextField } from '@/components/form/FormTextField';
 import { findVehicle } from '@/database/company-lists';
 import type { UserDatabase } from '@/database/local-store';
 import { findUnclosedShift } from '@/database/shifts';
@@ -34,13 +35,27 @@ export function PostRollCallScreen(): ReactNode {
   }
 
   return (
-    <FormScreen title={t('records:rollCallType.post')} form={form} onSubmit={saveRollCall}>
+    <FormScreen title={t('rollCallType.post')} form={form} onSubmit={saveRollCall}>
       <RollCallFields control={form.control} type="post" />
       <OdometerField
         control={form.control}
         name="endOdometerKm"
         label={t('corrections:odometer.end')}
         previousKm={lastOdometerKm}
+      />
+      <FormTextField
+        control={form.control}
+        name="dutyReport"
+        label={t('rollCallField.dutyReport')}
+        multiline
+        isOptional
+      />
+      <FormTextField
+        control={form.control}
+        name="handoverNote"
+        label={t('rollCallField.handoverNote')}
+        multiline
+        isOptional
       />
     </FormScreen>
   );

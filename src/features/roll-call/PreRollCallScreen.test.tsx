@@ -92,7 +92,7 @@ it('says that too little sleep is reviewed', async () => {
 
   await chooseOption('Sleep sufficient', 'No');
 
-  expect(screen.getByText('Your manager will review this')).toBeOnTheScreen();
+  expect(screen.getByText('Your manager will review these answers')).toBeOnTheScreen();
 });
 
 it('saves the method and the instructions', async () => {

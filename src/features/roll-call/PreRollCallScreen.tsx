@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { savePreRollCall } from '@/commands/save-roll-call';
 import { FormScreen } from '@/components/form/FormScreen';
+import { FormTextField } from '@/components/form/FormTextField';
 import { Tag } from '@/components/Tag';
 import type { RollCallAnswers } from '@/domain/roll-call';
-import { type StartStepParams, useStartFlow } from '@/features/start-work/use-start-flow';
+import type { StartStepParams } from '@/features/start-work/start-step';
+import { useStartFlow } from '@/features/start-work/use-start-flow';
 import { useServices } from '@/services/ServicesProvider';
 
 import { RollCallFields } from './RollCallFields';
@@ -36,6 +38,13 @@ export function PreRollCallScreen({
       onSubmit={saveRollCall}
     >
       <RollCallFields control={form.control} type="pre" />
+      <FormTextField
+        control={form.control}
+        name="instructions"
+        label={t('rollCallField.instructions')}
+        multiline
+        isOptional
+      />
     </FormScreen>
   );
 }

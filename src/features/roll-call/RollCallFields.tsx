@@ -14,8 +14,8 @@ import { ConditionFields } from './ConditionFields';
 import type { RollCallControl } from './use-roll-call-form';
 
 const METHODS: RollCallMethod[] = ['inPerson', 'phone', 'other'];
-const NOTE_FIELD_NAMES = { pre: ['instructions'], post: ['dutyReport', 'handoverNote'] } as const;
 
+/** The fields that both types of roll-call have. */
 export function RollCallFields({
   control,
   type,
@@ -23,7 +23,7 @@ export function RollCallFields({
   control: RollCallControl;
   type: RollCallType;
 }): ReactNode {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'rollCall']);
   const checkerNames = useLocalQuery(listRecentCheckerNames);
   const method = useWatch({ control, name: 'method' });
 
@@ -35,6 +35,7 @@ export function RollCallFields({
         control={control}
         name="checkerName"
         label={t('rollCallField.checkerName')}
+        placeholder={t('rollCall:checkerPlaceholder')}
         suggestions={checkerNames}
         autoCapitalize="words"
         autoCorrect={false}
@@ -55,16 +56,6 @@ export function RollCallFields({
           isOptional
         />
       )}
-      {NOTE_FIELD_NAMES[type].map((name) => (
-        <FormTextField
-          key={name}
-          control={control}
-          name={name}
-          label={t(`rollCallField.${name}`)}
-          multiline
-          isOptional
-        />
-      ))}
     </>
   );
 }

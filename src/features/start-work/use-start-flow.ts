@@ -3,12 +3,7 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import { startShift } from '@/commands/start-shift';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { showErrorToast } from '@/components/overlay/toast';
-import { findSelectedVehicle } from '@/database/company-lists';
-import { listRecentInspections } from '@/database/inspections';
-import type { UserDatabase } from '@/database/local-store';
-import { listRecentRollCalls } from '@/database/roll-calls';
 import { findUnclosedShift } from '@/database/shifts';
-import { getStartChecks } from '@/domain/start-checks';
 import { useEventToast } from '@/features/timeline/use-event-toast';
 import { listVehicleDefects } from '@/features/vehicles/vehicle-defects';
 import { i18n } from '@/i18n/i18n';
@@ -16,35 +11,15 @@ import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
 
 import { requestLocationConsent } from './location-consent';
-
-/** `isStartFlow` is set when Start work opened the screen, so that saving it leads to the next step. */
-export type StartStepParams = { isStartFlow?: boolean };
-
-type StartStep =
-  | { kind: 'screen'; routeName: 'VehiclePicker' | 'PreRollCall' | 'InspectionForm'; vehicleId?: string }
-  | { kind: 'blocked' }
-  | { kind: 'ready'; vehicleId: string };
+import { findNextStep, type StartStep } from './start-step';
 
 interface StartFlow {
   /** Call it from Today. */
   beginStartFlow: () => void;
   /** Call it from a step's screen once that has saved. */
   continueStartFlow: () => void;
-}
-
-function findNextStep(db: UserDatabase, timeZone: string): StartStep {
-  const vehicleId = findSelectedVehicle(db)?.id;
-  if (!vehicleId) return { kind: 'screen', routeName: 'VehiclePicker' };
-
-  const checks = getStartChecks(listRecentRollCalls(db), listRecentInspections(db), {
-    at: db.clock.now(),
-    timeZone,
-    vehicleId,
-  });
-  if (checks.alcoholBlock) return { kind: 'blocked' };
-  if (!checks.preRollCall) return { kind: 'screen', routeName: 'PreRollCall', vehicleId };
-  if (!checks.inspection) return { kind: 'screen', routeName: 'InspectionForm', vehicleId };
-  return { kind: 'ready', vehicleId };
+  /** Call it from the last step. It always returns to Today, which explains a check that expired meanwhile. */
+  finishStartFlow: () => void;
 }
 
 function confirmOpenDefects(defectLabels: string[]): Promise<boolean> {
@@ -79,23 +54,30 @@ export function useStartFlow(): StartFlow {
     events.forEach(showEventToast);
   }
 
-  function runNextStep({ isOnStepScreen }: { isOnStepScreen: boolean }): void {
-    const step = findNextStep(services.session.getUserDatabase(), timeZone);
-    if (step.kind === 'screen') {
-      const params = { vehicleId: step.vehicleId, isStartFlow: true };
-      navigation.dispatch(
-        isOnStepScreen
-          ? StackActions.replace(step.routeName, params)
-          : CommonActions.navigate(step.routeName, params),
-      );
-      return;
-    }
-    if (isOnStepScreen) navigation.goBack();
+  function getNextStep(): StartStep {
+    return findNextStep(services.session.getUserDatabase(), timeZone);
+  }
+
+  function startShiftIfReady(step: StartStep): void {
     if (step.kind === 'ready') confirmAndStartShift(step.vehicleId).catch(showErrorToast);
   }
 
-  return {
-    beginStartFlow: () => runNextStep({ isOnStepScreen: false }),
-    continueStartFlow: () => runNextStep({ isOnStepScreen: true }),
-  };
+  function beginStartFlow(): void {
+    const step = getNextStep();
+    if (step.kind === 'screen') navigation.dispatch(CommonActions.navigate(step.routeName, step.params));
+    else startShiftIfReady(step);
+  }
+
+  function continueStartFlow(): void {
+    const step = getNextStep();
+    if (step.kind === 'screen') navigation.dispatch(StackActions.replace(step.routeName, step.params));
+    else finishStartFlow();
+  }
+
+  function finishStartFlow(): void {
+    navigation.goBack();
+    startShiftIfReady(getNextStep());
+  }
+
+  return { beginStartFlow, continueStartFlow, finishStartFlow };
 }

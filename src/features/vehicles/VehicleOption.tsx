@@ -24,7 +24,7 @@ export function VehicleOption({ vehicle, selected, onSelect }: VehicleOptionProp
       subtitle={
         <View className="mt-0.5 flex-row flex-wrap items-center gap-1.5">
           <Plate plate={vehicle.plate} />
-          {vehicle.inUse && <Tag tone="success" label={t('inUse')} />}
+          {vehicle.inUse && <Tag label={t('inUse')} />}
           <OpenDefectsTag vehicleId={vehicle.id} />
         </View>
       }

@@ -22,13 +22,20 @@ async function renderEmptyPicker(role: Role) {
   await renderPicker(context);
 }
 
-it('remembers the chosen vehicle and leads back', async () => {
+it('remembers the chosen vehicle', async () => {
   const context = await createTestServices({ vehicles: [buildVehicle(), RANGER] });
-  const { hasGoneBack } = await renderPicker(context);
+  await renderPicker(context);
 
   await fireEvent.press(screen.getByRole('radio', { name: /Hino Ranger/ }));
 
   expect(findSelectedVehicle(context.db)).toEqual(RANGER);
+});
+
+it('goes back after a choice', async () => {
+  const { hasGoneBack } = await renderPicker(await createTestServices());
+
+  await fireEvent.press(screen.getByRole('radio'));
+
   expect(hasGoneBack()).toBe(true);
 });
 

@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,9 +12,11 @@ import { usePullToRefresh } from '@/components/use-pull-to-refresh';
 import { findSelectedVehicle, listVehicles } from '@/database/company-lists';
 import type { Vehicle } from '@/domain/company';
 import { VehicleFormSheet } from '@/features/company/VehicleFormSheet';
-import { type StartStepParams, useStartFlow } from '@/features/start-work/use-start-flow';
+import type { StartStepParams } from '@/features/start-work/start-step';
+import { useStartFlow } from '@/features/start-work/use-start-flow';
 import { useServices } from '@/services/ServicesProvider';
 import { useLocalQuery } from '@/services/use-local-query';
+import { useSynchronizeOnFocus } from '@/services/use-synchronize-on-focus';
 
 import { NoVehicles } from './NoVehicles';
 import { VehicleOption } from './VehicleOption';
@@ -29,8 +31,7 @@ export function VehiclePickerScreen({ route }: StaticScreenProps<StartStepParams
   const selectedVehicle = useLocalQuery(findSelectedVehicle);
   const refreshProps = usePullToRefresh(services.sync.synchronize);
   const [isFormOpen, setIsFormOpen] = useState(false);
-
-  useEffect(() => void services.sync.synchronize(), [services]);
+  useSynchronizeOnFocus();
 
   function chooseVehicle(vehicle: Vehicle): void {
     try {
