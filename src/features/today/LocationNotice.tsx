@@ -8,9 +8,13 @@ import { useServices } from '@/services/ServicesProvider';
 import { useLocationAccess } from '@/services/status-hooks';
 
 export function LocationNotice({ isOnDuty }: { isOnDuty: boolean }): ReactNode {
-  const { t } = useTranslation(['today', 'common']);
+  const { t } = useTranslation('today', { keyPrefix: 'location' });
   const { location, tracking } = useServices();
   const access = useLocationAccess();
+
+  function requestAccess(): Promise<void> {
+    return access === 'undetermined' ? requestLocationConsent(tracking) : location.openSettings();
+  }
 
   // Off duty, an undetermined permission needs no notice, because Start work asks for it.
   if (access === null || access === 'granted' || (access === 'undetermined' && !isOnDuty)) return null;
@@ -18,16 +22,9 @@ export function LocationNotice({ isOnDuty }: { isOnDuty: boolean }): ReactNode {
     <Notice
       tone="warning"
       icon="location"
-      title={t(`location.${access}.title`)}
-      message={t(`location.${access}.message`)}
-      action={
-        access === 'undetermined'
-          ? {
-              label: t('location.allow'),
-              onPress: () => requestLocationConsent(tracking).catch(showErrorToast),
-            }
-          : { label: t('common:openSettings'), onPress: () => location.openSettings().catch(showErrorToast) }
-      }
+      title={t(`${access}.title`)}
+      message={t(`${access}.message`)}
+      onPress={() => requestAccess().catch(showErrorToast)}
     />
   );
 }

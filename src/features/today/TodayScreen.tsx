@@ -9,6 +9,7 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { useMembership } from '@/services/session-hooks';
 import { useLocalQuery } from '@/services/use-local-query';
 
+import { FirstDownloadBoundary } from './FirstDownloadBoundary';
 import { OffDutyView } from './off-duty/OffDutyView';
 import { OnDutyView } from './on-duty/OnDutyView';
 import { StatusChip } from './StatusChip';
@@ -20,7 +21,7 @@ export function TodayScreen(): ReactNode {
   const { formatDay } = useFormatter();
   const { timeZone } = useMembership().company;
   const today = useClockValue((now) => getCalendarDate(now, timeZone));
-  const current = useLocalQuery(findUnclosedShift);
+  const unclosedShift = useLocalQuery(findUnclosedShift);
   useHourReminders();
 
   return (
@@ -28,9 +29,15 @@ export function TodayScreen(): ReactNode {
       <TabHeader
         title={t('tabs.today')}
         subtitle={formatDay(today)}
-        trailing={<StatusChip state={current?.shift.state ?? 'closed'} />}
+        trailing={<StatusChip state={unclosedShift?.shift.state ?? 'closed'} />}
       />
-      {current ? <OnDutyView {...current} /> : <OffDutyView />}
+      {unclosedShift ? (
+        <OnDutyView {...unclosedShift} />
+      ) : (
+        <FirstDownloadBoundary>
+          <OffDutyView />
+        </FirstDownloadBoundary>
+      )}
     </Screen>
   );
 }

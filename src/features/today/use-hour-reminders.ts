@@ -12,15 +12,18 @@ import {
 } from '@/domain/driver-hours';
 import type { Timestamp } from '@/domain/time';
 import { i18n } from '@/i18n/i18n';
+import { useLanguage } from '@/i18n/use-formatter';
 import type { AppServices } from '@/services/app-services';
 import { useServices } from '@/services/ServicesProvider';
 import { useMembership } from '@/services/session-hooks';
 import { useLocalQuery } from '@/services/use-local-query';
 
 function readReminderTimes(db: UserDatabase, limits: HourLimits): HourReminderTimes {
-  const current = findUnclosedShift(db);
-  const duty = current && findLatestDuty(db);
-  return duty ? getHourReminderTimes(current.shift, current.events, duty.startAt, limits) : NO_HOUR_REMINDERS;
+  const unclosedShift = findUnclosedShift(db);
+  const duty = unclosedShift && findLatestDuty(db);
+  return duty
+    ? getHourReminderTimes(unclosedShift.shift, unclosedShift.events, duty.startAt, limits)
+    : NO_HOUR_REMINDERS;
 }
 
 function updateReminder(
@@ -44,9 +47,10 @@ function updateReminders(services: AppServices, times: HourReminderTimes): void 
   ]).catch(services.crashReporter.reportError);
 }
 
-/** Keeps the local notifications in step with the shift. The system delivers them while the app is closed. */
+/** Reschedules the local notifications when their times or the language change. */
 export function useHourReminders(): void {
   const services = useServices();
+  const language = useLanguage();
   const { continuousDriving, dutySpan } = useLocalQuery(
     readReminderTimes,
     useMembership().company.hourLimits,
@@ -54,10 +58,10 @@ export function useHourReminders(): void {
 
   useEffect(() => {
     updateReminders(services, { continuousDriving, dutySpan });
-    // Today also unmounts after a 401, but then the shift goes on and keeps its reminders.
+    // Today also unmounts after a 401, but then the shift continues and keeps its reminders.
     return () => {
       if (services.session.state.getState().status === 'deactivated')
         updateReminders(services, NO_HOUR_REMINDERS);
     };
-  }, [services, continuousDriving, dutySpan]);
+  }, [services, continuousDriving, dutySpan, language]);
 }

@@ -17,6 +17,7 @@ import { createTestServices, type TestServicesOptions } from '@testing/services'
 
 import { TodayScreen } from '../TodayScreen';
 
+const EXPIRED_CHECKS_TITLE = 'Yesterday’s checks no longer count';
 const COMPLETED_CHECKS = { rollCalls: [buildRollCall()], inspections: [buildInspection()] };
 
 async function renderToday(options: TestServicesOptions = {}) {
@@ -66,7 +67,7 @@ describe('Start work', () => {
     await renderToday({ ...COMPLETED_CHECKS, openDefects: [buildDefect()] });
 
     await pressButton('Start work');
-    await fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge and start' }));
+    await fireEvent.press(await screen.findByRole('button', { name: 'Start anyway' }));
 
     expect(await screen.findByText('On duty')).toBeOnTheScreen();
   });
@@ -111,7 +112,13 @@ describe('after a positive reading', () => {
   it('says when the block ends', async () => {
     await renderToday({ rollCalls: [buildRollCall({ alcoholMgL: 0.1 })] });
 
-    expect(screen.getByText(/Blocked until 23 Jan 00:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/wait until 23 Jan 00:00/)).toBeOnTheScreen();
+  });
+
+  it('shows the reading in the checklist', async () => {
+    await renderToday({ rollCalls: [buildRollCall({ alcoholMgL: 0.1 })] });
+
+    expect(screen.getByText('05:50 · 0.10 mg/L · M. Tanaka')).toBeOnTheScreen();
   });
 
   it('says who allowed a re-test', async () => {
@@ -128,13 +135,23 @@ describe('after a positive reading', () => {
   });
 });
 
-it('says at 00:05 why the checks of 23:55 do not count', async () => {
-  await renderToday({
+describe('at 00:05, after a roll-call at 23:55', () => {
+  const options = {
     now: buildTime('00:05'),
     rollCalls: [buildRollCall({ date: '2027-01-21', at: buildTime('23:55', '2027-01-21') })],
+  };
+
+  it('says why the roll-call does not count', async () => {
+    await renderToday(options);
+
+    expect(screen.getByText(EXPIRED_CHECKS_TITLE)).toBeOnTheScreen();
   });
 
-  expect(screen.getByText('Your checks are from yesterday')).toBeOnTheScreen();
+  it('says so also when the inspection is from today', async () => {
+    await renderToday({ ...options, inspections: [buildInspection({ at: buildTime('00:04') })] });
+
+    expect(screen.getByText(EXPIRED_CHECKS_TITLE)).toBeOnTheScreen();
+  });
 });
 
 describe('after End work', () => {
@@ -153,6 +170,18 @@ describe('after End work', () => {
     await renderToday({ now: buildTime('17:05'), reports: [report] });
 
     expect(screen.getByText('23 Jan 02:00')).toBeOnTheScreen();
+  });
+
+  it('does not report a late post-duty roll-call as an expired check', async () => {
+    const lateRollCall = buildRollCall({ id: 'post-roll-call-id', type: 'post', at: buildTime('21:00') });
+
+    await renderToday({
+      now: buildTime('06:00', '2027-01-23'),
+      rollCalls: [lateRollCall],
+      reports: [report],
+    });
+
+    expect(screen.queryByText(EXPIRED_CHECKS_TITLE)).toBeNull();
   });
 
   it('does not block a start before the rest is over', async () => {

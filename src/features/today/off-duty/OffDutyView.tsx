@@ -41,9 +41,11 @@ export function OffDutyView(): ReactNode {
           <VehicleCard vehicle={vehicle} />
         </View>
         <StartChecklist state={state} />
-        {lastShift && <LastShift shift={lastShift} />}
+        {!finishedDuty && <LastShift shift={lastShift} />}
       </ScreenScrollView>
-      <StartWorkButton disabled={alcoholBlock !== null} />
+      <View className="border-t border-border px-4 py-3">
+        <StartWorkButton disabled={alcoholBlock !== null} />
+      </View>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { formatAlcoholReading, type RollCall } from '@/domain/roll-call';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useLocalQuery } from '@/services/use-local-query';
 
-import { CheckRow } from './CheckRow';
+import { type CheckResult, CheckRow } from './CheckRow';
 import type { OffDutyState } from './off-duty-state';
 
 export function StartChecklist({ state }: { state: OffDutyState }): ReactNode {
@@ -18,20 +18,21 @@ export function StartChecklist({ state }: { state: OffDutyState }): ReactNode {
   const { formatTime } = useFormatter();
   const navigation = useNavigation();
   const itemCount = useLocalQuery(listInspectionItems).length;
+  const rollCall = alcoholBlock?.rollCall ?? preRollCall;
 
-  function describeRollCall({ at, alcoholMgL, checkerName }: RollCall): string {
-    return t('checks.rollCallDone', {
-      time: formatTime(at),
-      reading: formatAlcoholReading(alcoholMgL),
-      checker: checkerName,
-    });
+  function describeRollCall({ at, alcoholMgL, checkerName }: RollCall): CheckResult {
+    return {
+      tone: alcoholMgL > 0 ? 'danger' : 'success',
+      summary: `${formatTime(at)} · ${formatAlcoholReading(alcoholMgL)} mg/L · ${checkerName}`,
+    };
   }
 
-  function describeInspection({ at, allOk, results }: Inspection): string {
-    return t(allOk ? 'checks.allOk' : 'checks.ngCount', {
-      time: formatTime(at),
-      ngCount: listNgResults({ results }).length,
-    });
+  function describeInspection({ at, allOk, results }: Inspection): CheckResult {
+    const time = formatTime(at);
+    const ngCount = listNgResults({ results }).length;
+    return allOk
+      ? { tone: 'success', summary: t('checks.allOk', { time }) }
+      : { tone: 'warning', summary: t('checks.ngCount', { time, ngCount }) };
   }
 
   function openCheck(routeName: 'PreRollCall' | 'InspectionForm'): void {
@@ -46,9 +47,8 @@ export function StartChecklist({ state }: { state: OffDutyState }): ReactNode {
         stepNumber={1}
         title={t('records:rollCallType.pre')}
         hint={t('checks.rollCallHint')}
-        result={preRollCall && describeRollCall(preRollCall)}
-        disabled={alcoholBlock !== null}
-        onPress={() => openCheck('PreRollCall')}
+        result={rollCall && describeRollCall(rollCall)}
+        onPress={alcoholBlock ? undefined : () => openCheck('PreRollCall')}
       />
       <CheckRow
         stepNumber={2}

@@ -17,7 +17,7 @@ export function StartWorkButton({ disabled }: { disabled: boolean }): ReactNode 
       aria-label={t('eventType.start')}
       disabled={disabled}
       onPress={beginStartFlow}
-      className="mx-4 my-3 min-h-[72px] flex-row items-center justify-center gap-2 overflow-hidden rounded-card bg-muted"
+      className="min-h-[72px] flex-row items-center justify-center gap-2 overflow-hidden rounded-card bg-muted"
     >
       {!disabled && <Gradient name="action" className="absolute inset-0" />}
       <Icon name={disabled ? 'lock-closed' : 'play'} size={22} color={color} />

@@ -18,7 +18,7 @@ export interface OffDutyState extends StartChecks {
   finishedDuty: Duty | null;
   /** Set while the latest roll-call is a positive one whose re-test was allowed. */
   retestReview: RollCallReview | null;
-  /** The latest check was made before midnight, so it no longer serves a start. */
+  /** The latest roll-call or inspection was made before midnight, so it is no longer valid for a start. */
   hasExpiredCheck: boolean;
 }
 
@@ -33,17 +33,18 @@ export function readOffDutyState(db: UserDatabase, now: Timestamp, timeZone: str
 
   const recentStartAt = addMs(now, -RECENT_PERIOD_MS);
   const preparationStartAt = getLatest(recentStartAt, lastDuty?.endAt ?? recentStartAt);
-  const latestCheck = sortByTime([...rollCalls, ...inspections]).findLast(
-    ({ at }) => at > preparationStartAt,
+  const newRollCall = sortByTime(rollCalls).findLast(
+    ({ type, at }) => type === 'pre' && at > preparationStartAt,
   );
-  const latestReview = sortByTime(rollCalls).findLast(({ at }) => at > preparationStartAt)?.review;
+  const newInspection = sortByTime(inspections).findLast(({ at }) => at > preparationStartAt);
+  const newChecks = [newRollCall, newInspection].filter((check) => check !== undefined);
 
   return {
     ...getStartChecks(rollCalls, inspections, { at: now, timeZone, vehicleId: vehicle?.id ?? null }),
     vehicle,
     lastShift: findLastClosedSummary(db),
-    finishedDuty: lastDuty && lastDuty.endAt > recentStartAt && !latestCheck ? lastDuty : null,
-    retestReview: latestReview?.retestAllowed ? latestReview : null,
-    hasExpiredCheck: latestCheck !== undefined && latestCheck.date < getCalendarDate(now, timeZone),
+    finishedDuty: lastDuty && lastDuty.endAt > recentStartAt && newChecks.length === 0 ? lastDuty : null,
+    retestReview: newRollCall?.review?.retestAllowed ? newRollCall.review : null,
+    hasExpiredCheck: newChecks.some(({ date }) => date < getCalendarDate(now, timeZone)),
   };
 }

@@ -8,12 +8,12 @@ import { useFormatter } from '@/i18n/use-formatter';
 
 import { useDriverHours } from './use-driver-hours';
 
-export function BreakNotice(props: ShiftWithEvents): ReactNode {
+export function BreakNotice({ shift, events }: ShiftWithEvents): ReactNode {
   const { t } = useTranslation('today', { keyPrefix: 'hours' });
   const { formatDuration } = useFormatter();
-  const { driving } = useDriverHours(props);
+  const { driving } = useDriverHours({ shift, events });
 
-  if (!driving || driving.remainingMinutes > BREAK_REMINDER_LEAD_MINUTES || props.shift.state === 'onBreak')
+  if (!driving || driving.remainingMinutes > BREAK_REMINDER_LEAD_MINUTES || shift.state === 'onBreak')
     return null;
   return (
     <Notice

@@ -20,16 +20,21 @@ function findCurrentStop(events: ShiftEvent[], now: Timestamp): Stop | undefined
   return listStops(events, now).find((stop) => stop.isCurrent);
 }
 
+/** Returns the current stop's handling time once handling has started, and its waiting time until then. */
+function computePhaseMinutes(events: ShiftEvent[], now: Timestamp): number {
+  const stop = findCurrentStop(events, now);
+  if (!stop) return 0;
+  return stop.handlingMinutes ?? computeWaitingMinutes(stop.arrival, now, events);
+}
+
 export function CurrentStop({ shift, events }: ShiftWithEvents): ReactNode {
   const { t } = useTranslation(['today', 'records']);
   const { formatClockDuration, formatTime } = useFormatter(shift.timeZone);
   const recordEvent = useRecordEvent();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const minutes = useClockValue((now) => computePhaseMinutes(events, now));
+  // `now` affects only a stop's durations, which are not read here.
   const stop = findCurrentStop(events, shift.startedAt);
-  const minutes = useClockValue((now) => {
-    if (!stop) return 0;
-    return findCurrentStop(events, now)?.handlingMinutes ?? computeWaitingMinutes(stop.arrival, now, events);
-  });
 
   if (!stop) return null;
   const { kind, arrival, handlingStart } = stop;
@@ -44,21 +49,24 @@ export function CurrentStop({ shift, events }: ShiftWithEvents): ReactNode {
     >
       <Touchable
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-[68px] flex-1 justify-center py-2 pl-3.5"
+        className="min-h-[68px] flex-1 flex-row items-center py-2 pl-3.5"
       >
-        <View className="flex-row items-center gap-1.5">
-          {hasLongWait && <Icon name="hourglass" size={16} color="warning" />}
-          <Text variant="heading" color={hasLongWait ? 'warning' : 'title'} tabular className="shrink">
-            {t(`stop.${handlingStart ? kind : 'waiting'}`, { duration: formatClockDuration(minutes) })}
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1.5">
+            {hasLongWait && <Icon name="hourglass" size={16} color="warning" />}
+            <Text variant="heading" color={hasLongWait ? 'warning' : 'title'} tabular className="shrink">
+              {t(`stop.${handlingStart ? kind : 'waiting'}`, { duration: formatClockDuration(minutes) })}
+            </Text>
+          </View>
+          <Text variant="caption" weight="semibold" color="accent" numberOfLines={2}>
+            {details || t('stop.addDetails')}
           </Text>
         </View>
-        <Text variant="caption" weight="semibold" color="accent" numberOfLines={2}>
-          {details || t('stop.addDetails')}
-        </Text>
+        {handlingStart && <Icon name="chevron-forward" size={18} color="disabled" />}
       </Touchable>
       {!handlingStart && (
         <Button
-          variant="tonal"
+          variant={hasLongWait ? 'outline' : 'tonal'}
           label={t(`records:eventType.${handlingStartType}`)}
           disabled={shift.state === 'onBreak'}
           onPress={() => recordEvent(handlingStartType)}

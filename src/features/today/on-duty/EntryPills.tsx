@@ -1,16 +1,29 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { recordEvent } from '@/commands/record-event';
 import { AddPills } from '@/components/AddPills';
 import type { Shift } from '@/domain/shift';
+import type { ShiftEvent, ShiftEventType } from '@/domain/shift-event';
 import { OdometerSheet } from '@/features/corrections/OdometerSheet';
+import { useEventToast } from '@/features/timeline/use-event-toast';
+import { useServices } from '@/services/ServicesProvider';
 
-import { EntrySheet, type EntryType } from './EntrySheet';
+import { IncidentSheet } from './IncidentSheet';
+import { RefuelSheet } from './RefuelSheet';
 
 export function EntryPills({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation(['records', 'corrections']);
-  const [openSheet, setOpenSheet] = useState<EntryType | 'odometer' | null>(null);
+  const services = useServices();
+  const showEventToast = useEventToast();
+  const [openSheet, setOpenSheet] = useState<'refuel' | 'incident' | 'odometer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+
+  function saveEntry(type: ShiftEventType, details: Partial<Pick<ShiftEvent, 'note' | 'fuelLitres'>>): void {
+    const event = recordEvent(services, type, details);
+    if (event) showEventToast(event);
+    closeSheet();
+  }
 
   return (
     <>
@@ -26,10 +39,13 @@ export function EntryPills({ shift }: { shift: Shift }): ReactNode {
           },
         ]}
       />
-      {openSheet === 'odometer' && <OdometerSheet shift={shift} onClose={closeSheet} />}
-      {(openSheet === 'refuel' || openSheet === 'incident') && (
-        <EntrySheet type={openSheet} onClose={closeSheet} />
+      {openSheet === 'refuel' && (
+        <RefuelSheet onSubmit={(details) => saveEntry('refuel', details)} onClose={closeSheet} />
       )}
+      {openSheet === 'incident' && (
+        <IncidentSheet onSubmit={(details) => saveEntry('incident', details)} onClose={closeSheet} />
+      )}
+      {openSheet === 'odometer' && <OdometerSheet shift={shift} onClose={closeSheet} />}
     </>
   );
 }

@@ -107,7 +107,7 @@ describe('the location banner', () => {
     ['denied', 'Location is not allowed'],
     ['approximate', 'Precise location is off'],
     ['servicesOff', 'Location is switched off'],
-    ['foregroundOnly', 'Route records only while the app is open'],
+    ['foregroundOnly', 'No route while the app is closed'],
   ] as const)('appears when access becomes %s mid-shift', async (access, expectedTitle) => {
     const { platform, services } = await renderToday('07:00');
 
@@ -122,7 +122,7 @@ describe('the location banner', () => {
     platform.location.setAccess('denied');
     await act(services.tracking.checkAccess);
 
-    await pressButton('Open settings');
+    await pressButton(/Location is not allowed/);
 
     expect(platform.location.openSettings).toHaveBeenCalled();
   });
@@ -161,10 +161,15 @@ describe('hour limits', () => {
     expect(screen.getByText('Duty 1:50 of 13:00')).toBeOnTheScreen();
   });
 
-  it('warns past the driving limit without disabling a button', async () => {
+  it('warns past the driving limit', async () => {
     await renderToday('10:05');
 
     expect(screen.getByText('Take a break now')).toBeOnTheScreen();
+  });
+
+  it('keeps the event buttons enabled past the driving limit', async () => {
+    await renderToday('10:05');
+
     expect(getButton('Arrive loading')).toBeEnabled();
   });
 
@@ -175,6 +180,14 @@ describe('hour limits', () => {
       { at: buildTime('09:30'), title: 'Break due in 30 minutes' },
       { at: buildTime('18:50'), title: 'Still working?' },
     ]);
+  });
+
+  it('translates scheduled reminders when the language changes', async () => {
+    const { platform, services } = await renderToday('07:00');
+
+    await act(() => services.preferences.update({ language: 'ja' }));
+
+    expect(platform.notifications.listNotifications()[0]?.title).toBe('あと30分で休憩が必要です');
   });
 
   it('cancels the break reminder at Start break', async () => {
@@ -234,4 +247,14 @@ it('records a refuel with its litres', async () => {
   await pressButton('Save');
 
   expect(listEvents(db, SHIFT_ID).at(-1)).toMatchObject({ type: 'refuel', fuelLitres: 85.5 });
+});
+
+it('records an incident with its note', async () => {
+  const { db } = await renderToday('07:00');
+
+  await pressButton('Incident');
+  await fireEvent.changeText(screen.getByLabelText('What happened?'), 'Scraped a mirror');
+  await pressButton('Save');
+
+  expect(listEvents(db, SHIFT_ID).at(-1)).toMatchObject({ type: 'incident', note: 'Scraped a mirror' });
 });

@@ -11,8 +11,8 @@ import { EventSheets } from '@/features/corrections/EventSheets';
 import { EventRow } from '@/features/timeline/EventRow';
 import { useServices } from '@/services/ServicesProvider';
 
-import { ShiftControls } from './ShiftControls';
 import { SyncIndicator } from '../SyncIndicator';
+import { ShiftControls } from './ShiftControls';
 import { TimelineFooter } from './TimelineFooter';
 
 export function OnDutyView(props: ShiftWithEvents): ReactNode {

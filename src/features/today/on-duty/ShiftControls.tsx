@@ -13,7 +13,7 @@ import { EventGrid } from './EventGrid';
 import { HoursNotice } from './HoursNotice';
 import { WorkEndedActions } from './WorkEndedActions';
 
-/** Whatever appears and disappears is below the event buttons, so that those never move under a thumb. */
+/** Conditional content is below the event buttons, so that their position never changes. */
 export function ShiftControls(props: ShiftWithEvents): ReactNode {
   const { shift, events } = props;
   const endEvent = findEndEvent(events);
@@ -25,9 +25,9 @@ export function ShiftControls(props: ShiftWithEvents): ReactNode {
       <RejectionNotice shiftId={shift.id} />
       {!endEvent && (
         <>
-          <LocationNotice isOnDuty />
           <CurrentStop {...props} />
           <HoursNotice {...props} />
+          <LocationNotice isOnDuty />
           <EntryPills shift={shift} />
         </>
       )}
