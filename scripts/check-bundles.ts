@@ -1,4 +1,5 @@
 // Exports the Android and iOS bundles to dist/, checks their content, and prints their sizes.
+import compact from 'lodash/compact';
 import countBy from 'lodash/countBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
@@ -10,7 +11,7 @@ import { runExpoCli } from './expo-cli';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PRODUCTION_SOURCE_PATTERN = /^\/(index\.ts$|assets\/|src\/(?!.*\.test\.))/;
-const PACKAGE_PATTERN = /^(?<directory>.*\/node_modules\/(?<name>(@[^/]+\/)?[^/]+))\//;
+const PACKAGE_PATTERN = /^(?<directory>.*\/node_modules\/(?<name>(@[^/]+\/)?[^/]+))\/(?<file>.*)/;
 
 interface PlatformExport {
   bundle: string;
@@ -29,10 +30,11 @@ function formatTotalSize(relativePaths: string[]): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
+/** Finds a package that is bundled from two directories, or from its `.cjs` build beside another. */
 function listDuplicatePackages(sources: string[]): string[] {
-  const matches = sources.map((source) => PACKAGE_PATTERN.exec(source)?.groups);
-  const packages = uniqBy(matches.filter(Boolean), 'directory');
-  return Object.entries(countBy(packages, 'name')).flatMap(([name, copyCount]) =>
+  const matches = compact(sources.map((source) => PACKAGE_PATTERN.exec(source)?.groups));
+  const copies = uniqBy(matches, ({ directory, file }) => `${directory} ${file?.includes('.cjs')}`);
+  return Object.entries(countBy(copies, 'name')).flatMap(([name, copyCount]) =>
     copyCount > 1 ? [name] : [],
   );
 }
