@@ -34,5 +34,5 @@ test('the audit check is clean once its finding is fixed', async ({ driverPhone,
   await expect(managerPhone.page.getByRole('status')).toContainText('confirmed');
   await getButton(managerPhone, 'Back').click();
 
-  await expect(managerPhone.page.getByText(/^All is well/)).toBeVisible();
+  await expect(managerPhone.page.getByText(/^No findings in/)).toBeVisible();
 });

@@ -56,7 +56,7 @@ test("a day's confirmation prints in the register", async ({ driverPhone, manage
 
   await openReportsTab(managerPhone);
   await getButton(managerPhone, 'Roll-calls').click();
-  await getButton(managerPhone, 'Confirm 2').click();
+  await getButton(managerPhone, 'Confirm 2 roll-calls').click();
   await getButton(managerPhone, 'Confirm').click();
   await expect(managerPhone.page.getByText('Confirmed', { exact: true })).toHaveCount(2);
 

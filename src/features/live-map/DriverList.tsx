@@ -1,24 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LiveDriver, LiveStatus } from '@/api/generated';
 import { ListHeading } from '@/components/ListHeading';
-import type { Timestamp } from '@/domain/time';
 
 import { isWorking, OFF_DUTY_STATUSES } from './driver-status';
-import { DriverRow, type DriverRowActions } from './DriverRow';
+import { OffDutyDriverRow } from './OffDutyDriverRow';
+import { WorkingDriverRow, type WorkingDriverRowProps } from './WorkingDriverRow';
 
 type ListItem =
-  { kind: 'heading'; status: LiveStatus; driverCount: number } | { kind: 'driver'; driver: LiveDriver };
+  | { kind: 'heading'; status: LiveStatus; driverCount: number }
+  | { kind: 'working' | 'offDuty'; driver: LiveDriver };
 
-interface DriverListProps extends DriverRowActions {
+interface DriverListProps extends Omit<WorkingDriverRowProps, 'driver'> {
   drivers: LiveDriver[];
-  serverNow: Timestamp;
 }
 
 function toDriverItem(driver: LiveDriver): ListItem {
-  return { kind: 'driver', driver };
+  return { kind: isWorking(driver) ? 'working' : 'offDuty', driver };
 }
 
 function buildListItems(drivers: LiveDriver[]): ListItem[] {
@@ -32,19 +32,24 @@ function buildListItems(drivers: LiveDriver[]): ListItem[] {
 export function DriverList({ drivers, ...rowProps }: DriverListProps): ReactNode {
   const { t } = useTranslation('liveMap');
 
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return <ListHeading title={t(`status.${item.status}`)} count={item.driverCount} />;
+      case 'working':
+        return <WorkingDriverRow driver={item.driver} {...rowProps} />;
+      case 'offDuty':
+        return <OffDutyDriverRow driver={item.driver} onOpenDriver={rowProps.onOpenDriver} />;
+    }
+  }
+
   return (
     <FlashList
       data={buildListItems(drivers)}
-      keyExtractor={(item) => (item.kind === 'driver' ? item.driver.driverId : item.status)}
+      keyExtractor={(item) => (item.kind === 'heading' ? item.status : item.driver.driverId)}
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) =>
-        item.kind === 'driver' ? (
-          <DriverRow driver={item.driver} {...rowProps} />
-        ) : (
-          <ListHeading title={t(`status.${item.status}`)} count={item.driverCount} />
-        )
-      }
+      renderItem={renderItem}
     />
   );
 }

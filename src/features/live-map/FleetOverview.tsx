@@ -8,15 +8,16 @@ import { EmptyState } from '@/components/EmptyState';
 import { Sheet } from '@/components/overlay/Sheet';
 import type { Coordinates } from '@/domain/geo';
 import { addMs, SECOND_MS } from '@/domain/time';
+import { getSingleDateRange } from '@/features/reports/report-filter';
 import { MapView, type MapViewHandle } from '@/map/MapView';
 import { useNow } from '@/platform/use-now';
 
 import { isWorking } from './driver-status';
 import { DriverList } from './DriverList';
 import { COLLAPSED_PANEL_HEIGHT_PERCENT, DriverPanel } from './DriverPanel';
-import { DriverRow } from './DriverRow';
 import type { LiveState } from './live-state';
 import { useDriverMarkers } from './use-driver-markers';
+import { WorkingDriverRow } from './WorkingDriverRow';
 
 const AGE_UPDATE_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -25,7 +26,10 @@ function useOpenDriver(): (driver: LiveDriver) => void {
   return useCallback(
     ({ status, shift, blockingRollCall }) => {
       if (status === 'blocked' && blockingRollCall) {
-        navigation.navigate('RollCallList', { date: blockingRollCall.date, rollCallId: blockingRollCall.id });
+        navigation.navigate('RollCallList', {
+          filter: getSingleDateRange(blockingRollCall.date),
+          rollCallId: blockingRollCall.id,
+        });
       } else if (shift) {
         navigation.navigate('ReportDetail', { shiftId: shift.id });
       }
@@ -42,9 +46,9 @@ export function FleetOverview({ drivers, clockOffsetMs }: LiveState): ReactNode 
   const serverNow = addMs(useNow(AGE_UPDATE_INTERVAL_MS), clockOffsetMs);
   const markers = useDriverMarkers(drivers, serverNow);
   const openDriver = useOpenDriver();
-  const onDutyCount = drivers.filter(isWorking).length;
-  const clusterDrivers = drivers.filter(({ driverId }) => clusterDriverIds.includes(driverId));
-  const emptyMapReason = onDutyCount > 0 ? 'noPositions' : 'noneOnDuty';
+  const workingDrivers = drivers.filter(isWorking);
+  const clusterDrivers = workingDrivers.filter(({ driverId }) => clusterDriverIds.includes(driverId));
+  const emptyMapReason = workingDrivers.length > 0 ? 'noPositions' : 'noneOnDuty';
 
   const locatePosition = useCallback((position: Coordinates) => {
     setIsPanelExpanded(false);
@@ -82,7 +86,8 @@ export function FleetOverview({ drivers, clockOffsetMs }: LiveState): ReactNode 
         )}
       </View>
       <DriverPanel
-        onDutyCount={onDutyCount}
+        onDutyCount={workingDrivers.length}
+        blockedCount={drivers.filter(({ status }) => status === 'blocked').length}
         isExpanded={isPanelExpanded}
         onToggle={() => setIsPanelExpanded(!isPanelExpanded)}
       >
@@ -99,7 +104,7 @@ export function FleetOverview({ drivers, clockOffsetMs }: LiveState): ReactNode 
           onClose={() => setClusterDriverIds([])}
         >
           {clusterDrivers.map((driver) => (
-            <DriverRow
+            <WorkingDriverRow
               key={driver.driverId}
               driver={driver}
               serverNow={serverNow}

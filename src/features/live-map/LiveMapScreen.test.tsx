@@ -121,11 +121,22 @@ it('moves the map to a driver on request', async () => {
   expect(listCommands().at(-1)).toEqual({ type: 'focusPosition', position: { lat: 35.58, lon: 139.74 } });
 });
 
-it('counts and lists a driver who has no position', async () => {
+it('counts a driver who has no position as on duty', async () => {
   await renderLiveMap([KEN, { ...AYA, position: null }]);
 
   expect(screen.getByText('2 drivers on duty')).toBeVisible();
-  expect(screen.getByText(/^No position yet/)).toBeVisible();
+});
+
+it('lists a driver who has no position', async () => {
+  await renderLiveMap([{ ...AYA, position: null }]);
+
+  expect(screen.getByText('No position yet')).toBeVisible();
+});
+
+it("counts blocked drivers in the panel's header", async () => {
+  await renderLiveMap([KEN, BLOCKED_DRIVER]);
+
+  expect(screen.getByText('1 blocked')).toBeVisible();
 });
 
 it('lists drivers on duty, then blocked, then not started', async () => {
@@ -141,7 +152,10 @@ it("opens a blocked driver's roll-call", async () => {
   await pressButton(/Daiki Kato/);
 
   expect(requestedRoutes).toEqual([
-    { name: 'RollCallList', params: { date: TEST_DATE, rollCallId: 'roll-call' } },
+    {
+      name: 'RollCallList',
+      params: { filter: { startDate: TEST_DATE, endDate: TEST_DATE }, rollCallId: 'roll-call' },
+    },
   ]);
 });
 

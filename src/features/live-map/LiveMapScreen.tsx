@@ -33,7 +33,7 @@ function LiveMapSkeleton(): ReactNode {
 }
 
 export function LiveMapScreen(): ReactNode {
-  const { t } = useTranslation(['liveMap', 'common']);
+  const { t } = useTranslation(['liveMap', 'company', 'common']);
   const { query, isConnected } = useLiveState();
   const shareInviteCode = useShareInviteCode();
 
@@ -49,7 +49,7 @@ export function LiveMapScreen(): ReactNode {
               icon="people-outline"
               title={t('noDrivers.title')}
               message={t('noDrivers.message')}
-              action={{ label: t('noDrivers.action'), icon: 'share-outline', onPress: shareInviteCode }}
+              action={{ label: t('company:invite.share'), icon: 'share-outline', onPress: shareInviteCode }}
             />
           )
         }

@@ -17,3 +17,8 @@ export function isWorking({ status }: LiveDriver): boolean {
 export function hasFreshPosition({ position }: LiveDriver, serverNow: Timestamp): boolean {
   return position !== null && getElapsedMs(position.at, serverNow) <= MAX_FRESH_POSITION_AGE_MS;
 }
+
+export function getWorkingTone({ status }: LiveDriver, isFresh: boolean): 'neutral' | 'warning' | 'success' {
+  if (!isFresh) return 'neutral';
+  return status === 'onBreak' ? 'warning' : 'success';
+}

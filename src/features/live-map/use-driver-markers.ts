@@ -9,7 +9,7 @@ import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/use-formatter';
 import type { MapMarker } from '@/map/messages';
 
-import { hasFreshPosition, isWorking } from './driver-status';
+import { getWorkingTone, hasFreshPosition, isWorking } from './driver-status';
 
 type MarkerBuilder = (driver: LiveDriver, isFresh: boolean) => MapMarker | null;
 
@@ -23,13 +23,12 @@ function createMarkerBuilder(t: TFunction<'liveMap'>, { formatTime }: Formatter)
     const cached = cache.get(driver);
     if (cached?.isFresh === isFresh) return cached.marker;
 
-    const freshTone = status === 'onBreak' ? 'warning' : 'success';
     const labelParts = { status: t(`status.${status}`), time: formatTime(position.at) };
     const marker: MapMarker = {
       id: driverId,
       lat: position.lat,
       lon: position.lon,
-      tone: isFresh ? freshTone : 'neutral',
+      tone: getWorkingTone(driver, isFresh),
       symbol: getInitials(displayName),
       caption: { title: displayName, subtitle: t(isFresh ? 'marker.fresh' : 'marker.stale', labelParts) },
     };

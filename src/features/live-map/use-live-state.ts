@@ -59,7 +59,7 @@ export function useLiveState(): { query: UseQueryResult<LiveState>; isConnected:
     queryFn: async () => createLiveState((await getLiveSnapshot({ client: api })).data, clock.now()),
     enabled: useIsFocused() && !isConnected,
     refetchInterval: POLL_INTERVAL_MS,
-    // It matches drivers by index, so an insertion would replace every later one.
+    // Structural sharing matches drivers by index, so an insertion would replace every later one.
     structuralSharing: false,
   });
 

@@ -8,6 +8,7 @@ import { createTestServices } from '@testing/services';
 import { AuditCheckScreen } from './AuditCheckScreen';
 
 const AUDIT_CHECK = <AuditCheckScreen route={{ params: { month: '2027-01' } }} />;
+const DATE_FILTER = { startDate: TEST_DATE, endDate: TEST_DATE };
 const DRIVER_FIELDS = { date: TEST_DATE, driverId: DRIVER_ID, driverName: 'Ken Sato' };
 const SHIFT_FIELDS = {
   ...DRIVER_FIELDS,
@@ -38,9 +39,9 @@ it.each([
   ['Started with an open defect', { name: 'VehicleDetail', params: { vehicleId: VEHICLE_ID } }],
   [
     'Flagged roll-call not reviewed',
-    { name: 'RollCallList', params: { date: TEST_DATE, rollCallId: 'roll-call' } },
+    { name: 'RollCallList', params: { filter: DATE_FILTER, rollCallId: 'roll-call' } },
   ],
-  ['Roll-calls not confirmed', { name: 'RollCallList', params: { date: TEST_DATE } }],
+  ['Roll-calls not confirmed', { name: 'RollCallList', params: { filter: DATE_FILTER } }],
 ])('opens the record of "%s"', async (title, expectedRoute) => {
   const { requestedRoutes } = await renderAuditCheck(FINDINGS);
 
@@ -51,7 +52,7 @@ it.each([
 
 it.each([
   '15 h 30 min, limit 15 h',
-  '8 h of 9 h',
+  '8 h, short of 9 h',
   '128,400 km → 128,460 km',
   'Brake fluid level (not acknowledged)',
   '2 roll-calls to confirm',
@@ -70,10 +71,10 @@ it('filters the findings by category', async () => {
   expect(screen.queryByText('Shift not closed')).toBeNull();
 });
 
-it('says when all is well', async () => {
+it('says when a month has no findings', async () => {
   await renderAuditCheck([]);
 
-  expect(screen.getByText('All is well in January')).toBeOnTheScreen();
+  expect(screen.getByText('No findings in January')).toBeOnTheScreen();
 });
 
 it('says when there was nothing to check', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AuditFinding } from '@/api/generated';
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
+import { getSingleDateRange } from '@/features/reports/report-filter';
 import { useFormatter } from '@/i18n/use-formatter';
 
 import { describeFinding } from './describe-finding';
@@ -17,11 +18,12 @@ export function FindingRow({ finding }: { finding: AuditFinding }): ReactNode {
   const { icon, tone } = FINDING_KINDS[finding.kind];
 
   function openRecord(): void {
+    const filter = getSingleDateRange(finding.date);
     switch (finding.kind) {
       case 'unconfirmedRollCalls':
-        return navigation.navigate('RollCallList', { date: finding.date });
+        return navigation.navigate('RollCallList', { filter });
       case 'unreviewedRollCall':
-        return navigation.navigate('RollCallList', { date: finding.date, rollCallId: finding.rollCallId });
+        return navigation.navigate('RollCallList', { filter, rollCallId: finding.rollCallId });
       case 'openDefect':
         return navigation.navigate('VehicleDetail', { vehicleId: finding.vehicleId });
       default:

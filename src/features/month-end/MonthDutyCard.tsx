@@ -20,7 +20,13 @@ export function MonthDutyCard({ month, driverId }: { month: CalendarMonth; drive
 
   if (!summary && error) {
     return (
-      <Notice tone="warning" icon="cloud-offline-outline" title={t('dutySpan.failed')} onPress={refetch} />
+      <Notice
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={t('dutySpan.failed')}
+        message={t('dutySpan.retryHint')}
+        onPress={refetch}
+      />
     );
   }
   if (!summary) return <Skeleton className="h-[84px] rounded-control" />;

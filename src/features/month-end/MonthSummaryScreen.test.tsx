@@ -83,7 +83,7 @@ it("shows a vehicle's fuel and kilometres per litre", async () => {
   await fireEvent.press(screen.getByRole('tab', { name: 'Vehicles' }));
 
   expect(screen.getByText('719.0 L')).toBeOnTheScreen();
-  expect(screen.getByText('3.9')).toBeOnTheScreen();
+  expect(screen.getByText('3.9 km/L')).toBeOnTheScreen();
 });
 
 it('says when a month has no shifts', async () => {

@@ -74,7 +74,7 @@ export function MonthSummaryScreen({ route }: StaticScreenProps<{ month: Calenda
         trailing={
           role === 'manager' && (
             <Button
-              variant="tonal"
+              variant="text"
               size="small"
               icon="shield-checkmark-outline"
               label={t('audit.title')}

@@ -18,7 +18,7 @@ interface Figure {
 }
 
 // Minimum widths align the columns of adjacent cards, and still let large text wrap.
-const COLUMN_CLASS_NAMES = ['min-w-[20%]', 'min-w-[29%]', 'min-w-[21%]', ''];
+const COLUMN_CLASS_NAMES = ['min-w-[14%]', 'min-w-[28%]', 'min-w-[22%]', 'min-w-[21%]'];
 
 function SummaryCard({ figures, children }: { figures: Figure[]; children: ReactNode }): ReactNode {
   return (
@@ -74,7 +74,11 @@ export function VehicleSummaryCard({ summary }: { summary: VehicleMonthSummary }
         { label: t('figure.daysUsed'), value: formatNumber(usedDayCount) },
         { label: t('figure.distance'), value: formatNumber(distanceKm, 1), unit: 'km' },
         { label: t('figure.fuel'), value: fuelLitres > 0 ? formatNumber(fuelLitres, 1) : null, unit: 'L' },
-        { label: t('figure.fuelEconomy'), value: kmPerLitre === null ? null : formatNumber(kmPerLitre, 1) },
+        {
+          label: t('figure.fuelEconomy'),
+          value: kmPerLitre === null ? null : formatNumber(kmPerLitre, 1),
+          unit: 'km/L',
+        },
       ]}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -2,16 +2,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { recordEvent } from '@/commands/record-event';
 import type { Report } from '@/domain/report';
+import type { RollCall } from '@/domain/roll-call';
 import {
   buildEvent,
   buildInspection,
   buildInspectionResult,
   buildReport,
+  buildRollCall,
   buildShift,
   buildTime,
   buildTrackPoint,
   SHIFT_ID,
 } from '@testing/factories';
+import { mockWebSockets } from '@testing/live-updates';
 import { renderScreen } from '@testing/render-screen';
 import { buildManuallyClosedShift, buildTimeCorrection } from '@testing/report-factories';
 import { pressButton } from '@testing/screen-actions';
@@ -33,6 +36,16 @@ async function renderServerReport(overrides: Partial<Report>, now = buildTime('1
   const navigation = await renderScreen(SCREEN, context);
   await screen.findByText('Ken Sato');
   return { ...context, ...navigation };
+}
+
+async function renderReportAsManager(rollCall: RollCall) {
+  const context = await createTestServices({ member: { role: 'manager' } });
+  const report = buildReport({ shift: buildShift({ preRollCallId: rollCall.id }), rollCalls: [rollCall] });
+  context.http.stub(`GET /reports/${SHIFT_ID}`, report);
+  mockWebSockets(context.services.transport);
+  await renderScreen(SCREEN, context);
+  await screen.findByText('Ken Sato');
+  return context;
 }
 
 async function renderUnsyncedReportOffline(overrides: Partial<Report> = {}) {
@@ -90,6 +103,40 @@ it('keeps the original time in the correction history', async () => {
   await renderServerReport({ events: [event], corrections: [buildTimeCorrection(event, '07:20')] });
 
   expect(screen.getByText('Arrive loading: 07:20 → 07:00')).toBeOnTheScreen();
+});
+
+it('notes NG items above the events', async () => {
+  await renderServerReport(NG_REPORT);
+
+  expect(screen.getByText('1 NG in the vehicle inspection')).toBeOnTheScreen();
+});
+
+it('notes a flagged roll-call above the events', async () => {
+  await renderReportAsManager(buildRollCall({ sleepOk: false }));
+
+  expect(screen.getByText('Pre-duty roll-call flagged')).toBeOnTheScreen();
+});
+
+it("opens a flagged roll-call's review form in one tap", async () => {
+  await renderReportAsManager(buildRollCall({ sleepOk: false }));
+
+  await pressButton('Review');
+
+  expect(screen.getByRole('button', { name: 'Save review' })).toBeOnTheScreen();
+});
+
+it('confirms a roll-call after a confirmation dialog', async () => {
+  const rollCall = buildRollCall();
+  const { http } = await renderReportAsManager(rollCall);
+  http.stub('POST /roll-calls/confirm', [rollCall]);
+
+  await pressButton('Confirm');
+  await pressButton('Confirm');
+
+  await screen.findByText('Roll-call confirmed');
+  expect(http.listRequests('POST /roll-calls/confirm')).toMatchObject([
+    { body: { rollCallIds: [rollCall.id] } },
+  ]);
 });
 
 it('notes an incomplete route', async () => {

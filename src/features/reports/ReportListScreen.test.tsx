@@ -12,10 +12,15 @@ import { createTestServices } from '@testing/services';
 import { ReportListScreen } from './ReportListScreen';
 
 async function createOfflineServices({ role = 'driver', reports }: { role?: Role; reports?: Report[] } = {}) {
-  return createTestServices({ now: buildTime('19:00'), member: { role }, reports });
+  return createTestServices({
+    now: buildTime('19:00'),
+    member: { role },
+    company: { createdAt: buildTime('09:00', '2026-12-01') },
+    reports,
+  });
 }
 
-async function createOnlineServices(summaries: ReportSummary[], role?: Role) {
+async function createOnlineServices(summaries: ReportSummary[], role: Role = 'manager') {
   const context = await createOfflineServices({ role });
   context.http.stub('GET /reports', buildPage(summaries));
   context.http.stub('GET /reports/totals', buildTotals(summaries.length, 212.7));
@@ -81,7 +86,7 @@ it('lists the shifts on this phone while offline', async () => {
   await renderScreen(<ReportListScreen />, await createOfflineServices({ reports: [buildReport()] }));
 
   expect(await screen.findByText('Showing only the reports on this phone')).toBeOnTheScreen();
-  expect(screen.getByText('Ken Sato')).toBeOnTheScreen();
+  expect(screen.getByText('Fri, 22 Jan')).toBeOnTheScreen();
 });
 
 it('tags a shift with an unsent event as not yet synced', async () => {
@@ -106,14 +111,23 @@ it('offers Retry instead of an empty list after a failed load', async () => {
 });
 
 it("hides the driver filter and the manager's shortcuts from a driver", async () => {
-  await renderScreen(<ReportListScreen />, await createOnlineServices([]));
+  await renderScreen(<ReportListScreen />, await createOnlineServices([], 'driver'));
 
   await screen.findByText('No shifts in this period');
   expect(screen.queryByText(/All drivers|Roll-calls|Audit check/)).not.toBeOnTheScreen();
 });
 
+it("titles a driver's own row with its date", async () => {
+  await renderScreen(<ReportListScreen />, await createOnlineServices([buildReportSummary()], 'driver'));
+
+  expect(await screen.findByRole('button', { name: /^Fri, 22 Jan/ })).toBeOnTheScreen();
+});
+
 it('leads a driver to their month summary', async () => {
-  const { requestedRoutes } = await renderScreen(<ReportListScreen />, await createOnlineServices([]));
+  const { requestedRoutes } = await renderScreen(
+    <ReportListScreen />,
+    await createOnlineServices([], 'driver'),
+  );
   await screen.findByText('No shifts in this period');
 
   await pressButton(/Month summary/);
@@ -131,13 +145,39 @@ it('identifies a vehicle without a name by its plate', async () => {
 });
 
 it('leads a manager to the flagged roll-calls', async () => {
-  const { services, http } = await createOnlineServices([], 'manager');
+  const { services, http } = await createOnlineServices([]);
   http.stub('GET /roll-calls/review-count', { count: 2 });
   const { requestedRoutes } = await renderScreen(<ReportListScreen />, { services });
 
   await userEvent.press(await screen.findByText('2 flagged roll-calls to review'));
 
-  expect(requestedRoutes).toMatchObject([{ name: 'RollCallList' }]);
+  expect(requestedRoutes).toMatchObject([{ name: 'RollCallList', params: { tabName: 'unreviewed' } }]);
+});
+
+it("opens the roll-calls of the list's month", async () => {
+  const { requestedRoutes } = await renderScreen(<ReportListScreen />, await createOnlineServices([]));
+
+  await pressButton('Previous month');
+  await pressButton('Roll-calls');
+
+  expect(requestedRoutes).toEqual([
+    { name: 'RollCallList', params: { filter: { startDate: '2026-12-01', endDate: '2026-12-31' } } },
+  ]);
+});
+
+it('offers the previous month when the list is empty', async () => {
+  await renderScreen(<ReportListScreen />, await createOnlineServices([]));
+
+  expect(await screen.findByRole('button', { name: 'Show December' })).toBeOnTheScreen();
+});
+
+it('offers no month before the company was created', async () => {
+  await renderScreen(<ReportListScreen />, await createOnlineServices([]));
+
+  await pressButton('Previous month');
+  await screen.findByText('No shifts in this period');
+
+  expect(screen.queryByRole('button', { name: 'Show November' })).toBeNull();
 });
 
 it("passes the list's filter to the export screen", async () => {

@@ -25,6 +25,10 @@ export function getMonthRangeOfDate(date: CalendarDate): DateRange {
   return getDateRangeOfMonth(getCalendarMonth(date));
 }
 
+export function getSingleDateRange(date: CalendarDate): DateRange {
+  return { startDate: date, endDate: date };
+}
+
 export function isSameRange(first: DateRange, second: DateRange): boolean {
   return first.startDate === second.startDate && first.endDate === second.endDate;
 }

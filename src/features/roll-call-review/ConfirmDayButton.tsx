@@ -10,12 +10,12 @@ import { showErrorToast } from '@/components/overlay/toast';
 import type { CalendarDate } from '@/domain/calendar';
 import type { RollCall } from '@/domain/roll-call';
 import { needsReview } from '@/domain/roll-call-review';
-import type { ReportFilter } from '@/features/reports/report-filter';
+import { getSingleDateRange, type ReportFilter } from '@/features/reports/report-filter';
 import { useFormatter } from '@/i18n/use-formatter';
 import { invalidateReports } from '@/services/report-queries';
 import { useServices } from '@/services/ServicesProvider';
 
-import { useConfirmRollCalls } from './roll-call-queries';
+import { canConfirm, useConfirmRollCalls } from './confirm-roll-calls';
 
 interface ConfirmDayButtonProps {
   date: CalendarDate;
@@ -26,34 +26,29 @@ interface ConfirmDayButtonProps {
   isPartial: boolean;
 }
 
-/** Omits a flagged roll-call that has no review, so that a manager cannot confirm it without reading it. */
-function listConfirmableIds(rollCalls: RollCall[]): string[] {
-  return rollCalls.filter((rollCall) => !rollCall.confirmation && !needsReview(rollCall)).map(({ id }) => id);
-}
-
 export function ConfirmDayButton({ date, filter, rollCalls, isPartial }: ConfirmDayButtonProps): ReactNode {
   const { t } = useTranslation('rollCallReview');
   const { formatDay } = useFormatter();
   const { api, queryClient } = useServices();
-  const confirmation = useConfirmRollCalls();
+  const confirmMutation = useConfirmRollCalls();
   const wholeDayRequest = useMutation({
     mutationFn: () =>
-      fetchAllPages(listRollCalls, { client: api, query: { ...filter, startDate: date, endDate: date } }),
+      fetchAllPages(listRollCalls, { client: api, query: { ...filter, ...getSingleDateRange(date) } }),
   });
-  const rollCallCount = listConfirmableIds(rollCalls).length;
+  const rollCallCount = rollCalls.filter(canConfirm).length;
 
   async function confirmDay(): Promise<void> {
     const dayRollCalls = isPartial ? await wholeDayRequest.mutateAsync() : rollCalls;
-    const rollCallIds = listConfirmableIds(dayRollCalls);
+    const rollCallIds = dayRollCalls.filter(canConfirm).map(({ id }) => id);
     // Another manager can have confirmed the day since the list was loaded.
     if (rollCallIds.length === 0) return invalidateReports(queryClient);
 
     const isAccepted = await requestConfirmation({
       title: t('confirm.dayTitle', { count: rollCallIds.length, day: formatDay(date) }),
-      message: t(dayRollCalls.some(needsReview) ? 'confirm.dayMessageWithFlagged' : 'confirm.dayMessage'),
+      message: t(dayRollCalls.some(needsReview) ? 'confirm.consequenceWithFlagged' : 'confirm.consequence'),
       confirmLabel: t('confirm.action'),
     });
-    if (isAccepted) confirmation.mutate(rollCallIds);
+    if (isAccepted) confirmMutation.mutate(rollCallIds);
   }
 
   return (
@@ -61,8 +56,9 @@ export function ConfirmDayButton({ date, filter, rollCalls, isPartial }: Confirm
       <Button
         variant="text"
         size="small"
-        label={isPartial ? t('confirm.action') : t('confirm.day', { rollCallCount })}
-        loading={wholeDayRequest.isPending || confirmation.isPending}
+        icon="checkmark-done"
+        label={isPartial ? t('confirm.wholeDay') : t('confirm.day', { count: rollCallCount })}
+        loading={wholeDayRequest.isPending || confirmMutation.isPending}
         onPress={() => confirmDay().catch(showErrorToast)}
       />
     )

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { RollCall } from '@/domain/roll-call';
-import { buildRollCall, buildTime, TEST_DATE } from '@testing/factories';
+import { buildRollCall, buildTime } from '@testing/factories';
 import { renderScreen } from '@testing/render-screen';
 import { buildPage, buildReview, CONFIRMATION } from '@testing/report-factories';
 import { pressButton } from '@testing/screen-actions';
@@ -10,9 +10,10 @@ import { createTestServices } from '@testing/services';
 import { RollCallListScreen } from './RollCallListScreen';
 
 const POSITIVE_ROLL_CALL = buildRollCall({ alcoholMgL: 0.1 });
+const FILTER = { startDate: '2027-01-01', endDate: '2027-01-31' };
 const REVIEW_ROUTE = `POST /roll-calls/${POSITIVE_ROLL_CALL.id}/review` as const;
 
-async function renderRollCalls(rollCalls: RollCall[], params = {}) {
+async function renderRollCalls(rollCalls: RollCall[], rollCallId?: string) {
   const { services, http } = await createTestServices({
     now: buildTime('12:00'),
     member: { role: 'manager' },
@@ -23,7 +24,10 @@ async function renderRollCalls(rollCalls: RollCall[], params = {}) {
   );
   http.stub(REVIEW_ROUTE, ({ body }) => ({ ...POSITIVE_ROLL_CALL, review: buildReview(body) }));
   for (const rollCall of rollCalls) http.stub(`GET /roll-calls/${rollCall.id}`, rollCall);
-  const { requestedRoutes } = await renderScreen(<RollCallListScreen route={{ params }} />, { services });
+  const { requestedRoutes } = await renderScreen(
+    <RollCallListScreen route={{ params: { filter: FILTER, rollCallId } }} />,
+    { services },
+  );
   await screen.findAllByText(/Ken Sato|No roll-calls found/);
   return { http, requestedRoutes };
 }
@@ -37,24 +41,24 @@ async function chooseRetest() {
 it('lists a roll-call that has no shift', async () => {
   await renderRollCalls([POSITIVE_ROLL_CALL]);
 
-  expect(await screen.findByText('Pre-duty · 05:50 · no shift')).toBeOnTheScreen();
+  expect(await screen.findByText('Pre-duty · 05:50 · not started')).toBeOnTheScreen();
 });
 
 it('opens the roll-call that the route names', async () => {
-  await renderRollCalls([POSITIVE_ROLL_CALL], { date: TEST_DATE, rollCallId: POSITIVE_ROLL_CALL.id });
+  await renderRollCalls([POSITIVE_ROLL_CALL], POSITIVE_ROLL_CALL.id);
 
   expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
 });
 
 it('opens the export screen with the register selected', async () => {
-  const { requestedRoutes } = await renderRollCalls([], { date: TEST_DATE });
+  const { requestedRoutes } = await renderRollCalls([]);
 
   await pressButton('Export register');
 
   expect(requestedRoutes).toEqual([
     {
       name: 'Export',
-      params: { format: 'rollCallRegister', filter: { startDate: TEST_DATE, endDate: TEST_DATE } },
+      params: { format: 'rollCallRegister', filter: FILTER },
     },
   ]);
 });
@@ -128,6 +132,14 @@ describe('confirmation', () => {
     ]);
   });
 
+  it('names the consequence beside the button', async () => {
+    await renderRollCalls([buildRollCall()]);
+
+    await pressButton(/Ken Sato/);
+
+    expect(screen.getByText(/It cannot be undone/)).toBeOnTheScreen();
+  });
+
   it("confirms a day's roll-calls, except those that are confirmed or await a review", async () => {
     const unconfirmed = [buildRollCall(), buildRollCall({ type: 'post' })];
     const { http } = await renderRollCalls([
@@ -137,7 +149,7 @@ describe('confirmation', () => {
       buildRollCall({ date: '2027-01-21' }),
     ]);
 
-    await pressButton('Confirm 2');
+    await pressButton('Confirm 2 roll-calls');
     await pressButton('Confirm');
 
     await screen.findByText('2 roll-calls confirmed');
@@ -153,9 +165,9 @@ describe('confirmation', () => {
       if (query.limit) return buildPage(rollCalls);
       return query.cursor ? new Promise(() => {}) : buildPage(rollCalls.slice(0, 2), 'second');
     });
-    await renderScreen(<RollCallListScreen route={{ params: {} }} />, { services });
+    await renderScreen(<RollCallListScreen route={{ params: { filter: FILTER } }} />, { services });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Confirm the day' }));
 
     expect(await screen.findByText('Confirm 60 roll-calls of Fri, 22 Jan?')).toBeOnTheScreen();
   });

@@ -8,16 +8,21 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
-import type { CalendarDate } from '@/domain/calendar';
 import type { RollCall } from '@/domain/roll-call';
-import { getMonthRangeOfDate, type ReportFilter } from '@/features/reports/report-filter';
-import { useToday } from '@/features/reports/use-today';
+import type { ReportFilter } from '@/features/reports/report-filter';
 
 import { FilteredRollCalls, UnreviewedRollCalls } from './RollCallLists';
 import { RollCallSheet } from './RollCallSheet';
 import { useUnreviewedRollCallCount } from './use-unreviewed-roll-call-count';
 
-type RollCallListScreenProps = StaticScreenProps<{ date?: CalendarDate; rollCallId?: string }>;
+type TabName = 'all' | 'unreviewed';
+
+type RollCallListScreenProps = StaticScreenProps<{
+  filter: ReportFilter;
+  tabName?: TabName;
+  /** Opens this roll-call's sheet. */
+  rollCallId?: string;
+}>;
 
 interface RollCallSelection {
   rollCallId: string;
@@ -25,16 +30,13 @@ interface RollCallSelection {
 }
 
 export function RollCallListScreen({ route }: RollCallListScreenProps): ReactNode {
-  const { date, rollCallId } = route.params;
+  const { rollCallId } = route.params;
   const { t } = useTranslation(['rollCallReview', 'common']);
   const { navigate } = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const today = useToday();
   const unreviewedCount = useUnreviewedRollCallCount();
-  const [tab, setTab] = useState(!date && unreviewedCount > 0 ? 'unreviewed' : 'all');
-  const [filter, setFilter] = useState<ReportFilter>(
-    date ? { startDate: date, endDate: date } : getMonthRangeOfDate(today),
-  );
+  const [tabName, setTabName] = useState(route.params.tabName ?? 'all');
+  const [filter, setFilter] = useState(route.params.filter);
   const [selection, setSelection] = useState<RollCallSelection | null>(rollCallId ? { rollCallId } : null);
 
   function selectRollCall(rollCall: RollCall): void {
@@ -69,14 +71,14 @@ export function RollCallListScreen({ route }: RollCallListScreenProps): ReactNod
               unreviewedCount > 0 ? t('tab.toReviewWithCount', { unreviewedCount }) : t('status.toReview'),
           },
         ]}
-        value={tab}
-        onChange={setTab}
+        value={tabName}
+        onChange={setTabName}
       />
       <View className="flex-1" style={{ paddingBottom: bottom }}>
-        {tab === 'all' ? (
+        {tabName === 'all' ? (
           <FilteredRollCalls filter={filter} onFilterChange={setFilter} onSelect={selectRollCall} />
         ) : (
-          <UnreviewedRollCalls onSelect={selectRollCall} onShowAll={() => setTab('all')} />
+          <UnreviewedRollCalls onSelect={selectRollCall} onShowAll={() => setTabName('all')} />
         )}
       </View>
       {selection && (

@@ -5,25 +5,26 @@ import { View } from 'react-native';
 
 import type { Action } from '@/components/action';
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { FooterAction } from '@/components/FooterAction';
-import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { Text } from '@/components/Text';
 import type { RollCall } from '@/domain/roll-call';
 import { canAllowRetest, needsReview } from '@/domain/roll-call-review';
 import { useFormatter } from '@/i18n/use-formatter';
 
+import { canConfirm, useConfirmRollCalls } from './confirm-roll-calls';
 import { ReviewFormSheet } from './ReviewFormSheet';
-import { useConfirmRollCalls, useRollCall } from './roll-call-queries';
+import { useRollCall } from './roll-call-queries';
 import { RollCallDetails } from './RollCallDetails';
 
 interface RollCallSheetProps {
   rollCallId: string;
   /** Shown while the current record loads. */
   initialRollCall?: RollCall;
-  /** Adds a link to the shift's report. */
-  onOpenReport?: (shiftId: string) => void;
+  onOpenReport: (shiftId: string) => void;
   onClose: () => void;
 }
 
@@ -41,20 +42,19 @@ function RollCallContent({
         leading={<Avatar name={driverName} />}
         title={driverName}
         subtitle={`${formatDateTime(at)} · ${vehiclePlate}`}
-        control={
-          shiftId &&
-          onOpenReport && (
-            <IconButton
-              icon="document-text-outline"
-              color="accent"
-              label={t('openReport')}
-              onPress={() => onOpenReport(shiftId)}
-            />
-          )
-        }
       />
       <View className="px-4 py-3">
         <RollCallDetails rollCall={rollCall} />
+        {shiftId && (
+          <Button
+            variant="text"
+            size="small"
+            icon="document-text-outline"
+            label={t('openReport')}
+            onPress={() => onOpenReport(shiftId)}
+            className="-mb-2 self-start"
+          />
+        )}
       </View>
     </>
   );
@@ -68,7 +68,7 @@ export function RollCallSheet({
 }: RollCallSheetProps): ReactNode {
   const { t } = useTranslation(['rollCallReview', 'records']);
   const query = useRollCall(rollCallId, initialRollCall);
-  const confirmation = useConfirmRollCalls();
+  const confirmMutation = useConfirmRollCalls();
   const [isReviewing, setIsReviewing] = useState(false);
   const rollCall = query.data;
 
@@ -78,12 +78,12 @@ export function RollCallSheet({
     const startReview = (): void => setIsReviewing(true);
     if (needsReview(rollCall)) return [{ label: t('review.action'), onPress: startReview }];
 
-    const confirm = (): void => confirmation.mutate([rollCallId], { onSuccess: onClose });
+    const confirmRollCall = (): void => confirmMutation.mutate([rollCallId], { onSuccess: onClose });
     return compact([
-      !rollCall.confirmation && {
+      canConfirm(rollCall) && {
         label: t('confirm.action'),
-        loading: confirmation.isPending,
-        onPress: confirm,
+        loading: confirmMutation.isPending,
+        onPress: confirmRollCall,
       },
       canAllowRetest(rollCall) && { label: t('review.allowRetest'), onPress: startReview },
     ]);
@@ -97,7 +97,13 @@ export function RollCallSheet({
     <Sheet
       title={t(rollCall ? `records:rollCallType.${rollCall.type}` : 'sheetTitle')}
       onClose={onClose}
-      footer={primary && <FooterAction primary={primary} secondary={secondary} />}
+      footer={
+        primary && (
+          <FooterAction primary={primary} secondary={secondary}>
+            {rollCall && canConfirm(rollCall) && <Text variant="caption">{t('confirm.consequence')}</Text>}
+          </FooterAction>
+        )
+      }
     >
       <QueryBoundary query={query}>
         {(loadedRollCall) => <RollCallContent rollCall={loadedRollCall} onOpenReport={onOpenReport} />}

@@ -1,16 +1,12 @@
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
-import { confirmRollCalls, getRollCall, listRollCalls } from '@/api/generated';
+import { getRollCall, listRollCalls } from '@/api/generated';
 import { CURSOR_PAGING } from '@/api/paging';
-import { showErrorToast, showToast } from '@/components/overlay/toast';
 import type { RollCall } from '@/domain/roll-call';
 import type { ReportFilter } from '@/features/reports/report-filter';
 import type { AppServices } from '@/services/app-services';
@@ -52,18 +48,4 @@ export function applySavedRollCalls(
   for (const rollCall of rollCalls) queryClient.setQueryData(getRollCallQueryKey(rollCall.id), rollCall);
   void sync.synchronize();
   return invalidateReports(queryClient);
-}
-
-export function useConfirmRollCalls(): UseMutationResult<RollCall[], unknown, string[]> {
-  const { t } = useTranslation('rollCallReview');
-  const services = useServices();
-  return useMutation({
-    mutationFn: async (rollCallIds) =>
-      (await confirmRollCalls({ client: services.api, body: { rollCallIds } })).data,
-    onSuccess: async (rollCalls) => {
-      await applySavedRollCalls(services, rollCalls);
-      showToast({ title: t('confirm.done', { count: rollCalls.length }) });
-    },
-    onError: showErrorToast,
-  });
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type CalendarDate, type CalendarMonth, getDateRangeOfMonth, listDates } from '@/domain/calendar';
@@ -16,10 +17,11 @@ interface MonthGridProps {
   month: CalendarMonth;
   today: CalendarDate;
   totalsByDate: MergedReports['totalsByDate'];
+  isLoading: boolean;
   onSelect: (date: CalendarDate) => void;
 }
 
-interface DayCellProps extends Pick<MonthGridProps, 'today' | 'onSelect'> {
+interface DayCellProps extends Pick<MonthGridProps, 'today' | 'isLoading' | 'onSelect'> {
   date: CalendarDate;
   totals: ShiftTotals | undefined;
 }
@@ -40,7 +42,7 @@ function getDayColor(date: CalendarDate, today: CalendarDate): ColorToken {
   return new Date(date).getUTCDay() === SUNDAY_INDEX ? 'danger' : 'title';
 }
 
-function DayCell({ date, today, totals, onSelect }: DayCellProps): ReactNode {
+function DayCell({ date, today, totals, isLoading, onSelect }: DayCellProps): ReactNode {
   const { t } = useTranslation('reports');
   const { formatWeekday, formatNumber } = useFormatter();
   const day = new Date(date).getUTCDate();
@@ -53,22 +55,24 @@ function DayCell({ date, today, totals, onSelect }: DayCellProps): ReactNode {
     <Touchable
       aria-label={[dayLabel, ...figures].join(', ')}
       disabled={!totals}
-      feedback="highlight"
       onPress={() => onSelect(date)}
-      className="min-h-[52px] flex-1 items-center rounded-control py-0.5"
+      className="min-h-[52px] flex-1"
     >
-      <View
-        className={`min-h-8 min-w-8 items-center justify-center rounded-full ${date === today ? 'bg-primary' : ''}`}
-      >
-        <Text weight={date === today ? 'bold' : 'medium'} color={getDayColor(date, today)} tabular>
-          {day}
-        </Text>
+      <View className={`m-0.5 grow items-center rounded-control py-0.5 ${totals ? 'bg-primary-soft' : ''}`}>
+        <View
+          className={`min-h-7 min-w-7 items-center justify-center rounded-full ${date === today ? 'bg-primary' : ''}`}
+        >
+          <Text weight={date === today ? 'bold' : 'medium'} color={getDayColor(date, today)} tabular>
+            {day}
+          </Text>
+        </View>
+        {totals && (
+          <Text variant="micro" color="accent" tabular numberOfLines={1} adjustsFontSizeToFit>
+            {formatNumber(totals.distanceKm)}
+          </Text>
+        )}
+        {!totals && isLoading && date <= today && <Skeleton className="mt-1 h-2.5 w-6" />}
       </View>
-      {totals && (
-        <Text variant="micro" color="accent" tabular numberOfLines={1} adjustsFontSizeToFit>
-          {formatNumber(totals.distanceKm)}
-        </Text>
-      )}
     </Touchable>
   );
 }
@@ -77,7 +81,7 @@ function DayCell({ date, today, totals, onSelect }: DayCellProps): ReactNode {
 export function MonthGrid({ month, totalsByDate, ...cellProps }: MonthGridProps): ReactNode {
   const { weekdayInitials } = useFormatter();
   return (
-    <View className="px-2 pb-2">
+    <View className="px-3 pb-2">
       <View aria-hidden className="flex-row pb-1">
         {weekdayInitials.map((initial, weekdayIndex) => (
           <Text

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AddPills } from '@/components/AddPills';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
 import type { Report } from '@/domain/report';
 import { mapLegDistancesKm } from '@/domain/report-figures';
 import type { Route } from '@/domain/route';
@@ -20,7 +21,7 @@ export function EventSection({
   report: Report;
   route: Route;
 }): ReactNode {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'corrections']);
   const { formatDistance } = useFormatter();
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
   const [isAddingEvent, setIsAddingEvent] = useState(false);
@@ -28,7 +29,7 @@ export function EventSection({
 
   return (
     <>
-      <SectionTitle title={t('events.title')} />
+      <SectionTitle title={t('events.title')} trailing={<Text variant="caption">{t('events.hint')}</Text>} />
       {events.map((event, index) => {
         const legDistanceKm = legDistancesKm.get(event.id);
         return (
@@ -44,7 +45,9 @@ export function EventSection({
         );
       })}
       <View className="px-4 pb-3">
-        <AddPills actions={[{ label: t('events.add'), onPress: () => setIsAddingEvent(true) }]} />
+        <AddPills
+          actions={[{ label: t('corrections:addEvent.title'), onPress: () => setIsAddingEvent(true) }]}
+        />
       </View>
       <EventSheets
         shift={shift}

@@ -12,14 +12,14 @@ import { formatQuantity } from '@/i18n/describe-records';
 import { ReportSection } from './ReportSection';
 
 export function OdometerSection({ report: { shift, events } }: { report: Report }): ReactNode {
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation(['reports', 'corrections', 'common']);
   const [isEditing, setIsEditing] = useState(false);
   const distanceKm = computeOdometerDistanceKm(shift);
   const rows = [
-    { label: t('odometer.start'), value: formatQuantity(shift.startOdometerKm, 'km') },
-    { label: t('odometer.end'), value: formatQuantity(shift.endOdometerKm, 'km') },
+    { label: t('corrections:odometer.start'), value: formatQuantity(shift.startOdometerKm, 'km') },
+    { label: t('corrections:odometer.end'), value: formatQuantity(shift.endOdometerKm, 'km') },
     { label: t('odometer.distance'), value: formatQuantity(distanceKm, 'km') },
-    { label: t('odometer.fuel'), value: formatQuantity(sumFuelLitres(events), 'L') },
+    { label: t('corrections:litres'), value: formatQuantity(sumFuelLitres(events), 'L') },
   ];
 
   return (

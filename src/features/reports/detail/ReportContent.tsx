@@ -41,7 +41,7 @@ export function ReportContent({ report, isSynced, onRefresh }: ReportContentProp
       <ScreenScrollView onRefresh={onRefresh}>
         <ShiftOverview report={report} />
         <RoutePreview report={report} route={route} />
-        <ShiftNotices shift={shift} onCloseShift={() => setIsClosingShift(true)} />
+        <ShiftNotices report={report} onCloseShift={() => setIsClosingShift(true)} />
         <EventSection report={report} route={route} />
         <StopSection report={report} />
         <RollCallSection report={report} />

@@ -1,42 +1,19 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { isPostRollCallMissing, type Report } from '@/domain/report';
 import { findShiftRollCall } from '@/domain/report-figures';
-import type { RollCall, RollCallType } from '@/domain/roll-call';
-import { needsReview } from '@/domain/roll-call-review';
+import type { RollCallType } from '@/domain/roll-call';
+import { RollCallActionButton } from '@/features/roll-call-review/RollCallActionButton';
 import { RollCallDetails } from '@/features/roll-call-review/RollCallDetails';
-import { RollCallSheet } from '@/features/roll-call-review/RollCallSheet';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useMembership } from '@/services/session-hooks';
 
 import { ReportSection } from './ReportSection';
-
-function ManagerAction({ rollCall }: { rollCall: RollCall }): ReactNode {
-  const { t } = useTranslation('rollCallReview');
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      {(needsReview(rollCall) || !rollCall.confirmation) && (
-        <Button
-          variant="tonal"
-          size="small"
-          label={t(needsReview(rollCall) ? 'review.action' : 'confirm.action')}
-          onPress={() => setIsOpen(true)}
-          className="-mb-1.5 self-end"
-        />
-      )}
-      {isOpen && (
-        <RollCallSheet rollCallId={rollCall.id} initialRollCall={rollCall} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
-}
 
 function RollCallCard({ report, type }: { report: Report; type: RollCallType }): ReactNode {
   const { t } = useTranslation(['reports', 'records']);
@@ -64,7 +41,7 @@ function RollCallCard({ report, type }: { report: Report; type: RollCallType }):
         )}
       </View>
       {rollCall && <RollCallDetails rollCall={rollCall} />}
-      {rollCall && member.role === 'manager' && <ManagerAction rollCall={rollCall} />}
+      {rollCall && member.role === 'manager' && <RollCallActionButton rollCall={rollCall} />}
     </Card>
   );
 }

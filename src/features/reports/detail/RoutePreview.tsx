@@ -37,13 +37,13 @@ export function RoutePreview({
       <Touchable
         aria-label={t('route.open')}
         onPress={() => navigate('ReportRoute', { shiftId: shift.id })}
-        className="absolute inset-0 items-end p-3"
+        className="absolute inset-0 items-end p-2"
       >
         <View
-          className="h-10 w-10 items-center justify-center rounded-full bg-surface"
+          className="h-8 w-8 items-center justify-center rounded-full border border-border bg-surface"
           style={FLOATING_SHADOW}
         >
-          <Icon name="expand-outline" color="title" />
+          <Icon name="expand-outline" size={18} color="title" />
         </View>
       </Touchable>
     </View>

@@ -8,7 +8,7 @@ import { DateField } from '@/components/form/DateField';
 import { Sheet } from '@/components/overlay/Sheet';
 import { addCalendarDays, type CalendarDate, type DateRange } from '@/domain/calendar';
 
-import { getMonthRangeOfDate, isSameRange } from '../report-filter';
+import { getMonthRangeOfDate, getSingleDateRange, isSameRange } from '../report-filter';
 import { useToday } from '../use-today';
 
 interface DateRangeSheetProps {
@@ -23,7 +23,7 @@ export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeShee
   const [range, setRange] = useState(initialRange);
   const thisMonth = getMonthRangeOfDate(today);
   const presets = [
-    { label: t('common:today'), range: { startDate: today, endDate: today } },
+    { label: t('common:today'), range: getSingleDateRange(today) },
     { label: t('filter.lastSevenDays'), range: { startDate: addCalendarDays(today, -6), endDate: today } },
     { label: t('filter.thisMonth'), range: thisMonth },
     { label: t('filter.lastMonth'), range: getMonthRangeOfDate(addCalendarDays(thisMonth.startDate, -1)) },
@@ -45,14 +45,15 @@ export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeShee
       footer={<FooterAction primary={{ label: t('filter.apply'), onPress: () => onApply(range) }} />}
     >
       <View className="gap-3 px-4 pb-4 pt-2">
-        <View className="flex-row flex-wrap gap-x-1.5">
+        <View className="-mx-1 flex-row flex-wrap">
           {presets.map((preset) => (
-            <ChoiceChip
-              key={preset.label}
-              label={preset.label}
-              selected={isSameRange(preset.range, range)}
-              onPress={() => onApply(preset.range)}
-            />
+            <View key={preset.label} className="w-1/2 px-1">
+              <ChoiceChip
+                label={preset.label}
+                selected={isSameRange(preset.range, range)}
+                onPress={() => onApply(preset.range)}
+              />
+            </View>
           ))}
         </View>
         <DateField

@@ -61,7 +61,7 @@ function VehicleFilter({ filter, onFilterChange }: ReportFilterProps): ReactNode
     <FilterDropdown
       name={t('filter.vehicle')}
       allLabel={t('filter.allVehicles')}
-      options={vehicles.map(({ id, name, plate }) => ({ id, label: plate, description: name }))}
+      options={vehicles.map(({ id, name, plate }) => ({ id, label: name, plate }))}
       selectedId={filter.vehicleId}
       onChange={(vehicleId) => onFilterChange({ ...filter, vehicleId })}
     />
@@ -80,7 +80,7 @@ export function FilterBar({
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
     >
-      <View className="flex-row gap-2 px-4 py-1">
+      <View className="flex-row gap-1.5 px-4 py-1">
         {member.role === 'manager' && <DriverFilter {...filterProps} />}
         {hasDateRange && <DateRangeFilter {...filterProps} />}
         <VehicleFilter {...filterProps} />

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar, useWindowDimensions, View } from 'react-native';
@@ -6,15 +7,17 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { ChipFace } from '@/components/ChoiceChip';
 import { Icon } from '@/components/Icon';
 import { MenuSheet } from '@/components/overlay/MenuSheet';
+import { Plate } from '@/components/Plate';
 import { Text } from '@/components/Text';
 import { normalizeInput } from '@/domain/typed-input';
 import { FLOATING_SHADOW } from '@/theme/effects';
-import { useTheme } from '@/theme/ThemeProvider';
+import { ThemeScope, useTheme } from '@/theme/ThemeProvider';
 
 interface FilterOption {
   id: string;
+  /** Empty for a vehicle without a name. */
   label: string;
-  description?: string;
+  plate?: string;
 }
 
 interface FilterDropdownProps {
@@ -30,22 +33,28 @@ const ALL_OPTION_ID = 'all';
 const MIN_OPTION_COUNT_FOR_SEARCH = 12;
 const MENU_MARGIN = 16;
 const MENU_RADIUS = 12;
+// 7.5 rows of 48 px: the half row shows that the menu scrolls.
+const MENU_MAX_HEIGHT = 360;
 
 function buildSearchKey(text: string): string {
   return normalizeInput(text).toLowerCase().replace(/[\s-]/g, '');
 }
 
 function OptionRow({ option, selected }: { option: FilterOption; selected?: boolean }): ReactNode {
+  const { colorScheme } = useTheme();
+  // In a browser, the library's Modal is outside the element that defines the colour variables.
   return (
-    <View className="min-h-12 flex-row items-center gap-3 px-4 py-2">
-      <View className="flex-1">
-        <Text weight={selected ? 'semibold' : 'medium'} color={selected ? 'accent' : 'title'}>
-          {option.label}
-        </Text>
-        {option.description ? <Text variant="caption">{option.description}</Text> : null}
-      </View>
+    <ThemeScope colorScheme={colorScheme} className="min-h-12 flex-row items-center gap-3 px-4 py-2">
+      {option.plate ? <Plate plate={option.plate} /> : null}
+      <Text
+        weight={selected ? 'semibold' : 'medium'}
+        color={selected ? 'accent' : 'title'}
+        className="flex-1"
+      >
+        {option.label}
+      </Text>
       {selected && <Icon name="checkmark" color="accent" />}
-    </View>
+    </ThemeScope>
   );
 }
 
@@ -61,11 +70,12 @@ export function FilterDropdown({
   const { width: windowWidth } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOptionId = selectedId ?? ALL_OPTION_ID;
-  const label = selectedId ? (options.find(({ id }) => id === selectedId)?.label ?? name) : allLabel;
   const items = [{ id: ALL_OPTION_ID, label: allLabel }, ...options].map((option: FilterOption) => ({
     ...option,
-    fullLabel: [option.label, option.description].filter(Boolean).join(', '),
+    fullLabel: compact([option.plate, option.label]).join(', '),
   }));
+  const selectedItem = items.find(({ id }) => id === selectedOptionId);
+  const label = selectedItem?.plate ?? selectedItem?.label ?? name;
 
   function selectOption(id: string): void {
     onChange(id === ALL_OPTION_ID ? undefined : id);
@@ -93,6 +103,7 @@ export function FilterDropdown({
         searchPlaceholder={t('filter.search')}
         searchPlaceholderTextColor={colors.secondary}
         autoScroll={false}
+        maxHeight={MENU_MAX_HEIGHT}
         backgroundColor={colors.scrim}
         activeColor={colors['primary-soft']}
         // The chip replaces the library's own text and arrow.

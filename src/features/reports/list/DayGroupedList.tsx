@@ -23,6 +23,8 @@ interface DayGroupedListProps<Item> {
   header?: ReactNode;
   emptyState: ReactNode;
   renderItem: (item: Item) => ReactNode;
+  /** Pass false when each row shows its own date. */
+  hasDayHeadings?: boolean;
   renderDayTrailing?: (date: CalendarDate) => ReactNode;
 }
 
@@ -60,6 +62,7 @@ export function DayGroupedList<Item extends { id: string; date: CalendarDate }>(
   header,
   emptyState,
   renderItem,
+  hasDayHeadings = true,
   renderDayTrailing,
 }: DayGroupedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(useRefreshReports());
@@ -70,7 +73,7 @@ export function DayGroupedList<Item extends { id: string; date: CalendarDate }>(
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <>
-          {items[index - 1]?.date !== item.date && (
+          {hasDayHeadings && items[index - 1]?.date !== item.date && (
             <DayHeading date={item.date}>{renderDayTrailing?.(item.date)}</DayHeading>
           )}
           {renderItem(item)}

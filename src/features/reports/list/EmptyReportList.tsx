@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
-import { addCalendarMonths, getCalendarMonth, getDateRangeOfMonth } from '@/domain/calendar';
+import { addCalendarMonths, getCalendarDate, getCalendarMonth, getDateRangeOfMonth } from '@/domain/calendar';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useMembership } from '@/services/session-hooks';
 
@@ -11,7 +11,7 @@ import type { ReportFilterProps } from '../report-filter';
 export function EmptyReportList({ filter, onFilterChange }: ReportFilterProps): ReactNode {
   const { t } = useTranslation('reports');
   const { formatMonthName } = useFormatter();
-  const { member } = useMembership();
+  const { member, company } = useMembership();
   const { driverId, vehicleId, ...range } = filter;
 
   if (driverId || vehicleId) {
@@ -25,15 +25,17 @@ export function EmptyReportList({ filter, onFilterChange }: ReportFilterProps): 
   }
 
   const previousMonth = addCalendarMonths(getCalendarMonth(filter.startDate), -1);
+  const firstMonth = getCalendarMonth(getCalendarDate(company.createdAt, company.timeZone));
+  const previousMonthAction = {
+    label: t('empty.showMonth', { month: formatMonthName(previousMonth) }),
+    onPress: () => onFilterChange(getDateRangeOfMonth(previousMonth)),
+  };
   return (
     <EmptyState
       icon="document-text-outline"
       title={t('empty.title')}
       message={t(`empty.${member.role}`)}
-      action={{
-        label: t('empty.showMonth', { month: formatMonthName(previousMonth) }),
-        onPress: () => onFilterChange(getDateRangeOfMonth(previousMonth)),
-      }}
+      action={previousMonth >= firstMonth ? previousMonthAction : undefined}
     />
   );
 }

@@ -7,8 +7,10 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { CalendarMonth } from '@/domain/calendar';
+import { getCalendarMonth } from '@/domain/calendar';
 import { useUnreviewedRollCallCount } from '@/features/roll-call-review/use-unreviewed-roll-call-count';
+
+import type { ReportFilter } from '../report-filter';
 
 interface ShortcutProps {
   icon: IconName;
@@ -21,21 +23,21 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-0.5 rounded-control border border-border bg-surface px-1 py-2"
+      className="flex-auto items-center gap-0.5 rounded-control border border-border bg-surface px-1 py-2"
     >
       <Icon name={icon} color="accent" />
-      <Text size={13} weight="semibold" color="title" className="text-center">
+      <Text size={13} weight="semibold" color="title" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-export function ManagerShortcuts({ month }: { month: CalendarMonth }): ReactNode {
+export function ManagerShortcuts({ filter }: { filter: ReportFilter }): ReactNode {
   const { t } = useTranslation('reports');
   const { navigate } = useNavigation();
   const unreviewedCount = useUnreviewedRollCallCount();
-  const openRollCalls = (): void => navigate('RollCallList', {});
+  const month = getCalendarMonth(filter.startDate);
 
   return (
     <View className="gap-2">
@@ -43,11 +45,15 @@ export function ManagerShortcuts({ month }: { month: CalendarMonth }): ReactNode
         <Notice
           tone="danger"
           title={t('list.rollCallsToReview', { count: unreviewedCount })}
-          onPress={openRollCalls}
+          onPress={() => navigate('RollCallList', { filter, tabName: 'unreviewed' })}
         />
       )}
       <View className="flex-row gap-2">
-        <Shortcut icon="people-outline" label={t('shortcut.rollCalls')} onPress={openRollCalls} />
+        <Shortcut
+          icon="people-outline"
+          label={t('shortcut.rollCalls')}
+          onPress={() => navigate('RollCallList', { filter })}
+        />
         <Shortcut
           icon="stats-chart-outline"
           label={t('shortcut.monthSummary')}

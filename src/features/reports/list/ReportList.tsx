@@ -37,7 +37,7 @@ export function ReportList(filterProps: ReportFilterProps): ReactNode {
               totals={list.query.data || list.reports.length > 0 ? list.totals : undefined}
             />
             {member.role === 'manager' ? (
-              <ManagerShortcuts month={month} />
+              <ManagerShortcuts filter={filterProps.filter} />
             ) : (
               <MonthSummaryLink month={month} />
             )}
@@ -45,6 +45,7 @@ export function ReportList(filterProps: ReportFilterProps): ReactNode {
         </>
       }
       emptyState={<EmptyReportList {...filterProps} />}
+      hasDayHeadings={member.role === 'manager'}
       renderDayTrailing={(date) => (
         <Text size={14} color="secondary" tabular>
           {formatDistance(list.totalsByDate[date]?.distanceKm ?? 0)}

@@ -7,6 +7,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatter } from '@/i18n/use-formatter';
+import { useMembership } from '@/services/session-hooks';
 
 import { ShiftStateTag } from '../ShiftStateTag';
 import type { ListedReport } from './merge-reports';
@@ -30,19 +31,21 @@ function ReportTags({ report: { state, flagged, ngCount, isSynced } }: { report:
   );
 }
 
+/** A driver lists only their own shifts, so their rows have the date as the title instead of the name. */
 export function ReportRow({ report, onPress }: ReportRowProps): ReactNode {
-  const { formatDistance, formatTimeRange } = useFormatter(report.timeZone);
+  const { formatDay, formatDistance, formatTimeRange } = useFormatter(report.timeZone);
+  const isManager = useMembership().member.role === 'manager';
   return (
     <Touchable
       feedback="highlight"
       onPress={onPress}
       className="min-h-16 flex-row items-center gap-3 border-b border-muted px-4 py-3"
     >
-      <Avatar name={report.driverName} />
+      {isManager && <Avatar name={report.driverName} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-3">
           <Text variant="subheading" numberOfLines={2} className="flex-1">
-            {report.driverName}
+            {isManager ? report.driverName : formatDay(report.date)}
           </Text>
           <Text variant="subheading" weight="bold" tabular>
             {formatDistance(report.distanceKm)}
