@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMember, buildTime } from '@testing/factories';
+import { buildMember, buildTime, buildVehicle } from '@testing/factories';
 import { renderCompanyScreen } from '@testing/render-company-screen';
 import { renderScreen } from '@testing/render-screen';
 import { createTestServices } from '@testing/services';
@@ -11,6 +11,12 @@ const NEW_COMPANY = { createdAt: buildTime('05:00') };
 
 it('leads a company without a vehicle to its first', async () => {
   await renderCompanyScreen('Members', { vehicles: [] });
+
+  expect(screen.getByRole('button', { name: /Add your first vehicle/ })).toBeOnTheScreen();
+});
+
+it('does not count an archived vehicle', async () => {
+  await renderCompanyScreen('Members', { vehicles: [buildVehicle({ archived: true })] });
 
   expect(screen.getByRole('button', { name: /Add your first vehicle/ })).toBeOnTheScreen();
 });

@@ -83,7 +83,7 @@ export function SetupGuide({ className = '' }: { className?: string }): ReactNod
   const { data: lists } = useCompanyLists();
   if (member.role !== 'manager' || !lists) return null;
 
-  const hasVehicle = lists.vehicles.length > 0;
+  const hasVehicle = lists.vehicles.some(({ archived }) => !archived);
   const isNewCompany = getElapsedMs(company.createdAt, clock.now()) < INVITE_REMINDER_DURATION_MS;
   return (isNewCompany || !hasVehicle) && <SetupSteps hasVehicle={hasVehicle} className={className} />;
 }
