@@ -1,13 +1,12 @@
 import { getCompany } from '@/api/generated';
 
-import { addDriver } from './support/company';
+import { addDriver, createEmptyCompany } from './support/company';
 import { chooseOption, getButton, getHeading, openInspection } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
 import { answerConfirmation, openCompanySetting, selectAction, selectTab } from './support/manager-steps';
-import { createEmptyCompany } from './support/new-company';
 
 test('a new company is guided to its first vehicle and driver', async ({ openPhone }) => {
-  const phone = await openPhone(await createEmptyCompany());
+  const phone = await openPhone((await createEmptyCompany()).manager);
   await getButton(phone, /^Add your first vehicle/).click();
   await phone.page.getByRole('textbox', { name: 'Plate number' }).fill('品川 100 あ 12-34');
   await getButton(phone, 'Save').click();
@@ -43,7 +42,10 @@ test('a deactivation offers a new invite code', async ({ company, managerPhone: 
   await expect(addDriver(company.inviteCode, 'Ken Sato')).rejects.toMatchObject({ status: 404 });
 });
 
-test("an added and moved item opens the driver's checklist", async ({ managerPhone, driverPhone }) => {
+test("an item that is added and moved to the top is first in the driver's checklist", async ({
+  managerPhone,
+  driverPhone,
+}) => {
   const { page } = managerPhone;
   await selectTab(managerPhone, 'Company');
   await selectTab(managerPhone, 'Inspection items');

@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 import { getLiveMap, getMarker, selectTab } from './support/manager-steps';
 import { DEPOT } from './support/route';
 
-test("the manager's open map and report follow a driver's taps", async ({ driverPhone, managerPhone }) => {
+test("an open map follows a driver's status", async ({ driverPhone, managerPhone }) => {
   const marker = getMarker(managerPhone, 'Ken Sato');
   await selectTab(managerPhone, 'Live map');
   await expect(managerPhone.page.getByText('No trucks on the road')).toBeVisible();
@@ -17,16 +17,35 @@ test("the manager's open map and report follow a driver's taps", async ({ driver
   await tapEvent(driverPhone, 'Start break');
   await expect(marker).toContainText('Break');
 
-  await marker.click();
-  await expect(getEventRow(managerPhone, 'Start break')).toBeVisible();
   await tapEvent(driverPhone, 'End break');
-  await expect(getEventRow(managerPhone, 'End break')).toBeVisible();
-
-  await getButton(managerPhone, 'Back').click();
-  await expect(marker).toContainText('On duty');
   await endWork(driverPhone);
   await expect(managerPhone.page.getByRole('heading', { name: 'Finished' })).toBeVisible();
   await expect(managerPhone.page.getByText('No trucks on the road')).toBeVisible();
+});
+
+test("an open report follows a driver's taps", async ({ driverPhone, managerPhone }) => {
+  await startWork(driverPhone);
+  await selectTab(managerPhone, 'Live map');
+  await getMarker(managerPhone, 'Ken Sato').click();
+  await expect(getEventRow(managerPhone, 'Start work')).toBeVisible();
+
+  await tapEvent(driverPhone, 'Start break');
+
+  await expect(getEventRow(managerPhone, 'Start break')).toBeVisible();
+});
+
+test('the map shows a change that happened while a report covered it', async ({
+  driverPhone,
+  managerPhone,
+}) => {
+  await startWork(driverPhone);
+  await selectTab(managerPhone, 'Live map');
+  await getMarker(managerPhone, 'Ken Sato').click();
+  await tapEvent(driverPhone, 'Start break');
+
+  await getButton(managerPhone, 'Back').click();
+
+  await expect(getMarker(managerPhone, 'Ken Sato')).toContainText('Break');
 });
 
 test("an update and a reconnection keep the manager's pan", async ({ driverPhone, managerPhone }) => {

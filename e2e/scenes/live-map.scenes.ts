@@ -1,8 +1,9 @@
 import { getDemoAccount } from '../support/accounts';
 import { captureScene } from '../support/capture-scene';
+import { addDriver, createEmptyCompany } from '../support/company';
+import { startWork } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 import { getLiveMap, selectTab } from '../support/manager-steps';
-import { createEmptyCompany } from '../support/new-company';
 
 test('live map', async ({ openPhone }) => {
   const phone = await openPhone(await getDemoAccount('mika.tanaka'));
@@ -52,8 +53,24 @@ test('live map with nobody on duty', async ({ managerPhone: phone }) => {
   await captureScene(phone, 'live-map-empty');
 });
 
+test('live map of a driver who denied location', async ({ driverPhone, managerPhone: phone }) => {
+  await driverPhone.setLocationAccess('denied');
+  await startWork(driverPhone);
+  await selectTab(phone, 'Live map');
+  await expect(phone.page.getByText('Waiting for positions')).toBeVisible();
+  await captureScene(phone, 'live-map-no-positions');
+});
+
+test('live map with a cluster', async ({ company, openPhone, driverPhone, managerPhone: phone }) => {
+  await startWork(driverPhone);
+  await startWork(await openPhone(await addDriver(company.inviteCode, 'Alexandre Takahashi dos Santos')));
+  await selectTab(phone, 'Live map');
+  await getLiveMap(phone).getByRole('button', { name: 'Drivers close together: 2' }).click();
+  await captureScene(phone, 'live-map-cluster');
+});
+
 test('live map with no drivers', async ({ openPhone }) => {
-  const phone = await openPhone(await createEmptyCompany());
+  const phone = await openPhone((await createEmptyCompany()).manager);
   await selectTab(phone, 'Live map');
   await expect(phone.page.getByText('No drivers yet')).toBeVisible();
   await captureScene(phone, 'live-map-no-drivers');

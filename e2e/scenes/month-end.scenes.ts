@@ -1,3 +1,5 @@
+import type { MonthSummary } from '@/api/generated';
+
 import { getDemoAccount } from '../support/accounts';
 import { captureScene } from '../support/capture-scene';
 import { getButton } from '../support/driver-steps';
@@ -31,8 +33,22 @@ test('month summary and audit check', async ({ openPhone }) => {
     await route.fulfill({ response, json: { ...(await response.json()), findings: [] } });
   });
   await getButton(phone, 'Previous month').click();
-  await expect(page.getByText('All is well')).toBeVisible();
+  await expect(page.getByText('No findings in')).toBeVisible();
   await captureScene(phone, 'audit-check-clean');
+});
+
+test("driver's month summary over the limit", async ({ openPhone }) => {
+  const phone = await openPhone(await getDemoAccount('ken.sato'));
+  // No demo driver exceeds the monthly limit.
+  await phone.page.route('**/month-summary?*', async (route) => {
+    const response = await route.fetch();
+    const summary: MonthSummary = await response.json();
+    const drivers = summary.drivers.map((driver) => ({ ...driver, dutySpanMinutes: 290 * 60 }));
+    await route.fulfill({ response, json: { ...summary, drivers } });
+  });
+  await openMonthEnd(phone, 'Month summary');
+  await expect(phone.page.getByText('6:00 over')).toBeVisible();
+  await captureScene(phone, 'month-summary-over-limit');
 });
 
 for (const { title, sceneName, path } of SCREENS) {

@@ -2,12 +2,21 @@ import assert from 'node:assert';
 
 import { listReports } from '@/api/generated';
 import type { ReportSummary } from '@/domain/report';
+import { HOUR_MS } from '@/domain/time';
 
 import { type Account, getDemoAccount } from '../support/accounts';
 import { captureScene } from '../support/capture-scene';
+import {
+  chooseOption,
+  fillRollCall,
+  getButton,
+  getEventRow,
+  openRollCall,
+  saveInspection,
+} from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { getReportRows, openReportsTab, selectDateRange } from '../support/report-steps';
+import { getReportRows, openReportsTab, selectDateRange, selectDriver } from '../support/report-steps';
 
 async function openDemoReport(
   phone: Phone,
@@ -23,7 +32,12 @@ async function openDemoReport(
 }
 
 async function captureSection(phone: Phone, heading: string, sceneName: string) {
-  await phone.page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
+  await phone.page.getByRole('heading', { name: heading }).evaluate((element) => {
+    const scrollToSection = () => element.parentElement?.scrollIntoView();
+    scrollToSection();
+    // The last sections need a larger scroll offset in the small viewport.
+    window.onresize = scrollToSection;
+  });
   await captureScene(phone, sceneName);
 }
 
@@ -54,7 +68,7 @@ test("manager's report list", async ({ openPhone }) => {
   await captureScene(phone, 'reports-day-sheet');
 });
 
-test("driver's report list", async ({ openPhone }) => {
+test("driver's unsynced report", async ({ openPhone }) => {
   const phone = await openPhone(await getDemoAccount('aya.mori'));
   const { page } = phone;
   await phone.setOnline(false);
@@ -66,36 +80,73 @@ test("driver's report list", async ({ openPhone }) => {
   await getReportRows(phone).first().click();
   await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
   await captureScene(phone, 'report-not-synced');
+
+  await getButton(phone, 'Back').click();
+  await getButton(phone, 'Show calendar').click();
+  await expect(page.getByText('Could not load time on duty')).toBeVisible();
+  await captureScene(phone, 'reports-calendar-offline-local');
 });
 
-test("driver's calendar", async ({ openPhone }) => {
+test("driver's list and calendar", async ({ openPhone }) => {
   const phone = await openPhone(await getDemoAccount('ken.sato'));
   await openReportsTab(phone);
+  await expect(getReportRows(phone).first()).toBeVisible();
+  await captureScene(phone, 'reports-list-driver');
+
   await phone.page.getByRole('button', { name: 'Show calendar' }).click();
   await expect(phone.page.getByText('Time on duty')).toBeVisible();
   await captureScene(phone, 'reports-calendar-driver');
 });
 
-test('report list without reports', async ({ managerPhone: phone }) => {
-  const { page } = phone;
-  const showPreviousMonth = () => page.getByRole('button', { name: 'Previous month' }).click();
+for (const view of ['list', 'calendar']) {
+  test(`report ${view} without reports`, async ({ managerPhone: phone }) => {
+    const { page } = phone;
+    const showPreviousMonth = () => getButton(phone, 'Previous month').click();
+    await openReportsTab(phone);
+    await expect(page.getByText('No shifts in this period')).toBeVisible();
+    if (view === 'calendar') await getButton(phone, 'Show calendar').click();
+    await captureScene(phone, `reports-${view}-empty`);
+
+    await phone.stallRequests('/reports');
+    await showPreviousMonth();
+    await captureScene(phone, `reports-${view}-loading`);
+
+    await phone.failRequests('/reports');
+    await showPreviousMonth();
+    await expect(page.getByText('Could not load')).toBeVisible();
+    await captureScene(phone, `reports-${view}-error`);
+
+    await phone.setOnline(false);
+    await showPreviousMonth();
+    await expect(page.getByText('No connection', { exact: true })).toBeVisible();
+    await captureScene(phone, `reports-${view}-offline`);
+  });
+}
+
+test('report filter without matches', async ({ managerPhone: phone }) => {
   await openReportsTab(phone);
-  await expect(page.getByText('No shifts in this period')).toBeVisible();
-  await captureScene(phone, 'reports-list-empty');
+  await selectDriver(phone, 'Ken Sato');
+  await expect(getButton(phone, 'Clear filters')).toBeVisible();
+  await captureScene(phone, 'reports-list-no-match');
+});
 
-  await phone.stallRequests('/reports');
-  await showPreviousMonth();
-  await captureScene(phone, 'reports-list-loading');
+test('flagged report that is still open', async ({ driverPhone, managerPhone: phone }) => {
+  await openRollCall(driverPhone);
+  await fillRollCall(driverPhone);
+  await chooseOption(driverPhone.page, 'Sleep sufficient', 'No');
+  await getButton(driverPhone, 'Save').click();
+  await saveInspection(driverPhone);
+  await expect(getEventRow(driverPhone, 'Start work')).toBeVisible();
+  await driverPhone.synchronize();
 
-  await phone.failRequests('/reports');
-  await showPreviousMonth();
-  await expect(page.getByText('Could not load')).toBeVisible();
-  await captureScene(phone, 'reports-list-error');
-
-  await phone.setOnline(false);
-  await showPreviousMonth();
-  await expect(page.getByText('No connection', { exact: true })).toBeVisible();
-  await captureScene(phone, 'reports-list-offline');
+  await openReportsTab(phone);
+  await getReportRows(phone).click();
+  await phone.advanceTime(17 * HOUR_MS);
+  await expect(phone.page.getByText('Still open after')).toBeVisible();
+  await expect(phone.page.getByText('Haulbook demo town')).toBeVisible();
+  await captureScene(phone, 'report-flagged');
+  await captureSection(phone, 'Roll-calls', 'report-roll-call-to-review');
+  await captureSection(phone, 'Odometer and fuel', 'report-close-action');
 });
 
 test('report with a long wait', async ({ openPhone }) => {
@@ -120,6 +171,7 @@ test('report with an NG photo', async ({ openPhone }) => {
   const phone = await openPhone(manager);
   await openDemoReport(phone, manager, ({ ngCount, state }) => ngCount > 0 && state === 'closed');
   await expect(phone.page.getByRole('button', { name: 'Photo of' })).toBeVisible();
+  await captureScene(phone, 'report-ng');
   await captureSection(phone, 'Vehicle inspection', 'report-inspection');
 
   await phone.page.getByRole('button', { name: 'Inspection sheet' }).click();

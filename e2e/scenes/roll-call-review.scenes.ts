@@ -1,5 +1,6 @@
 import { getDemoAccount } from '../support/accounts';
 import { captureScene } from '../support/capture-scene';
+import { getButton } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 import { openReportsTab } from '../support/report-steps';
 
@@ -17,6 +18,12 @@ test('roll-call review', async ({ openPhone }) => {
   });
   await page.getByRole('button', { name: 'Cancel' }).click();
   await captureScene(phone, 'roll-calls-all');
+
+  await getButton(phone, /Not confirmed$/)
+    .first()
+    .click();
+  await captureScene(phone, 'roll-calls-sheet-unconfirmed');
+  await getButton(phone, 'Close').click();
 
   await page.getByRole('button', { name: /Alcohol detected.*To review/ }).click();
   await captureScene(phone, 'roll-calls-sheet');
@@ -44,7 +51,12 @@ test('roll-call list without roll-calls', async ({ managerPhone: phone }) => {
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await captureScene(phone, 'roll-calls-empty');
 
+  await getButton(phone, 'Show all roll-calls').click();
+  await expect(page.getByText('No roll-calls found')).toBeVisible();
+  await captureScene(phone, 'roll-calls-all-empty');
+
   await phone.stallRequests('/roll-calls');
-  await page.getByRole('tab', { name: 'All' }).click();
+  await getButton(phone, /^Dates:/).click();
+  await getButton(phone, 'Last month').click();
   await captureScene(phone, 'roll-calls-loading');
 });

@@ -33,7 +33,8 @@ export async function addDriver(inviteCode: string, displayName: string): Promis
   return { ...account, member: data.member };
 }
 
-export async function createTestCompany(): Promise<TestCompany> {
+/** Creates a company that has no vehicle and no driver. */
+export async function createEmptyCompany(): Promise<Omit<TestCompany, 'driver' | 'vehicle'>> {
   const account = await createAccount();
   const timeZone = findMorningTimeZone();
   const { data: me } = await createCompany({
@@ -41,11 +42,14 @@ export async function createTestCompany(): Promise<TestCompany> {
     body: { name: 'Keihin Freight', displayName: 'Mika Tanaka', timeZone, language: 'en' },
   });
   assert(me.member && me.company?.inviteCode);
-  const { inviteCode } = me.company;
+  return { inviteCode: me.company.inviteCode, timeZone, manager: { ...account, member: me.member } };
+}
+
+export async function createTestCompany(): Promise<TestCompany> {
+  const company = await createEmptyCompany();
   const { data: vehicle } = await createVehicle({
-    client: account.api,
+    client: company.manager.api,
     body: { plate: '品川 100 あ 12-34', name: 'Isuzu Giga 10 t' },
   });
-  const driver = await addDriver(inviteCode, 'Ken Sato');
-  return { inviteCode, timeZone, manager: { ...account, member: me.member }, driver, vehicle };
+  return { ...company, driver: await addDriver(company.inviteCode, 'Ken Sato'), vehicle };
 }
