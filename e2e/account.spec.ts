@@ -5,6 +5,7 @@ import {
   openSetting,
   revokePhoneToken,
   submitInviteCode,
+  submitNewCompany,
   submitSignIn,
   submitSignUp,
 } from './support/account-steps';
@@ -32,9 +33,7 @@ test('a new user creates a company and becomes its manager', async ({ openPhone 
   const phone = await openPhone();
   await submitSignUp(phone, generateCredentials());
 
-  await getButton(phone, /Create a company/).click();
-  await fillFields(phone, { 'Company name': 'Tama Logistics', 'Your name': 'Yuki Ito' });
-  await getButton(phone, 'Create company').click();
+  await submitNewCompany(phone);
 
   await selectTab(phone, 'Settings');
   await expect(phone.page.getByText('Manager · Tama Logistics')).toBeVisible();

@@ -14,9 +14,26 @@ import {
   tapEvent,
 } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
+import { selectTab } from './support/manager-steps';
+import type { Phone } from './support/phone';
 import { fetchLatestReport } from './support/server-reports';
 
 const LONG_PRESS_MS = 700;
+
+async function openReportWithLongWait(phone: Phone) {
+  await startWork(phone);
+  await tapEvent(phone, 'Arrive loading');
+  await getButton(phone, /Add stop details/).click();
+  await phone.page.getByRole('textbox', { name: 'Customer' }).fill('Heiwajima Cold Storage');
+  await getButton(phone, 'Save').click();
+  await phone.advanceTime(2 * HOUR_MS);
+  await expect(phone.page.getByText('Waiting 2:00')).toBeVisible();
+  await tapEvent(phone, 'Start loading');
+  await phone.advanceTime(25 * MINUTE_MS);
+  await tapEvent(phone, 'Loading done');
+  await endWork(phone);
+  await openLastReport(phone);
+}
 
 test('a long press deletes a wrong event with a reason', async ({ driverPhone: phone, company }) => {
   await startWork(phone);
@@ -39,7 +56,7 @@ test('a forgotten break is added to a closed shift', async ({ driverPhone: phone
   await endWork(phone);
   await openLastReport(phone);
 
-  await getButton(phone, 'Add missed event').click();
+  await getButton(phone, 'Add a missed event').click();
   await getButton(phone, 'Break').click();
   await pickTime(phone, 'Break started', '11:00');
   await phone.page.getByRole('button', { name: 'Break started, time' }).click();
@@ -57,7 +74,7 @@ test('a forgotten break is added to a closed shift', async ({ driverPhone: phone
 test("a manager's time correction reaches the driver's phone", async ({ driverPhone, managerPhone }) => {
   await startWork(driverPhone);
   await driverPhone.synchronize();
-  await managerPhone.page.getByRole('tab', { name: 'Reports' }).click();
+  await selectTab(managerPhone, 'Reports');
   await getButton(managerPhone, /^Ken Sato/).click();
 
   await getEventRow(managerPhone, 'Start work').click();
@@ -102,8 +119,8 @@ test('a failed brake stays on the vehicle until its repair', async ({ driverPhon
   await driverPhone.synchronize();
 
   const { page } = managerPhone;
-  await page.getByRole('tab', { name: 'Company' }).click();
-  await page.getByRole('tab', { name: 'Vehicles' }).click();
+  await selectTab(managerPhone, 'Company');
+  await selectTab(managerPhone, 'Vehicles');
   await getButton(managerPhone, /^Isuzu Giga 10 t/).click();
   await page.getByRole('button', { name: 'Close defect' }).click();
   await chooseOption(page, 'Outcome', 'Repaired');
@@ -117,26 +134,20 @@ test('a failed brake stays on the vehicle until its repair', async ({ driverPhon
 });
 
 test('a wait of two hours at a shipper is marked in the report', async ({ driverPhone: phone }) => {
-  await startWork(phone);
-  await tapEvent(phone, 'Arrive loading');
-  await getButton(phone, /Add stop details/).click();
-  await phone.page.getByRole('textbox', { name: 'Customer' }).fill('Heiwajima Cold Storage');
-  await getButton(phone, 'Save').click();
-
-  await phone.advanceTime(2 * HOUR_MS);
-  await expect(phone.page.getByText('Waiting 2:00')).toBeVisible();
-  await tapEvent(phone, 'Start loading');
-  await phone.advanceTime(25 * MINUTE_MS);
-  await tapEvent(phone, 'Loading done');
-  await endWork(phone);
-  await openLastReport(phone);
+  await openReportWithLongWait(phone);
 
   await expect(phone.page.getByText('Waited 30 min or more')).toBeVisible();
+});
+
+test('the PDF lists a wait with its shipper', async ({ driverPhone: phone }) => {
+  await openReportWithLongWait(phone);
+
   await getButton(phone, 'Export PDF').click();
+
   expect((await phone.readShareSheet()).content).toMatch(/Heiwajima Cold Storage[^]*120/);
 });
 
-test('a shift worked offline survives a restart and exports its PDF', async ({ driverPhone: phone }) => {
+test('a PDF exported offline has the events from before a restart', async ({ driverPhone: phone }) => {
   await phone.failRequests('/');
   await startWork(phone);
   await tapEvent(phone, 'Arrive loading');

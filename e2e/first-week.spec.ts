@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/domain/time';
 
-import { fillFields, submitInviteCode, submitSignUp } from './support/account-steps';
+import { fillFields, submitInviteCode, submitNewCompany, submitSignUp } from './support/account-steps';
 import { generateCredentials } from './support/accounts';
 import { findMorningTimeZone } from './support/company';
 import {
@@ -8,8 +8,8 @@ import {
   endWork,
   getButton,
   getEventRow,
+  openLastReport,
   saveInspection,
-  saveRollCall,
   startWork,
   tapEvent,
 } from './support/driver-steps';
@@ -33,13 +33,6 @@ const EVENT_NAMES = [
 // A new company takes its time zone from the phone.
 test.use({ timezoneId: findMorningTimeZone() });
 
-async function signUpAsManager(phone: Phone) {
-  await submitSignUp(phone, generateCredentials());
-  await getButton(phone, /Create a company/).click();
-  await fillFields(phone, { 'Company name': 'Tama Logistics', 'Your name': 'Yuki Ito' });
-  await getButton(phone, 'Create company').click();
-}
-
 /** Returns the invite code that the manager shared. */
 async function followSetupGuide(phone: Phone) {
   await getButton(phone, /^Add your first vehicle/).click();
@@ -49,14 +42,16 @@ async function followSetupGuide(phone: Phone) {
   return (await phone.readShareSheet()).content.slice(-6);
 }
 
-async function workFirstShift(phone: Phone) {
-  await getButton(phone, /^(Choose|Change) vehicle$/).click();
-  await phone.page.getByRole('radio', { name: PLATE }).click();
-  await getButton(phone, 'Start work').click();
-  await saveRollCall(phone);
-  await saveInspection(phone);
-  for (const eventName of EVENT_NAMES) await tapEvent(phone, eventName);
-  await endWork(phone);
+/** Signs up a manager and a driver, and works the new company's first shift, using only the screens. */
+async function workFirstShift(managerPhone: Phone, driverPhone: Phone) {
+  await submitSignUp(managerPhone, generateCredentials());
+  await submitNewCompany(managerPhone);
+  const inviteCode = await followSetupGuide(managerPhone);
+  await submitSignUp(driverPhone, generateCredentials());
+  await submitInviteCode(driverPhone, inviteCode);
+  await startWork(driverPhone);
+  for (const eventName of EVENT_NAMES) await tapEvent(driverPhone, eventName);
+  await endWork(driverPhone);
 }
 
 /** Counts the pointer presses that reach the page during `performSteps`. */
@@ -70,26 +65,29 @@ async function countTaps({ page }: Phone, performSteps: () => Promise<void>) {
   return (await counterHandle.jsonValue()).tapCount;
 }
 
-test("a new company's first shift reaches the PDF and the manager", async ({ openPhone }) => {
+test("a new company's first shift is exported as a PDF", async ({ openPhone }) => {
   test.slow();
-  const managerPhone = await openPhone();
-  await signUpAsManager(managerPhone);
-  const inviteCode = await followSetupGuide(managerPhone);
   const driverPhone = await openPhone();
-  await submitSignUp(driverPhone, generateCredentials());
-  await submitInviteCode(driverPhone, inviteCode);
+  await workFirstShift(await openPhone(), driverPhone);
 
-  await workFirstShift(driverPhone);
-
-  await getButton(driverPhone, 'Open daily report').click();
+  await openLastReport(driverPhone);
   await getButton(driverPhone, 'Export PDF').click();
+
   const { mimeType, content } = await driverPhone.readShareSheet();
   expect(mimeType).toBe('application/pdf');
   for (const text of ['Tama Logistics', 'Aya Mori', PLATE, ...EVENT_NAMES]) expect(content).toContain(text);
+});
 
-  await expect(driverPhone.page.getByText('not yet synced')).toBeHidden();
+test("a new company's first shift reaches the manager", async ({ openPhone }) => {
+  test.slow();
+  const managerPhone = await openPhone();
+  const driverPhone = await openPhone();
+  await workFirstShift(managerPhone, driverPhone);
+  await expect(driverPhone.page.getByText('All sent')).toBeVisible();
+
   await openReportsTab(managerPhone);
   await getReportRows(managerPhone).filter({ hasText: 'Aya Mori' }).click();
+
   for (const eventName of ['Start work', ...EVENT_NAMES, 'End work']) {
     await expect(getEventRow(managerPhone, eventName)).toBeVisible();
   }

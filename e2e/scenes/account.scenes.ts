@@ -3,7 +3,7 @@ import { updateMember } from '@/api/generated';
 import { revokePhoneToken, submitInviteCode } from '../support/account-steps';
 import { createAccount, generateCredentials } from '../support/accounts';
 import { captureScene } from '../support/capture-scene';
-import { startWork } from '../support/driver-steps';
+import { getButton, startWork } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
 
 test('sign-in and sign-up', async ({ openPhone }) => {
@@ -13,19 +13,19 @@ test('sign-in and sign-up', async ({ openPhone }) => {
   await page.getByRole('textbox', { name: 'Password' }).fill('secret');
   await captureScene(phone, 'sign-in');
 
+  await page.getByRole('textbox', { name: 'Email' }).fill(generateCredentials().email);
+  await captureScene(phone, 'sign-in-refused', { trigger: getButton(phone, 'Sign in') });
+
   await phone.setOnline(false);
-  await captureScene(phone, 'sign-in-offline', { trigger: page.getByRole('button', { name: 'Sign in' }) });
+  await captureScene(phone, 'sign-in-offline', { trigger: getButton(phone, 'Sign in') });
 
   await page.getByRole('tab', { name: 'Sign up' }).click();
-  await captureScene(phone, 'sign-up-invalid', {
-    trigger: page.getByRole('button', { name: 'Create account' }),
-  });
+  await captureScene(phone, 'sign-up-invalid', { trigger: getButton(phone, 'Create account') });
 });
 
 test('signed out during a shift', async ({ company, driverPhone: phone }) => {
   await startWork(phone);
   await revokePhoneToken(phone, company.driver);
-  await expect(phone.page.getByRole('status')).toBeHidden();
   await captureScene(phone, 'sign-in-shift-recording');
 });
 
@@ -39,6 +39,11 @@ test('password reset', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('textbox', { name: '6-digit code' }).fill('482913');
   await captureScene(phone, 'password-reset');
+
+  await page.getByRole('textbox', { name: 'New password' }).fill('a new passphrase');
+  await captureScene(phone, 'password-reset-refused', {
+    trigger: getButton(phone, 'Set password and sign in'),
+  });
 });
 
 test('onboarding', async ({ openPhone }) => {
@@ -52,9 +57,7 @@ test('onboarding', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await submitInviteCode(phone, 'K7M4Q0');
   await expect(page.getByText('Code not found')).toBeVisible();
-  await captureScene(phone, 'onboarding-join', {
-    trigger: page.getByRole('button', { name: 'Join company' }),
-  });
+  await captureScene(phone, 'onboarding-join', { trigger: getButton(phone, 'Join company') });
 });
 
 test('deactivated member', async ({ company, driverPhone }) => {

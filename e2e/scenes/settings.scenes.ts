@@ -1,3 +1,4 @@
+import { fillFields, openSetting } from '../support/account-steps';
 import { captureScene } from '../support/capture-scene';
 import { getButton, markItemNg, openInspection, saveInspection, startWork } from '../support/driver-steps';
 import { expect, test } from '../support/fixtures';
@@ -37,16 +38,32 @@ test('account screens', async ({ driverPhone: phone }) => {
   await captureScene(phone, 'settings-sign-out', { trigger: page.getByRole('button', { name: 'Sign out' }) });
 });
 
+test('account screens offline', async ({ driverPhone: phone }) => {
+  await phone.setOnline(false);
+  await getButton(phone, /Vehicle inspection/).click();
+  await saveInspection(phone);
+  await openSetting(phone, 'Delete account');
+  await captureScene(phone, 'settings-delete-account-unsent');
+
+  await getButton(phone, 'Back').click();
+  await openSetting(phone, 'Change password');
+  await fillFields(phone, { 'Current password': 'a passphrase', 'New password': 'a new passphrase' });
+  await captureScene(phone, 'settings-change-password-offline', { trigger: getButton(phone, 'Save') });
+});
+
 test('waiting items', async ({ driverPhone: phone }) => {
   await phone.setOnline(false);
   await startWork(phone);
   await phone.driveRoute(generateRoundTrip(1));
   await selectTab(phone, 'Settings');
-  await expect(phone.page.getByRole('status')).toBeHidden();
   await captureScene(phone, 'unsent-offline');
 
   await getButton(phone, 'Show all').click();
   await captureScene(phone, 'unsent-list');
+
+  await phone.setOnline(true);
+  await expect(getButton(phone, 'Send now')).toBeHidden();
+  await captureScene(phone, 'unsent-empty');
 });
 
 test('rejected photo', async ({ driverPhone: phone }) => {
@@ -58,10 +75,9 @@ test('rejected photo', async ({ driverPhone: phone }) => {
   await getButton(phone, 'Add photo of Tyre pressure').click();
   await getButton(phone, 'Take photo').click();
   await saveInspection(phone);
-  await getButton(phone, 'Acknowledge and start').click();
+  await getButton(phone, 'Start anyway').click();
   await selectTab(phone, 'Settings');
   await expect(getButton(phone, 'Remove photo')).toBeVisible();
-  await expect(phone.page.getByRole('status')).toBeHidden();
   await captureScene(phone, 'unsent-photo');
 });
 
@@ -80,8 +96,9 @@ test('recovery from a rendering error', async ({ driverPhone: phone }) => {
 
 test('rejected shift', async ({ company, driverPhone: phone, openPhone }) => {
   await startRejectedShift(phone, await openPhone(company.driver));
+  await captureScene(phone, 'today-rejected');
+
   await selectTab(phone, 'Settings');
-  await expect(phone.page.getByRole('status')).toBeHidden();
   await captureScene(phone, 'unsent-rejected');
 
   await getButton(phone, 'Delete account').click();

@@ -1,13 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
+import { submitSignIn } from '../support/account-steps';
 import { getDemoAccount } from '../support/accounts';
 import { captureScene } from '../support/capture-scene';
 import {
   chooseVehicle,
+  fillRollCall,
   getButton,
   getEventRow,
-  getHeading,
-  saveRollCall,
   startWork,
   tapEvent,
 } from '../support/driver-steps';
@@ -21,10 +21,23 @@ async function captureSheet(phone: Phone, buttonName: string | RegExp, sceneName
   await getButton(phone, 'Close').last().click();
 }
 
+test('first download', async ({ company, openPhone }) => {
+  const phone = await openPhone();
+  await phone.stallRequests('/sync');
+  await submitSignIn(phone, company.driver);
+  await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScene(phone, 'today-loading');
+
+  await phone.failRequests('/sync');
+  await phone.restartApp();
+  await expect(getButton(phone, 'Retry')).toBeVisible();
+  await captureScene(phone, 'today-error');
+});
+
 test('off duty', async ({ openPhone }) => {
   const phone = await openPhone(await getDemoAccount('ken.sato'));
   await chooseVehicle(phone);
-  await expect(getHeading(phone, 'Last shift')).toBeVisible();
+  await expect(getButton(phone, /\d stops? /)).toBeVisible();
   await captureScene(phone, 'today-off-duty');
 
   await getButton(phone, 'Change vehicle').click();
@@ -38,6 +51,10 @@ test('a working day', async ({ driverPhone: phone }) => {
   await tapEvent(phone, 'Arrive loading');
   await phone.advanceTime(42 * MINUTE_MS);
   await captureScene(phone, 'today-waiting');
+
+  await tapEvent(phone, 'Start loading');
+  await phone.advanceTime(18 * MINUTE_MS);
+  await captureScene(phone, 'today-handling');
 
   await tapEvent(phone, 'Loading done');
   await phone.advanceTime(7 * MINUTE_MS);
@@ -56,13 +73,21 @@ test('a working day', async ({ driverPhone: phone }) => {
   await tapEvent(phone, 'End work');
   await getButton(phone, 'Back').click();
   await captureScene(phone, 'today-work-ended');
+  await captureSheet(phone, 'Resume work', 'shift-resume');
 
   await getButton(phone, 'Finish roll-call').click();
+  await fillRollCall(phone);
   await phone.page.getByRole('textbox', { name: 'Odometer at end' }).fill('128612');
   await captureScene(phone, 'roll-call-post-duty');
-  await saveRollCall(phone);
-  await expect(getHeading(phone, 'Last shift')).toBeVisible();
+
+  await getButton(phone, 'Save').click();
+  await expect(getButton(phone, 'Open daily report')).toBeVisible();
   await captureScene(phone, 'today-day-summary');
+});
+
+test('event toast', async ({ driverPhone: phone }) => {
+  await startWork(phone);
+  await captureScene(phone, 'today-toast', { toastTrigger: getButton(phone, 'Arrive loading') });
 });
 
 test('location denied', async ({ driverPhone: phone }) => {
@@ -81,11 +106,21 @@ test('forgotten End work', async ({ driverPhone: phone }) => {
   await captureSheet(phone, /^Forgot to end work/, 'shift-close');
 });
 
+test('forgotten post-duty roll-call', async ({ driverPhone: phone }) => {
+  await startWork(phone);
+  await phone.advanceTime(3 * HOUR_MS);
+  await tapEvent(phone, 'End work');
+  await getButton(phone, 'Back').click();
+  await phone.advanceTime(4 * HOUR_MS);
+  await captureScene(phone, 'today-late-roll-call');
+});
+
 test('entry and correction sheets', async ({ driverPhone: phone }) => {
   await startWork(phone);
   await tapEvent(phone, 'Arrive delivery');
   await captureSheet(phone, /Add stop details/, 'event-stop-details');
   await captureSheet(phone, 'Refuel', 'event-refuel');
+  await captureSheet(phone, 'Incident', 'event-incident');
   await captureSheet(phone, 'Odometer', 'shift-odometer');
 
   await getEventRow(phone, 'Arrive delivery').click();

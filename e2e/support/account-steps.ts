@@ -29,6 +29,12 @@ export async function submitInviteCode(phone: Phone, inviteCode: string) {
   await getButton(phone, 'Join company').click();
 }
 
+export async function submitNewCompany(phone: Phone) {
+  await getButton(phone, /Create a company/).click();
+  await fillFields(phone, { 'Company name': 'Tama Logistics', 'Your name': 'Yuki Ito' });
+  await getButton(phone, 'Create company').click();
+}
+
 export async function openSetting(phone: Phone, name: string) {
   await selectTab(phone, 'Settings');
   await phone.page.getByRole('button', { name }).click();

@@ -73,11 +73,11 @@ export async function tapEvent(phone: Phone, eventName: string) {
 export async function endWork(phone: Phone) {
   await getButton(phone, 'End work').click();
   await saveRollCall(phone);
-  await expect(getHeading(phone, 'Last shift')).toBeVisible();
+  await expect(getButton(phone, 'Open daily report')).toBeVisible();
 }
 
 export async function openLastReport(phone: Phone) {
-  await getButton(phone, /\d stops? /).click();
+  await getButton(phone, 'Open daily report').click();
   await expect(getButton(phone, 'Export PDF')).toBeVisible();
 }
 

@@ -39,6 +39,15 @@ it('goes back after a choice', async () => {
   expect(hasGoneBack()).toBe(true);
 });
 
+it('continues to the roll-call when Start work opened it', async () => {
+  const route = { params: { isStartFlow: true } };
+  const { requestedRoutes } = await renderScreen(<VehiclePickerScreen route={route} />);
+
+  await fireEvent.press(screen.getByRole('radio'));
+
+  expect(requestedRoutes).toMatchObject([{ name: 'PreRollCall' }]);
+});
+
 it('omits an archived vehicle', async () => {
   await renderPicker(await createTestServices({ vehicles: [buildVehicle(), { ...RANGER, archived: true }] }));
 
