@@ -7,7 +7,7 @@ import type { PlatformServices } from '@/platform/platform-services';
 import { buildTime, TEST_TIME_ZONE } from './factories';
 import { createFakeWebView, FakeDateTimePicker, FakeViewfinder, SAMPLE_PHOTO_URI } from './fake-components';
 import { rejectWithNetworkError } from '../dev/stand-ins/fake-transport';
-import { openInMemoryDatabase } from '../dev/stand-ins/in-memory-database';
+import { exportDatabase, openInMemoryDatabase } from '../dev/stand-ins/in-memory-database';
 import { createStandIns } from '../dev/stand-ins/stand-ins';
 
 export interface FakePlatformOptions {
@@ -27,6 +27,7 @@ export async function createFakePlatform({
   httpAdapter = rejectWithNetworkError,
 }: FakePlatformOptions = {}) {
   const { Database } = await initSqlJs();
+  const connection = new Database();
   const standIns = createStandIns(() => Date.parse(now), { httpAdapter, openWebSocket: rejectWebSocket });
   const postWebViewMessage = jest.fn();
   jest.spyOn(standIns.location, 'openSettings');
@@ -36,7 +37,7 @@ export async function createFakePlatform({
     apiUrl,
     camera: { requestAccess: jest.fn(async () => true), Viewfinder: FakeViewfinder },
     crashReporter: { reportError: jest.fn() },
-    database: openInMemoryDatabase(new Database()),
+    database: openInMemoryDatabase(connection),
     device: {
       appVersion: '1.0.0',
       getLanguageCodes: jest.fn(() => ['en']),
@@ -52,7 +53,7 @@ export async function createFakePlatform({
     WebView: createFakeWebView(postWebViewMessage),
   } satisfies PlatformServices;
 
-  return { ...platform, postWebViewMessage };
+  return { ...platform, postWebViewMessage, exportDatabase: () => exportDatabase(connection) };
 }
 
 function rejectWebSocket(url: string): never {

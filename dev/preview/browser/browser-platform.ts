@@ -1,7 +1,7 @@
 import type { PlatformServices } from '@/platform/platform-services';
 import axios from 'axios';
 
-import { openBrowserDatabase } from './browser-database';
+import { fetchDatabase, openSavedDatabase } from './browser-database';
 import { browserPhotoLibrary } from './browser-photo-library';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserViewfinder } from './BrowserViewfinder';
@@ -12,13 +12,16 @@ import { createStandIns, type StandIns } from '../../stand-ins/stand-ins';
 
 export type BrowserPlatform = PlatformServices & StandIns;
 
-export async function createBrowserPlatform(apiUrl: string): Promise<BrowserPlatform> {
+export async function createBrowserPlatform(
+  apiUrl: string,
+  databaseUrl: string | null,
+): Promise<BrowserPlatform> {
   const standIns = createStandIns(Date.now, {
     httpAdapter: axios.getAdapter('xhr'),
     openWebSocket: (url) => new WebSocket(url),
   });
   const [database] = await Promise.all([
-    openBrowserDatabase(),
+    databaseUrl === null ? openSavedDatabase() : fetchDatabase(databaseUrl),
     persistStore('clock', standIns.clock.store),
     persistStore('connectivity', standIns.connectivity.store),
     persistStore('location', standIns.location.store),
