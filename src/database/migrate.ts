@@ -4,7 +4,7 @@ import type { SqliteDatabase } from '@/platform/sqlite';
 
 import migrationBundle from './migrations/migrations';
 
-const STATEMENT_SEPARATOR = '--> statement-breakpoint';
+export const STATEMENT_SEPARATOR = '--> statement-breakpoint';
 
 // drizzle's migrator is asynchronous, and both the first render and the location task need the schema at once.
 export function migrateDatabase(sqlite: SqliteDatabase): void {

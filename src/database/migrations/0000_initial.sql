@@ -52,8 +52,6 @@ CREATE TABLE `queue_items` (
 	`user_id` text NOT NULL,
 	`record_id` text NOT NULL,
 	`operation` text NOT NULL,
-	`group_key` text NOT NULL,
-	`point_count` integer NOT NULL,
 	`created_at` text NOT NULL,
 	`error_code` text,
 	`kind` text GENERATED ALWAYS AS (operation ->> 'kind') VIRTUAL,
@@ -62,9 +60,7 @@ CREATE TABLE `queue_items` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `queue_items_client_id_unique` ON `queue_items` (`client_id`);--> statement-breakpoint
 CREATE INDEX `queue_items_by_user` ON `queue_items` (`user_id`,`error_code`);--> statement-breakpoint
-CREATE INDEX `queue_items_by_group` ON `queue_items` (`user_id`,`group_key`);--> statement-breakpoint
-CREATE INDEX `queue_items_by_record` ON `queue_items` (`record_id`,`error_code`);--> statement-breakpoint
-CREATE INDEX `queue_items_by_kind` ON `queue_items` (`kind`);--> statement-breakpoint
+CREATE INDEX `queue_items_by_record` ON `queue_items` (`record_id`,`kind`);--> statement-breakpoint
 CREATE TABLE `roll_calls` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
