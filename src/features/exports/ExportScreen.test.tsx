@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { recordEvent } from '@/commands/record-event';
 import type { ReportFilter } from '@/features/reports/report-filter';
 import { describeErrorCode } from '@/i18n/describe-error';
+import { extractText } from '@testing/documents';
 import {
   buildInspection,
   buildReport,
@@ -77,6 +78,22 @@ it('ignores the driver filter for a monthly inspection sheet', async () => {
 
   await waitFor(() => expect(platform.shareSheet.getSharedItem()).not.toBeNull());
   expect(http.listRequests('GET /inspections')[0]?.query).not.toHaveProperty('driverId');
+});
+
+it('marks an inspection whose shift was corrected into the previous month', async () => {
+  const { http, platform } = await renderExportScreen();
+  const inspection = buildInspection({ date: '2027-01-01' });
+  const shift = buildReportSummary({ date: '2026-12-31', inspectionId: inspection.id });
+  http.stub('GET /inspections', buildPage([inspection]));
+  http.stub('GET /reports', ({ query }) => buildPage(query.startDate <= shift.date ? [shift] : []));
+  http.stub('GET /defects', buildPage([]));
+
+  await chooseFormat(/Monthly inspection sheet/);
+  await pressButton('Print');
+
+  await waitFor(() =>
+    expect(extractText(platform.printer.getPrintedDocument().html)).toContain('Tyre pressure ✓'),
+  );
 });
 
 it("shares the server's CSV for the filter", async () => {

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { getReport, listDefects, listInspections, listReports, listRollCalls } from '@/api/generated';
 import { fetchAllPages } from '@/api/paging';
-import { listMonths } from '@/domain/calendar';
+import { addCalendarDays, listMonths } from '@/domain/calendar';
 import type { Shift } from '@/domain/shift';
 import { getDocumentOptions } from '@/features/reports/deliver-document';
 import { loadInspectionPhotos } from '@/features/reports/inspection-photos';
@@ -87,9 +87,14 @@ async function loadRollCallRegister(request: PdfRequest): Promise<PdfDocument | 
 async function loadMonthlyInspectionSheets(request: PdfRequest): Promise<PdfDocument | null> {
   const { services, filter, part, signal } = request;
   const query = { ...part.range, vehicleId: filter.vehicleId };
+  // A correction can move a shift's start to the day before or after its inspection.
+  const shiftDates = {
+    startDate: addCalendarDays(query.startDate, -1),
+    endDate: addCalendarDays(query.endDate, 1),
+  };
   const [inspections, shifts, defects] = await Promise.all([
     fetchAllPages(listInspections, { client: services.api, query, signal }),
-    fetchAllPages(listReports, { client: services.api, query, signal }),
+    fetchAllPages(listReports, { client: services.api, query: { ...query, ...shiftDates }, signal }),
     fetchAllPages(listDefects, { client: services.api, query, signal }),
   ]);
   const options = getDocumentOptions(services);
