@@ -7,7 +7,7 @@ from haulbook.audit.schemas import IncompleteShiftFinding, OdometerFinding, Open
 from haulbook.audit.shift_query import AuditedShift
 from haulbook.clock import get_current_time
 from haulbook.defects.models import Defect
-from haulbook.domain.shift_totals import ShiftState
+from haulbook.domain.shift_totals import ShiftState, is_post_roll_call_missing
 from haulbook.shifts.models import LONG_SHIFT_HOURS
 
 # Drivers round a reading, and move a truck within the yard.
@@ -38,7 +38,7 @@ def build_shift_reference(shift: AuditedShift) -> ShiftReference:
 def check_completion(shift: AuditedShift) -> Iterator[IncompleteShiftFinding]:
     if shift.state != ShiftState.CLOSED and get_current_time() - shift.started_at > LONG_SHIFT_DURATION:
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="unclosedShift")
-    if shift.state == ShiftState.CLOSED and shift.post_roll_call_id is None:
+    if is_post_roll_call_missing(shift.state, shift.post_roll_call_id):
         yield IncompleteShiftFinding(**build_shift_reference(shift), kind="missingPostRollCall")
 
 

@@ -33,6 +33,10 @@ class ShiftProgress:
     break_minutes: int
 
 
+def is_post_roll_call_missing(state: ShiftState, post_roll_call_id: UUID | None) -> bool:
+    return state == ShiftState.CLOSED and post_roll_call_id is None
+
+
 def find_work_end(shift: ShiftBounds, events: Sequence[TimedEvent]) -> datetime | None:
     """Return when work ended, also while the shift still waits for its post-duty roll-call."""
     return find_event_time(events, ShiftEventType.END) or shift.manual_ended_at

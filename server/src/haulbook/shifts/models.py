@@ -8,7 +8,7 @@ from sqlmodel import Field, SQLModel
 from haulbook.clock import get_current_time
 from haulbook.column_types import PydanticJson, create_enum_type
 from haulbook.domain.shift_event import ShiftEventType
-from haulbook.domain.shift_totals import ShiftState
+from haulbook.domain.shift_totals import ShiftState, is_post_roll_call_missing
 from haulbook.fields import Timestamp
 from haulbook.schemas import ApiSchema
 
@@ -104,7 +104,7 @@ class Shift(SQLModel, table=True):
 
     @property
     def is_post_roll_call_missing(self) -> bool:
-        return self.state == ShiftState.CLOSED and self.post_roll_call_id is None
+        return is_post_roll_call_missing(self.state, self.post_roll_call_id)
 
     @property
     def flagged(self) -> bool:
