@@ -24,6 +24,14 @@ async def test_token_expires_after_30_days(client, driver, advance_clock):
     assert get_error(await get_me(client, driver.token)) == (401, "unauthenticated")
 
 
+async def test_token_that_was_accepted_earlier_still_expires(client, driver, advance_clock):
+    (await get_me(client, driver.token)).raise_for_status()
+
+    advance_clock(timedelta(days=30))
+
+    assert get_error(await get_me(client, driver.token)) == (401, "unauthenticated")
+
+
 async def test_token_signed_with_another_key_is_refused(client, driver):
     token = jwt.encode(read_claims(driver.token), load_signing_key(SecretStr("x" * 32)))
 

@@ -1,16 +1,18 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 
 from haulbook.auth.models import AuthSession
+from haulbook.clock import get_current_time
 from haulbook.errors import ApiError, ErrorCode
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
+CACHED_TOKEN_COUNT = 10_000
 
 
 @dataclass(frozen=True)
@@ -29,7 +31,9 @@ def encode_token(auth_session: AuthSession, secret_key: SecretStr) -> str:
     return jwt.encode(payload, load_signing_key(secret_key), ALGORITHM)
 
 
-def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
+# A phone sends one token with every request. `lru_cache` does not store a failure.
+@lru_cache(maxsize=CACHED_TOKEN_COUNT)
+def _verify_token(token: str, secret_key: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token, load_signing_key(secret_key), [ALGORITHM], options={"require": ["exp", "sid"]}
@@ -37,3 +41,10 @@ def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from error
     return TokenClaims(UUID(payload["sid"]), datetime.fromtimestamp(payload["exp"], UTC))
+
+
+def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
+    claims = _verify_token(token, secret_key)
+    if claims.expires_at <= get_current_time():
+        raise ApiError(ErrorCode.UNAUTHENTICATED, f"token expired at {claims.expires_at}")
+    return claims
