@@ -1,4 +1,4 @@
-from typing import Generic, TypeVar
+from typing import Generic, Self, TypeVar
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -30,6 +30,11 @@ class PartialUpdate(ApiSchema):
 class Page(ApiSchema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+    @classmethod
+    def from_record_page(cls, record_page: object) -> Self:
+        # By default, each camelCase alias is first looked up on each record, which raises `AttributeError`.
+        return cls.model_validate(record_page, by_alias=False, by_name=True)
 
 
 class ErrorResponse(ApiSchema):

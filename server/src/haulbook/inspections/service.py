@@ -85,4 +85,4 @@ async def list_inspections(session: AsyncSession, member: Member, query: Inspect
     page = await fetch_page(
         session, statement, INSPECTION_SORT_FIELDS, cursor=query.cursor, limit=query.limit
     )
-    return InspectionPage.model_validate(page)
+    return InspectionPage.from_record_page(page)

@@ -21,7 +21,7 @@ async def list_report_summaries(
     statement = select(Shift).where(*build_filter_conditions(Shift, member, query))
     page = await fetch_page(session, statement, SHIFT_SORT_FIELDS, cursor=query.cursor, limit=query.limit)
     await load_current_distances(session, page.items)
-    return ReportSummaryPage.model_validate(page)
+    return ReportSummaryPage.from_record_page(page)
 
 
 async def compute_report_totals(

@@ -109,4 +109,4 @@ async def list_roll_calls(session: AsyncSession, member: Member, query: RollCall
     if query.needs_review:
         statement = statement.where(NEEDS_REVIEW)
     page = await fetch_page(session, statement, ROLL_CALL_SORT_FIELDS, cursor=query.cursor, limit=query.limit)
-    return RollCallPage.model_validate(page)
+    return RollCallPage.from_record_page(page)
