@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { recordEvent } from '@/commands/record-event';
 import { listVehicles } from '@/database/company-lists';
-import { findLocalReport } from '@/database/reports';
+import { findLocalReport, listLocalSummaries } from '@/database/reports';
 import { findRollCall } from '@/database/roll-calls';
 import { findShift, findUnclosedShift } from '@/database/shifts';
 import {
@@ -73,11 +73,21 @@ it('adopts the next shift in the download that closes the local one', async () =
 
 it("downloads a closed shift that one of the day's roll-calls served", async () => {
   const { services, http, db } = await createTestServices();
-  stubDownload(http, { reports: [CLOSED_REPORT], rollCalls: CLOSED_REPORT.rollCalls });
+  stubDownload(http, { reports: [CLOSED_REPORT, OTHER_OPEN_REPORT], rollCalls: CLOSED_REPORT.rollCalls });
 
   await services.sync.synchronize();
 
   expect(findLocalReport(db, SHIFT_ID)).toEqual(CLOSED_REPORT);
+});
+
+it('downloads only the last of the shifts before a day off', async () => {
+  const { services, http, db } = await createTestServices();
+  const earlierReport = { ...CLOSED_REPORT, shift: { ...CLOSED_REPORT.shift, id: randomUUID() } };
+  stubDownload(http, { reports: [earlierReport, CLOSED_REPORT] });
+
+  await services.sync.synchronize();
+
+  expect(listLocalSummaries(db)).toMatchObject([{ id: SHIFT_ID }]);
 });
 
 it('fetches a shift once for each revision', async () => {

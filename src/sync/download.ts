@@ -37,10 +37,10 @@ function storeSyncState(db: UserDatabase, state: SyncState): void {
   if (serverCopy?.state === 'closed') markShiftClosedOnServer(db, serverCopy.id);
 }
 
-/** A shift that the phone lacks is needed if it is unclosed, or so recent that it counts toward today's hours. */
+/** Today needs a shift that the phone lacks if it is unclosed, is the last one, or counts toward today's hours. */
 function listOutdatedShifts(db: UserDatabase, { shifts, rollCalls }: SyncState): SyncState['shifts'] {
   const localRevisions = getShiftRevisions(db);
-  const recentShiftIds = rollCalls.map(({ shiftId }) => shiftId);
+  const recentShiftIds = [shifts.at(-1)?.id, ...rollCalls.map(({ shiftId }) => shiftId)];
   const outdatedShifts = shifts.filter(({ id, state, revision }) =>
     localRevisions.has(id)
       ? localRevisions.get(id) !== revision

@@ -44,4 +44,4 @@ class SyncState(ApiSchema):
     open_defects: list[DefectResponse]
     roll_calls: list[RollCallResponse]
     inspections: list[InspectionResponse]
-    shifts: list[ShiftRevision]
+    shifts: list[ShiftRevision] = Field(description="In order of start time.")
