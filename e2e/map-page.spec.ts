@@ -47,6 +47,20 @@ test('the captions of two adjacent markers take different sides', async ({ page 
   await expect(page.locator('[data-side=top]')).toHaveCount(1);
 });
 
+test('a marker between two close neighbours keeps its caption', async ({ page }) => {
+  const middleMarker = buildMarker('Emi Kobayashi', 139.74);
+  await loadMapPage(page);
+  await showMarkers(page, [
+    buildMarker('Aya Mori', 139.7375),
+    buildMarker('Daiki Kato', 139.7425),
+    middleMarker,
+  ]);
+
+  await sendCommand(page, { type: 'focusPosition', position: middleMarker });
+
+  await expect(page.locator('.marker-caption[data-side]:not([data-side=none])')).toHaveCount(3);
+});
+
 test("a caption avoids the corner of the app's fit button", async ({ page }) => {
   const marker = buildMarker('Ken Sato', 139.74);
   await page.setViewportSize({ width: 160, height: 60 });

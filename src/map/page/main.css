@@ -147,6 +147,17 @@ canvas.leaflet-tile {
   transform: none;
 }
 
+.marker-caption[data-side='bottom-left'] {
+  left: 100%;
+  transform: translateX(-100%);
+}
+
+.marker-caption[data-side='top-right'] {
+  top: 1px;
+  left: 0;
+  transform: translateY(-100%);
+}
+
 .marker-caption[data-side='top-left'] {
   top: 1px;
   left: 100%;
