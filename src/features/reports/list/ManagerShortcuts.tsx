@@ -23,7 +23,7 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="flex-auto items-center gap-0.5 rounded-control border border-border bg-surface px-1 py-2"
+      className="flex-1 items-center gap-0.5 rounded-control border border-border bg-surface px-0.5 py-2"
     >
       <Icon name={icon} color="accent" />
       <Text size={13} weight="semibold" color="title" numberOfLines={1} adjustsFontSizeToFit>
