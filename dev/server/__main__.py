@@ -8,6 +8,7 @@ import uvicorn
 from dev.server.app import DevSettings, create_dev_app, has_any_company
 from dev.server.demo.live_trucks import SIMULATED_DRIVERS, simulate_truck
 from dev.server.demo.seed import seed_demo_company
+from haulbook.cli import KEEP_ALIVE_SECONDS
 from haulbook.database import DatabaseUnavailableError
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
@@ -38,7 +39,12 @@ async def serve_api(host: str, port: int, demo_company: bool) -> None:
         await seed_demo_company(app)
 
     config = uvicorn.Config(
-        app, host, port, log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
+        app,
+        host,
+        port,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     simulations = [simulate_truck(app, driver) for driver in SIMULATED_DRIVERS if demo_company]
     await asyncio.gather(uvicorn.Server(config).serve(), *simulations)
